@@ -1,0 +1,20 @@
+// Metro resolves an asset import to its numeric id.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
