@@ -1,0 +1,87 @@
+import type { Config, Human } from '@vladmandic/human';
+
+import { applyPose, getCentroid, getDirection, getDistance, type Point, type Pose } from './geometry';
+import { sampleRegion, type Frame } from './sampleRegion';
+
+export const FACE_MODEL_NAMES = ['blazeface', 'facemesh'] as const;
+
+/** The URL scheme that the phone and the server each route to their own copy of the model files. */
+export const FACE_MODEL_BASE_PATH = 'file://models/';
+
+export const HUMAN_CONFIG: Partial<Config> = {
+  backend: 'wasm',
+  modelBasePath: FACE_MODEL_BASE_PATH,
+  cacheModels: false,
+  // Human otherwise treats inputs as video frames and reuses the previous input's faces.
+  cacheSensitivity: 0,
+  filter: { enabled: false },
+  gesture: { enabled: false },
+  body: { enabled: false },
+  hand: { enabled: false },
+  face: {
+    detector: { maxDetected: 6, minConfidence: 0.3 },
+    iris: { enabled: false },
+    emotion: { enabled: false },
+    description: { enabled: false },
+  },
+};
+
+const INPUT_SIZE = 512;
+
+/** Indexes into the 468-point face mesh. Left and right are as seen in the photo. */
+const MESH_INDEXES = {
+  leftEye: [33, 133],
+  rightEye: [362, 263],
+  noseBase: [2],
+  chin: [152],
+  forehead: [10],
+};
+
+export interface Face {
+  /** The detector's confidence, 0 to 1. */
+  boxScore: number;
+  /** The mesh model's confidence, 0 to 1. */
+  faceScore: number;
+  /** The face's center, its height from forehead to chin, and the tilt of its eye line. */
+  bounds: Pose;
+  mesh: Point[];
+}
+
+/** Returns the faces in the square `region` of `frame`, in frame pixels. */
+export type FaceDetector = (frame: Frame, region: Pose) => Promise<Face[]>;
+
+/** Loads the models of `human`. Human keeps state between awaits: run one detection at a time. */
+export async function createFaceDetector(human: Human): Promise<FaceDetector> {
+  await human.load();
+  // Human logs a failed load and then reports no faces, which would let every photo pass.
+  const { modelStats } = human.models.stats();
+  const missingNames = FACE_MODEL_NAMES.filter(
+    (modelName) => !modelStats.some(({ name, loaded }) => name === modelName && loaded),
+  );
+  if (missingNames.length > 0) throw new Error(`Face models failed to load: ${missingNames.join(', ')}`);
+
+  return async (frame, region) => {
+    const input = human.tf.tensor(sampleRegion(frame, region, INPUT_SIZE), [1, INPUT_SIZE, INPUT_SIZE, 3]);
+    const result = await human.detect(input).finally(() => input.dispose());
+    if (result.error) throw new Error(`Face detection failed: ${result.error}`);
+
+    return result.face.map(({ boxScore, faceScore, meshRaw }) => {
+      const mesh = meshRaw.map(([x, y]) => applyPose(region, { x: x - 0.5, y: y - 0.5 }));
+      return { boxScore, faceScore, mesh, bounds: getBounds(mesh) };
+    });
+  };
+}
+
+export function getLandmark(mesh: Point[], landmarkName: keyof typeof MESH_INDEXES): Point {
+  return getCentroid(MESH_INDEXES[landmarkName].flatMap((index) => mesh[index] ?? []));
+}
+
+function getBounds(mesh: Point[]): Pose {
+  const forehead = getLandmark(mesh, 'forehead');
+  const chin = getLandmark(mesh, 'chin');
+  return {
+    ...getCentroid([forehead, chin]),
+    scale: getDistance(forehead, chin),
+    angle: getDirection(getLandmark(mesh, 'leftEye'), getLandmark(mesh, 'rightEye')),
+  };
+}
