@@ -1,12 +1,8 @@
 import { colord } from 'colord';
-import { getStroke } from 'perfect-freehand';
-import type { StrokeOptions } from 'perfect-freehand';
 
 import {
-  createCirclePath,
   createCurvePath,
   createDotPath,
-  createPolylinePath,
   getDirection,
   getPolylineLength,
   sampleCurve,
@@ -14,6 +10,7 @@ import {
 } from './geometry';
 import type { Point } from './geometry';
 import { ARTWORK_SIZE } from './limits';
+import { createOutlinePath } from './outline';
 import { createRandomGenerator } from './random';
 import type { Stroke, ToolId } from './schema';
 import { createShape } from './shapes';
@@ -24,23 +21,24 @@ type ShapeFactory = (points: Point[], color: string, size: number) => Shape[];
 
 const OUTLINE_SAMPLE_SPACING = 6;
 const FILL_OUTLINE_WIDTH = 4;
-const GRAIN_TILE_SIZE = 72;
-const GRAIN_SPECK_COUNT = 260;
+const GRAIN_TILE_SIZE = 54;
+const GRAIN_SPECK_COUNT = 380;
 const RAINBOW_HUE_STEP = 9;
 const RAINBOW_SAMPLES_PER_BAND = 3;
-const SPRAY_DOTS_PER_BURST = 30;
+const SPRAY_DOTS_PER_BURST = 40;
 const GLOW_HALOS = [
-  { widthRatio: 2.2, opacity: 0.08 },
-  { widthRatio: 1.7, opacity: 0.14 },
-  { widthRatio: 1.25, opacity: 0.26 },
-  { widthRatio: 0.8, opacity: 1 },
+  { widthRatio: 2, opacity: 0.06 },
+  { widthRatio: 1.65, opacity: 0.1 },
+  { widthRatio: 1.35, opacity: 0.17 },
+  { widthRatio: 1.05, opacity: 0.3 },
+  { widthRatio: 0.75, opacity: 1 },
 ];
 
 function createGrainPath(): string {
   const getRandom = createRandomGenerator(7919);
   return Array.from({ length: GRAIN_SPECK_COUNT }, () => {
-    const width = 2 + Math.floor(getRandom() * 4);
-    const height = 2 + Math.floor(getRandom() * 3);
+    const width = 2 + Math.floor(getRandom() * 3);
+    const height = 1 + Math.floor(getRandom() * 3);
     const x = Math.floor(getRandom() * GRAIN_TILE_SIZE) - 1;
     const y = Math.floor(getRandom() * GRAIN_TILE_SIZE) - 1;
     return `M${x} ${y}l${width} -1l1 ${height}l${-width} 1z`;
@@ -49,15 +47,6 @@ function createGrainPath(): string {
 
 /** The repeating tile of wax specks that a `grain` shape is painted with. */
 export const GRAIN_TILE = { size: GRAIN_TILE_SIZE, path: createGrainPath() };
-
-function createOutlinePath(samples: (Point & { pressure?: number })[], options: StrokeOptions): string {
-  const outline = getStroke(samples, { simulatePressure: false, streamline: 0, last: true, ...options });
-  return `${createPolylinePath(outline.map(([x, y]) => ({ x, y })))}Z`;
-}
-
-function createDiscsPath(points: Point[], size: number): string {
-  return points.map((point) => createCirclePath(point, size / 2)).join('');
-}
 
 const createPenShapes: ShapeFactory = (points, color, size) => [
   createShape(createCurvePath(points), color, { strokeWidth: size }),
@@ -69,19 +58,17 @@ const createBrushShapes: ShapeFactory = (points, color, size) => {
   if (length < size) return createPenShapes(points, color, size);
   const samples = sampleCurve(points, OUTLINE_SAMPLE_SPACING);
   const windowSize = Math.ceil(size / OUTLINE_SAMPLE_SPACING) + 2;
-  const pressedSamples = samples.map((sample, index) => {
+  const lastIndex = samples.length - 1;
+  const startTaperLength = Math.min(lastIndex * 0.3, windowSize * 1.5);
+  const endTaperLength = Math.min(lastIndex * 0.5, windowSize * 4);
+  const discs = samples.map((sample, index) => {
     const before = samples[Math.max(0, index - windowSize)] ?? sample;
-    const after = samples[Math.min(samples.length - 1, index + windowSize)] ?? sample;
-    return { ...sample, pressure: 0.55 + 0.3 * getDirection(before, after).y };
+    const after = samples[Math.min(lastIndex, index + windowSize)] ?? sample;
+    const pressure = 1 + 0.3 * getDirection(before, after).y;
+    const taper = Math.min(1, index / startTaperLength, (lastIndex - index) / endTaperLength);
+    return { ...sample, radius: (size / 2) * pressure * (0.15 + 0.85 * Math.sin((taper * Math.PI) / 2)) };
   });
-  const path = createOutlinePath(pressedSamples, {
-    size,
-    thinning: 0.6,
-    smoothing: 0.08,
-    start: { taper: Math.min(length * 0.3, size * 2.5) },
-    end: { taper: Math.min(length * 0.5, size * 6) },
-  });
-  return [createShape(path, color)];
+  return [createShape(createOutlinePath(discs), color)];
 };
 
 const createMarkerShapes: ShapeFactory = (points, color, size) => [
@@ -91,7 +78,7 @@ const createMarkerShapes: ShapeFactory = (points, color, size) => [
 const createCrayonShapes: ShapeFactory = (points, color, size) => {
   const path = createCurvePath(points);
   return [
-    createShape(path, color, { strokeWidth: size * 0.8, opacity: 0.5 }),
+    createShape(path, color, { strokeWidth: size * 0.8, opacity: 0.45 }),
     createShape(path, color, { strokeWidth: size + 2, paint: 'grain' }),
   ];
 };
@@ -122,15 +109,15 @@ const createRainbowShapes: ShapeFactory = (points, _color, size) => {
 /** The seed is the first point, so dots stay where they are while the stroke grows. */
 const createSprayShapes: ShapeFactory = (points, color, size) => {
   const getRandom = createRandomGenerator(points[0] ? points[0].x * 7919 + points[0].y * 104_729 : 0);
-  const radius = 10 + size * 0.7;
-  const dots = sampleCurve(points, 8 + radius * 0.4).flatMap(({ x, y }) =>
+  const radius = 10 + size * 0.55;
+  const dots = sampleCurve(points, 12 + radius * 0.3).flatMap(({ x, y }) =>
     Array.from({ length: SPRAY_DOTS_PER_BURST }, () => {
       const angle = getRandom() * 2 * Math.PI;
       const distance = radius * getRandom() ** 0.7;
       return createDotPath({ x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle) });
     }),
   );
-  return [createShape(dots.join(''), color, { strokeWidth: 2.5 + size / 32, opacity: 0.85 })];
+  return [createShape(dots.join(''), color, { strokeWidth: 2.5 + size / 28, opacity: 0.85 })];
 };
 
 const createFillShapes: ShapeFactory = (points, color, size) => {
@@ -141,12 +128,11 @@ const createFillShapes: ShapeFactory = (points, color, size) => {
 
 /** A filled outline rather than a stroked line, because a clip path ignores stroke width. */
 const createEraserShapes: ShapeFactory = (points, color, size) => {
-  const samples = sampleCurve(points, OUTLINE_SAMPLE_SPACING);
-  const path =
-    getPolylineLength(points) < size / 2
-      ? createDiscsPath(samples, size)
-      : createOutlinePath(samples, { size, thinning: 0, smoothing: 0.08 });
-  return [createShape(path, color, { paint: 'background' })];
+  const discs = sampleCurve(points, OUTLINE_SAMPLE_SPACING).map((sample) => ({
+    ...sample,
+    radius: size / 2,
+  }));
+  return [createShape(createOutlinePath(discs), color, { paint: 'background' })];
 };
 
 const SHAPE_FACTORIES: Record<ToolId, ShapeFactory> = {

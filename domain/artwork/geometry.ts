@@ -14,12 +14,10 @@ interface Segment {
 const CORNER_COSINE = Math.cos((80 * Math.PI) / 180);
 
 export function clampValue(value: number, { min, max }: { min: number; max: number }): number {
-  'worklet';
   return Math.min(max, Math.max(min, value));
 }
 
 export function getDistance(from: Point, to: Point): number {
-  'worklet';
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
