@@ -1,0 +1,24 @@
+import { useAudioPlayer } from 'expo-audio';
+import * as Haptics from 'expo-haptics';
+import { useCallback } from 'react';
+
+import celebrate from '@/assets/sfx/celebrate.m4a';
+import correct from '@/assets/sfx/correct.m4a';
+import pop from '@/assets/sfx/pop.m4a';
+import wrong from '@/assets/sfx/wrong.m4a';
+import { useAccessibility } from '@/context/AccessibilityContext';
+
+const SOUND_SOURCES = { celebrate, correct, pop, wrong };
+
+/** Returns a function that plays a haptic tap and, unless sound is muted, the named effect. */
+export function useFeedback(kind: keyof typeof SOUND_SOURCES): () => void {
+  const player = useAudioPlayer(SOUND_SOURCES[kind]);
+  const { isSoundMuted } = useAccessibility().settings;
+
+  return useCallback(() => {
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    if (isSoundMuted) return;
+    void player.seekTo(0);
+    player.play();
+  }, [isSoundMuted, player]);
+}

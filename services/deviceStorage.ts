@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+
+/** A typed AsyncStorage value. `scope` is an account's uid, or `DEVICE_SCOPE` for shared settings. */
+export interface StoredValue<Value> {
+  /** Resolves to null when nothing is stored or the stored JSON does not match the schema. */
+  read: (scope: string) => Promise<Value | null>;
+  write: (scope: string, value: Value) => Promise<void>;
+  remove: (scope: string) => Promise<void>;
+}
+
+export const DEVICE_SCOPE = 'device';
+
+/** `version` is part of the key: a format change takes a new version and migrates from the old one. */
+export function defineStoredValue<Value>(
+  name: string,
+  version: number,
+  schema: z.ZodType<Value>,
+): StoredValue<Value> {
+  const getKey = (scope: string): string => `doodlecove/${scope}/${name}/v${version}`;
+  return {
+    read: async (scope) => parseJson(await AsyncStorage.getItem(getKey(scope)), schema),
+    write: (scope, value) => AsyncStorage.setItem(getKey(scope), JSON.stringify(value)),
+    remove: (scope) => AsyncStorage.removeItem(getKey(scope)),
+  };
+}
+
+/** Returns null for missing, truncated or mismatched JSON. */
+export function parseJson<Value>(json: string | null, schema: z.ZodType<Value>): Value | null {
+  try {
+    return json === null ? null : schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
