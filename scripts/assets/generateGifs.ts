@@ -9,10 +9,10 @@ import { OLLO_ANIMATIONS } from './gifs/olloAnimations';
 import { createStickerAnimations } from './gifs/stickerAnimations';
 
 /** These values keep the whole catalogue, which ships in the app bundle, under 900 KB. */
-const FRAME_SIZE = 192;
-const FRAME_COUNT = 10;
-const WEBP_OPTIONS = { quality: 50, alphaQuality: 30, effort: 5 };
-const FRAME_DELAY_MS = 80;
+const FRAME_SIZE = 216;
+const FRAME_COUNT = 12;
+const WEBP_OPTIONS = { quality: 56, alphaQuality: 30, effort: 5 };
+const FRAME_DELAY_MS = 70;
 
 function renderFrame(animation: Animation, frameIndex: number): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VIEW_SIZE} ${VIEW_SIZE}">

@@ -19,12 +19,16 @@ interface Joints {
   faceY?: number;
 }
 
+/** Identifies the unnamed group of the paint pose's brush, which follows the right arm. */
+const BRUSH_TRANSFORM = 'rotate(12 460 205)';
+
 function createOllo(pose: OlloPose, joints: Joints): string {
   const { leftArm = 0, rightArm = 0, beret = 0, faceX = 0, faceY = 0 } = joints;
   return readOlloSvg(pose)
     .replace('<svg ', '<svg x="-120" y="-120" width="240" height="240" overflow="visible" ')
     .replace('id="left-arm"', `transform="rotate(${leftArm} 180 305)"`)
     .replace('id="right-arm"', `transform="rotate(${rightArm} 330 310)"`)
+    .replace(BRUSH_TRANSFORM, `rotate(${rightArm} 330 310) ${BRUSH_TRANSFORM}`)
     .replace('id="face"', `transform="translate(${faceX} ${faceY})"`)
     .replace('id="beret-group" transform="', `transform="rotate(${beret} 256 230) `);
 }
@@ -43,7 +47,8 @@ export const OLLO_ANIMATIONS = {
     const ollo = createOllo('cheer', { leftArm: 14 * swing, rightArm: 14 * swing, faceX: 10 * swing });
     return placeSprite(ollo, { rotation: 11 * swing, scale: 0.88 });
   },
-  olloPaint: (phase) => placeSprite(createOllo('paint', { rightArm: 4 + 9 * getSine(phase) }), { x: 118 }),
+  olloPaint: (phase) =>
+    placeSprite(createOllo('paint', { rightArm: 2 + 8 * getSine(phase) }), { x: 114, scale: 0.94 }),
   olloThink: (phase) => {
     const face = { faceX: 13 * getSine(phase), faceY: -8 * getBounce(2 * phase) };
     return placeSprite(createOllo('think', { ...face, beret: 5 * getSine(phase) }), {});
