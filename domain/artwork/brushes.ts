@@ -6,11 +6,12 @@ import {
   getDirection,
   getPolylineLength,
   sampleCurve,
+  splitPolyline,
   toPoints,
 } from './geometry';
 import type { Point } from './geometry';
 import { ARTWORK_SIZE } from './limits';
-import { createOutlinePath } from './outline';
+import { createOutlinePaths } from './outline';
 import { createRandomGenerator } from './random';
 import type { Stroke, ToolId } from './schema';
 import { createShape } from './shapes';
@@ -19,7 +20,6 @@ import type { Shape } from './shapes';
 /** `points` is never empty. */
 type ShapeFactory = (points: Point[], color: string, size: number) => Shape[];
 
-const OUTLINE_SAMPLE_SPACING = 6;
 const FILL_OUTLINE_WIDTH = 4;
 const GRAIN_TILE_SIZE = 54;
 const GRAIN_SPECK_COUNT = 380;
@@ -48,6 +48,10 @@ function createGrainPath(): string {
 /** The repeating tile of wax specks that a `grain` shape is painted with. */
 export const GRAIN_TILE = { size: GRAIN_TILE_SIZE, path: createGrainPath() };
 
+function getSampleSpacing(size: number): number {
+  return 5 + size / 16;
+}
+
 const createPenShapes: ShapeFactory = (points, color, size) => [
   createShape(createCurvePath(points), color, { strokeWidth: size }),
 ];
@@ -56,8 +60,8 @@ const createPenShapes: ShapeFactory = (points, color, size) => [
 const createBrushShapes: ShapeFactory = (points, color, size) => {
   const length = getPolylineLength(points);
   if (length < size) return createPenShapes(points, color, size);
-  const samples = sampleCurve(points, OUTLINE_SAMPLE_SPACING);
-  const windowSize = Math.ceil(size / OUTLINE_SAMPLE_SPACING) + 2;
+  const samples = sampleCurve(points, getSampleSpacing(size));
+  const windowSize = Math.ceil(size / getSampleSpacing(size)) + 2;
   const lastIndex = samples.length - 1;
   const startTaperLength = Math.min(lastIndex * 0.3, windowSize * 1.5);
   const endTaperLength = Math.min(lastIndex * 0.5, windowSize * 4);
@@ -68,7 +72,7 @@ const createBrushShapes: ShapeFactory = (points, color, size) => {
     const taper = Math.min(1, index / startTaperLength, (lastIndex - index) / endTaperLength);
     return { ...sample, radius: (size / 2) * pressure * (0.15 + 0.85 * Math.sin((taper * Math.PI) / 2)) };
   });
-  return [createShape(createOutlinePath(discs), color)];
+  return createOutlinePaths(discs).map((path) => createShape(path, color));
 };
 
 const createMarkerShapes: ShapeFactory = (points, color, size) => [
@@ -95,14 +99,11 @@ const createGlowShapes: ShapeFactory = (points, color, size) => {
 
 /** Opaque bands in drawing order. The first hue depends on the height, so dots differ and mirror images match. */
 const createRainbowShapes: ShapeFactory = (points, _color, size) => {
-  const samples = sampleCurve(points, 6 + size / 24);
+  const samples = sampleCurve(points, getSampleSpacing(size));
   const firstHue = points[0]?.y ?? 0;
-  const bandCount = Math.max(1, Math.ceil((samples.length - 1) / RAINBOW_SAMPLES_PER_BAND));
-  return Array.from({ length: bandCount }, (_, index) => {
-    const start = index * RAINBOW_SAMPLES_PER_BAND;
-    const path = createCurvePath(samples.slice(start, start + RAINBOW_SAMPLES_PER_BAND + 1));
+  return splitPolyline(samples, RAINBOW_SAMPLES_PER_BAND).map((band, index) => {
     const color = colord({ h: (firstHue + 360 + index * RAINBOW_HUE_STEP) % 360, s: 92, l: 61 }).toHex();
-    return createShape(path, color, { strokeWidth: size });
+    return createShape(createCurvePath(band), color, { strokeWidth: size });
   });
 };
 
@@ -128,11 +129,11 @@ const createFillShapes: ShapeFactory = (points, color, size) => {
 
 /** A filled outline rather than a stroked line, because a clip path ignores stroke width. */
 const createEraserShapes: ShapeFactory = (points, color, size) => {
-  const discs = sampleCurve(points, OUTLINE_SAMPLE_SPACING).map((sample) => ({
+  const discs = sampleCurve(points, getSampleSpacing(size)).map((sample) => ({
     ...sample,
     radius: size / 2,
   }));
-  return [createShape(createOutlinePath(discs), color, { paint: 'background' })];
+  return createOutlinePaths(discs).map((path) => createShape(path, color, { paint: 'background' }));
 };
 
 const SHAPE_FACTORIES: Record<ToolId, ShapeFactory> = {

@@ -36,6 +36,14 @@ export function getPolylineLength(points: Point[]): number {
   return points.reduce((length, point, index) => length + getDistance(points[index - 1] ?? point, point), 0);
 }
 
+/** Splits `points` into runs of at most `segmentCount` segments; each starts where the previous one ends. */
+export function splitPolyline<Vertex>(points: Vertex[], segmentCount: number): Vertex[][] {
+  const runCount = Math.max(1, Math.ceil((points.length - 1) / segmentCount));
+  return Array.from({ length: runCount }, (_, index) =>
+    points.slice(index * segmentCount, (index + 1) * segmentCount + 1),
+  );
+}
+
 export function getDirection(from: Point, to: Point): Point {
   const distance = getDistance(from, to) || 1;
   return { x: (to.x - from.x) / distance, y: (to.y - from.y) / distance };

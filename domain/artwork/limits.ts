@@ -6,7 +6,7 @@ export const ARTWORK_LIMITS = {
   maxStrokes: 2000,
   maxPointsPerStroke: 2000,
   maxPoints: 60_000,
-  /** Canvas units, weighted per tool by `getStrokeUsage`. */
+  /** Canvas units, weighted by tool and width in `usage.ts`. */
   maxPathLength: 1_000_000,
   maxStickers: 30,
   maxGifs: 6,

@@ -1,12 +1,14 @@
-import { createCirclePath, formatPoint, getDirection, getDistance } from './geometry';
+import { createCirclePath, formatPoint, getDirection, getDistance, splitPolyline } from './geometry';
 import type { Point } from './geometry';
 
-export interface Disc extends Point {
+interface Disc extends Point {
   radius: number;
 }
 
 /** A join whose two edge points are closer than this, in canvas units, needs no arc. */
 const MAX_UNJOINED_GAP = 5;
+/** The time to fill a path grows with the square of its self-crossings. */
+const MAX_SEGMENTS_PER_PATH = 80;
 
 function getEdgePoint({ x, y, radius }: Disc, direction: Point): Point {
   return { x: x + direction.y * radius, y: y - direction.x * radius };
@@ -28,15 +30,19 @@ function createJoin(previous: Disc, disc: Disc, next: Disc): string {
   return `L${formatPoint(entry)}${connector}${formatPoint(exit)}`;
 }
 
-/**
- * Returns closed path data, for the nonzero fill rule, around the area that `discs` sweep. Joins and
- * caps are round at any turn, which the zigzag of coloring in needs.
- */
-export function createOutlinePath(discs: Disc[]): string {
+function createOutlinePath(discs: Disc[]): string {
   if (discs.length === 1) return discs.map((disc) => createCirclePath(disc, disc.radius)).join('');
   const loop = [...discs, ...discs.slice(1, -1).reverse()];
   const joins = loop.map((disc, index) =>
     createJoin(loop[(index || loop.length) - 1] ?? disc, disc, loop[(index + 1) % loop.length] ?? disc),
   );
   return `M${joins.join('').slice(1)}Z`;
+}
+
+/**
+ * Returns closed path data, for the nonzero fill rule, around the area that `discs` sweep. Joins and
+ * caps are round at any turn, which the zigzag of coloring in needs.
+ */
+export function createOutlinePaths(discs: Disc[]): string[] {
+  return splitPolyline(discs, MAX_SEGMENTS_PER_PATH).map(createOutlinePath);
 }

@@ -7,13 +7,16 @@ const PATH_LENGTH_WEIGHTS: Record<ToolId, number> = {
   pen: 1,
   brush: 1,
   marker: 1,
-  crayon: 1,
-  glow: 2,
-  rainbow: 2,
-  spray: 2,
+  crayon: 2,
+  glow: 3,
+  rainbow: 1.5,
+  spray: 4,
   fill: 1,
   eraser: 1,
 };
+
+/** A stroke of this width takes about twice as long to render as a hairline. */
+const DOUBLE_COST_SIZE = 80;
 
 export interface InkUsage {
   strokeCount: number;
@@ -23,17 +26,20 @@ export interface InkUsage {
 
 const usageCache = new WeakMap<Stroke, InkUsage>();
 
-function getStrokeUsage(stroke: Stroke): InkUsage {
-  const copyCount = stroke.isMirrored ? 2 : 1;
-  const usage = usageCache.get(stroke) ?? {
+function measureStroke({ tool, size, isMirrored, points }: Stroke): InkUsage {
+  const copyCount = isMirrored ? 2 : 1;
+  // The size stands for the end caps, so that a dot has a cost too.
+  const length = getPolylineLength(toPoints(points)) + size;
+  const weight = PATH_LENGTH_WEIGHTS[tool] * (1 + size / DOUBLE_COST_SIZE);
+  return {
     strokeCount: 1,
-    pointCount: (stroke.points.length / 2) * copyCount,
-    // The size stands for the end caps, so that a dot has a cost too.
-    pathLength:
-      (getPolylineLength(toPoints(stroke.points)) + stroke.size) *
-      PATH_LENGTH_WEIGHTS[stroke.tool] *
-      copyCount,
+    pointCount: (points.length / 2) * copyCount,
+    pathLength: length * weight * copyCount,
   };
+}
+
+function getStrokeUsage(stroke: Stroke): InkUsage {
+  const usage = usageCache.get(stroke) ?? measureStroke(stroke);
   usageCache.set(stroke, usage);
   return usage;
 }

@@ -21,7 +21,7 @@ const MAX_RENDITION_BYTES = 900_000;
 const MAX_PHOTO_PIXELS = 50_000_000;
 const FULL_RENDITION: Rendition = {
   size: ARTWORK_SIZE,
-  qualities: [90, 70, 40],
+  qualities: [90, 70, 40, 10],
   targetBytes: MAX_RENDITION_BYTES,
 };
 const FEED_RENDITION: Rendition = { size: 900, qualities: [80, 60], targetBytes: 60_000 };
