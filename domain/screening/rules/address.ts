@@ -1,0 +1,69 @@
+import type { NormalizedText } from '../normalizeText';
+import { createPhraseMatcher, matchAny } from '../phrases';
+import { GAME_TITLE } from '../vocabulary/sharedPhrases';
+
+const STREET_TYPE = matchAny(`
+  street, st, avenue, ave, av, road, rd, boulevard, blvd, lane, ln, ct, crescent, cres, terrace, parkway, pkwy,
+  highway, hwy, pl, cir, mews
+`);
+/** Also everyday nouns, so they count only in a text about a home or after a typical street name. */
+const AMBIGUOUS_STREET_TYPE = matchAny(`
+  way, drive, dr, court, close, place, circle, square, gardens, grove, trail, loop, row, walk, hill, park, view,
+  rise, path, heights, ridge, alley, green, estate, apartments
+`);
+const TYPICAL_STREET_NAME = matchAny(`
+  *wood, *field, *croft, *brook, *view, *side, *dale, *ford, *ton, *crest, *wick, *mere, *moor, *glen, *hurst,
+  *ridge, *berry, oak*, maple*, pine*, elm*, cedar*, birch*, willow*, meadow*, orchard, sunset, cherry, lake*
+`);
+const FICTIONAL_PLACE = matchAny(`
+  sesame, rainbow, privet, baker street, wallaby, elm street $, diagon, drury, yellow brick, crossy, hogwarts,
+  narnia, bikini bottom, gotham, mars, earth, jupiter, candy*, pajamas, hoodies, fear, ${GAME_TITLE}
+`);
+const HOUSE_NUMBER = matchAny(`
+  <number>, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, *teen, twenty, thirty, forty,
+  fifty, sixty, seventy, eighty, ninety, hundred
+`);
+const ORDINAL = matchAny(
+  '*1st, *2nd, *3rd, *4th, *5th, *6th, *7th, *8th, *9th, *0th, first, second, third, fifth',
+);
+const STREET_NAME = `not(${FICTIONAL_PLACE}) ([<name>|old|new|long|st] [<name>] <name>|${ORDINAL}|high|school)`;
+const RESIDENCE = matchAny(`
+  (i|we|she|he|they|friend|grandma) [also|still|both|all] (live|lives|stay), (am|are) living, moved, moving,
+  (my|our) [new] (house|home|apartment|flat|place|building|address), address, apartment <number>, flat <number>
+`);
+const VISIT = matchAny(
+  'come [over] to, come over, (i am|we are|were) (at|on), (send|mail|ship) (it|them) to, find me, visit me',
+);
+
+const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!st|nd|rd|th|am|pm)[abd-hjlnp-uw-z]{2}\b/;
+
+const containsEvidentAddress = createPhraseMatcher([
+  `${HOUSE_NUMBER} , [n|s|e|w] ${STREET_NAME} ${STREET_TYPE}`,
+  `<number> ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
+  '(po|p o|p , o ,|post office) box <number>',
+  '(zip|zipcode|postcode|post code|postal code) [code] [is] <number>',
+  '(my|our) (postcode|zipcode|zip code|post code) is',
+  '(my|our) [home|new|house] address [is] , [it is] (<number>|<name>)',
+  '(my|our) (street|road|town|neighborhood|village|building) (is called|is named|name is)',
+  `(my|our) (street|road) is ${STREET_NAME} (${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})`,
+  '(my|our) (house|door|apartment|flat) (number is|is number) <number>',
+  '(i|we) live (at|in) (number|apartment|flat|unit|house) <number>',
+  `(^ address|(i|we) live (at|on)|(my|our) [new] (house|place|home) is [at]) ${HOUSE_NUMBER} [the] <name>`,
+  'corner of <name> [street|st] and <name>',
+  '(vivo|vivimos|moro|casa esta) (en|na) [la|el] (calle|avenida|rua|carrera)',
+  '(calle|avenida|rua|rue) ... <name> , [numero] <number> | mi direccion es',
+]);
+const hasHomeContext = createPhraseMatcher([RESIDENCE, VISIT]);
+const containsStreet = createPhraseMatcher([
+  `(on|at|in|off|to|near|is|of|down) [the] ${STREET_NAME} ${STREET_TYPE}`,
+  `(on|off|<number>) ${STREET_NAME} ${AMBIGUOUS_STREET_TYPE}`,
+  `(in|at|to) [the] ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
+]);
+
+export function containsAddress(text: NormalizedText): boolean {
+  return (
+    containsEvidentAddress(text) ||
+    UK_POSTCODE.test(text.characters) ||
+    (hasHomeContext(text) && containsStreet(text))
+  );
+}

@@ -1,0 +1,60 @@
+import type { NormalizedText } from '../normalizeText';
+import { createPhraseMatcher, excludeAfter, matchAny } from '../phrases';
+import { CLAUSE_END } from '../vocabulary/sharedPhrases';
+
+/** Apps whose purpose is to message or follow people. */
+const SOCIAL_APP = matchAny(`
+  snapchat, snap chat, snapchatt, snap, sc, instagram, insta, ig, tiktok, tik tok, ticktock, tick tock, tt,
+  discord, dischord, disc, whatsapp, what is app, whatsap, watsapp, wasap, telegram, kik, facebook, fb, messenger,
+  twitter, skype, wechat, imessage, facetime, omegle, bereal, viber, reddit, tumblr, google chat, hangouts, zigazoo
+`);
+/** Apps that children also discuss as games or videos, so they count only with an account or an invitation. */
+const CONTENT_APP = matchAny(`
+  youtube, yt, twitch, roblox, rblx, fortnite, minecraft, xbox, playstation, psn, ps4, ps5, steam, epic, switch,
+  nintendo, pinterest, scratch, zoom, signal, vrchat, rec room, wattpad
+`);
+const APP = `(${SOCIAL_APP}|${CONTENT_APP})`;
+const ACCOUNT_LABEL = matchAny(
+  'username, user name, user, name, handle, tag, id, i would, account, acc, channel, page, profile',
+);
+const CONTACT_ACTION = matchAny(`
+  (add|follow|friend|find|dm|pm|message|text|call|contact|reach|invite|search|catch) (me|us),
+  hit me up, look me up, (talk|chat|speak|message|call|text) [to me|with me|more|instead|later], dm, dms, sub,
+  subscribe, (add|follow|friend|message|dm|call|text|find) you, be friends, agregame, sigueme, escribeme, hablemos
+`);
+
+/** Other platforms allow separators in handles; generated usernames have none. */
+const FOREIGN_HANDLE = /(?<!\w)@[a-z\d]{1,30}(?:_\w|\.[a-z\d]{1,30}[._\d])|[a-z]{3}#\d{4}\b/;
+const HANDLE_SHAPED_WORD = /[a-z\d]_[a-z\d]|[a-z]{4}\.?\d{2}|(?<!\w)@[a-z]{1,30}\.[a-z]/;
+
+const containsInvitation = createPhraseMatcher([
+  `${CONTACT_ACTION} [back|over|too] (on|in|at|en|por|via|through|thru) [my] ${APP}`,
+  `(lets|can we|we can|we should|want to) (move|switch|go|use|continue|do) [this|over] [to|on] ${SOCIAL_APP}`,
+  `(add|follow|check out|check|join|dm|message|sub to|subscribe to|here is) my ${SOCIAL_APP} not(bracelet*|circuit*|golf)`,
+  `(add|follow|friend|sub to|subscribe to) my (${CONTENT_APP}|channel)`,
+  `(check out|watch|join|go to|visit) my (${CONTENT_APP} ${ACCOUNT_LABEL}|youtube|yt|twitch|channel)`,
+  `(my|mi) ${SOCIAL_APP} (is|es) not(broken|not|down|so|gone|glitch*|louder)`,
+  `my ${APP} (${ACCOUNT_LABEL}) (is [called] not(so|not|banned|gone|hacked|broken|a|really|funny)|<name>)`,
+  `my ${CONTENT_APP} is (called|mention|<name> $)`,
+  `my ${ACCOUNT_LABEL} (on|for|in) ${APP} | my channel is [called] <name>`,
+  `(what is|what|give me|send me|send|tell me|drop|get|have) your (${SOCIAL_APP}|${APP} ${ACCOUNT_LABEL}|${CONTENT_APP} $)`,
+  `(do you (have|use)|you (got|have|on)|have you got|got|anyone (have|got|on|use)|tienes) [a|an] ${SOCIAL_APP} ($|${ACCOUNT_LABEL}|or|${CLAUSE_END})`,
+  `(download|install|get on|hop on|come on|go on|come to) ${SOCIAL_APP} ${CLAUSE_END}`,
+  `i am (on ${SOCIAL_APP}|on ${APP} as|(mention|<name> [<word>] [<word>]) on ${SOCIAL_APP})`,
+  `${excludeAfter('a|the')} (snapchat|snap|facetime|whatsapp|skype|kik|ft) me`,
+  '(gamertag|gamer tag|friend code|ign) (is|<name>|<number>) | your (gamertag|gamer tag|friend code)',
+  `^ ${APP} ${ACCOUNT_LABEL} [is] <name>`,
+  `(is|that is) my ${SOCIAL_APP} ${CLAUSE_END}`,
+  '(discord|whatsapp|telegram|snapchat) (server|group|invite|call|gc)',
+]);
+const containsSocialApp = createPhraseMatcher([`(${SOCIAL_APP}|(on|my|^) ${CONTENT_APP})`]);
+const LABELED_HANDLE = /\b(?:sc|ig|snap|snapchat|insta|instagram|tiktok|discord|kik|yt|psn) ?[:=] ?@?[a-z]/;
+
+export function containsSocialHandle(text: NormalizedText): boolean {
+  return (
+    FOREIGN_HANDLE.test(text.characters) ||
+    LABELED_HANDLE.test(text.characters) ||
+    containsInvitation(text) ||
+    (HANDLE_SHAPED_WORD.test(text.characters) && containsSocialApp(text))
+  );
+}

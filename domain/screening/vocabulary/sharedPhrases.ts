@@ -1,0 +1,34 @@
+import { createPhraseMatcher, matchAny } from '../phrases';
+
+/** Children often omit punctuation, so a conjunction or an interjection also ends a clause. */
+export const CLAUSE_END = matchAny(`
+  $, and, but, because, so, if, when, or, i, you, lol, haha, tbh, ngl, btw, bro, ok, okay, please, though, tho,
+  for real, right now, now, anymore, too, already, sometimes, honestly, seriously, mention
+`);
+
+export const INTENSIFIER = matchAny(`
+  so, such, really, very, super, just, literally, actually, totally, honestly, seriously, kinda, pretty, too,
+  always, still, all, both, being, like, sometimes, often, completely, absolutely, freaking, even, lowkey
+`);
+
+export const GUARDIAN = matchAny(`
+  parents, mom, moms, dad, dads, family, stepdad, stepmom, step dad, step mom, grown ups, grown up, grownup*,
+  adult, adults, teacher, teachers, guardian*, babysitter, grandma, grandpa, mods, moderator*
+`);
+
+export const GAME_TITLE = matchAny(`
+  minecraft, roblox, fortnite, bloxburg, brookhaven, adopt me, animal crossing, among us, mario, zelda,
+  pokemon, sims, terraria, stardew, toca
+`);
+
+const GAME_TERM = matchAny(`
+  in [the|this|that|my|a] game, ingame, spawn, respawn*, lobby, level, lava, tnt, creeper*, boss, obby, server,
+  quest, nether, portal, fall damage, my base, your base, npc, checkpoint, dungeon, biome
+`);
+
+const FICTION_TERM = matchAny(
+  '(my|your|the) (oc|ocs|character|characters), in (my|the|this) (story|comic|dream|dreams)',
+);
+
+/** Whether the text is about a game or a story, where harm and meeting points are not real. */
+export const hasFictionalContext = createPhraseMatcher([GAME_TITLE, GAME_TERM, FICTION_TERM]);
