@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { pictureIdSchema } from '../pictures';
-import { topicIdSchema } from '../topics';
-import { createTextSchema, tagListSchema } from './fields';
+import { createTextSchema, pictureFieldSchema, tagListSchema, topicFieldSchema } from './fields';
 import { isResultReachable } from './votes';
 
 /** The lengths suit a 320 pt screen, where an option has two lines in a 2×2 grid of tiles. */
@@ -19,6 +17,8 @@ export const QUIZ_LIMITS = {
   resultCount: { min: 2, max: 6 },
 } as const;
 
+const UNKNOWN_RESULT_MESSAGE = 'Pick one of this quiz’s results.';
+
 function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
   { min, max }: { min: number; max: number },
@@ -32,12 +32,12 @@ function createListSchema<Item extends z.ZodType>(
 
 const quizFields = {
   title: createTextSchema(QUIZ_LIMITS.titleLength),
-  topicId: topicIdSchema,
+  topicId: topicFieldSchema,
   tags: tagListSchema,
-  pictureId: pictureIdSchema,
+  pictureId: pictureFieldSchema,
 };
-const questionFields = { text: createTextSchema(QUIZ_LIMITS.questionLength), pictureId: pictureIdSchema };
-const optionFields = { text: createTextSchema(QUIZ_LIMITS.optionLength), pictureId: pictureIdSchema };
+const questionFields = { text: createTextSchema(QUIZ_LIMITS.questionLength), pictureId: pictureFieldSchema };
+const optionFields = { text: createTextSchema(QUIZ_LIMITS.optionLength), pictureId: pictureFieldSchema };
 
 const triviaOptionSchema = z.strictObject({ ...optionFields, correct: z.boolean().optional() });
 
@@ -56,7 +56,10 @@ const triviaQuizSchema = z.strictObject({
   questions: createListSchema(triviaQuestionSchema, QUIZ_LIMITS.questionCount, 'questions'),
 });
 
-const personalityOptionSchema = z.strictObject({ ...optionFields, resultKey: z.string() });
+const personalityOptionSchema = z.strictObject({
+  ...optionFields,
+  resultKey: z.string(UNKNOWN_RESULT_MESSAGE).trim(),
+});
 
 const personalityQuestionSchema = z.strictObject({
   ...questionFields,
@@ -67,7 +70,7 @@ const quizResultSchema = z.strictObject({
   key: createTextSchema(QUIZ_LIMITS.resultKeyLength),
   title: createTextSchema(QUIZ_LIMITS.resultTitleLength),
   description: createTextSchema(QUIZ_LIMITS.resultDescriptionLength),
-  pictureId: pictureIdSchema,
+  pictureId: pictureFieldSchema,
 });
 
 const personalityQuizSchema = z.strictObject({
@@ -87,7 +90,7 @@ function checkOptionResultKeys({ questions, results }: PersonalityQuiz, context:
       context.addIssue({
         code: 'custom',
         path: ['questions', questionIndex, 'options', optionIndex, 'resultKey'],
-        message: 'Pick one of this quiz’s results.',
+        message: UNKNOWN_RESULT_MESSAGE,
       });
     });
   });

@@ -25,6 +25,6 @@ export function scoreQuiz(quiz: QuizDefinition, answers: number[]): QuizOutcome 
 
 function getChosenOptions<Option>(questions: { options: Option[] }[], answers: number[]): Option[] | null {
   if (answers.length !== questions.length) return null;
-  const options = answers.map((optionIndex, questionIndex) => questions[questionIndex]?.options[optionIndex]);
+  const options = Array.from(answers, (optionIndex, index) => questions[index]?.options[optionIndex]);
   return options.every((option) => option !== undefined) ? options : null;
 }

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
-import { createTextSchema, tagListSchema } from '../quizzes/fields';
-import { topicIdSchema } from '../topics';
+import { createTextSchema, tagListSchema, topicFieldSchema } from '../quizzes/fields';
 
 const MAX_TITLE_LENGTH = 40;
 
 /** A video without its id. The file names have no directory, so they cannot point outside the catalogue. */
 export const videoDefinitionSchema = z.strictObject({
   title: createTextSchema(MAX_TITLE_LENGTH),
-  topicId: topicIdSchema,
+  topicId: topicFieldSchema,
   tags: tagListSchema,
   durationSec: z.int().positive(),
   fileName: z.string().regex(/^[a-z0-9-]+\.mp4$/, 'Use a lowercase file name such as happy-whale.mp4.'),
