@@ -5,7 +5,7 @@ import { OLLO_POSES, type OlloPose, prepareOutputPath, readOlloSvg } from './ass
 const CANVAS_SIZE = 1024;
 const POSE_SIZE = 720;
 /** Fits Ollo inside the circle of 66/108 of the canvas that no Android launcher mask crops. */
-const ADAPTIVE_OLLO_SIZE = 530;
+const ADAPTIVE_OLLO_SIZE = 590;
 const ICON_BACKGROUND = `
   <radialGradient id="backdrop" cy="0.4" r="0.75">
     <stop stop-color="#FFF8F1"/><stop offset="1" stop-color="#FFD3AD"/>

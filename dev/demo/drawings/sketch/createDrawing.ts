@@ -1,5 +1,15 @@
 import { clampValue } from '@/domain/artwork/geometry';
-import { type Artwork, ARTWORK_LIMITS, ARTWORK_SIZE, type Background, createEmptyArtwork, type GifPlacement, type Placement, type StickerPlacement, type Stroke } from '@/domain/artwork/schema';
+import {
+  type Artwork,
+  ARTWORK_LIMITS,
+  ARTWORK_SIZE,
+  type Background,
+  createEmptyArtwork,
+  type GifPlacement,
+  type Placement,
+  type StickerPlacement,
+  type Stroke,
+} from '@/domain/artwork/schema';
 import type { GifId } from '@/domain/gifs';
 import type { StickerId } from '@/domain/pictures';
 import type { TopicId } from '@/domain/topics';
@@ -45,7 +55,13 @@ function toPlacement(x: number, y: number, size: number, rotation: number): Plac
   return { x: toArtworkUnits(x), y: toArtworkUnits(y), size: toArtworkUnits(size), rotation };
 }
 
-export function placeSticker(stickerId: StickerId, x: number, y: number, size: number, rotation = 0): StickerPlacement {
+export function placeSticker(
+  stickerId: StickerId,
+  x: number,
+  y: number,
+  size: number,
+  rotation = 0,
+): StickerPlacement {
   return { stickerId, ...toPlacement(x, y, size, rotation) };
 }
 

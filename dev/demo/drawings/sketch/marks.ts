@@ -1,7 +1,15 @@
 import { createRandomGenerator } from '@/domain/artwork/random';
 import type { ToolId } from '@/domain/artwork/schema';
 
-import { getPolarPoint, mapRange, parseVertices, type Point, sampleArc, samplePolygon, sampleSpline } from './geometry';
+import {
+  getPolarPoint,
+  mapRange,
+  parseVertices,
+  type Point,
+  sampleArc,
+  samplePolygon,
+  sampleSpline,
+} from './geometry';
 
 const GOLDEN_RATIO = 1.618;
 
@@ -33,7 +41,15 @@ export function fillCircle(color: string, x: number, y: number, radius: number):
 }
 
 export function fillRectangle(color: string, x: number, y: number, width: number, height: number): Mark {
-  return fillPoints(color, samplePolygon([[x, y], [x + width, y], [x + width, y + height], [x, y + height]]));
+  return fillPoints(
+    color,
+    samplePolygon([
+      [x, y],
+      [x + width, y],
+      [x + width, y + height],
+      [x, y + height],
+    ]),
+  );
 }
 
 /** `radii` are those of the tips and of the notches between them. */
@@ -55,16 +71,24 @@ export function strokeCurve(color: string, size: number, vertexList: string, too
   return { tool, color, size, points: sampleSpline(parseVertices(vertexList), false) };
 }
 
-export function strokeArc(color: string, size: number, center: Point, radius: number, startDegrees: number, endDegrees: number, tool: ToolId = 'pen'): Mark {
+export function strokeArc(
+  color: string,
+  size: number,
+  center: Point,
+  radius: number,
+  startDegrees: number,
+  endDegrees: number,
+  tool: ToolId = 'pen',
+): Mark {
   return { tool, color, size, points: sampleArc(center, [radius, radius], startDegrees, endDegrees) };
 }
 
 /** Traces the edge of each filled mark with the pen. */
 export function addOutlines(color: string, size: number, marks: Marks): Marks {
-  return flattenMarks(marks).map((mark) => [
-    mark,
-    { tool: 'pen', color, size, points: [...mark.points, ...mark.points.slice(0, 1)] },
-  ]);
+  return flattenMarks(marks).map((mark) => {
+    if (mark.tool !== 'fill') return mark;
+    return [mark, { tool: 'pen', color, size, points: [...mark.points, ...mark.points.slice(0, 1)] }];
+  });
 }
 
 /** Scales and rotates `marks` about the origin, then moves the origin to (`x`, `y`). */
@@ -92,9 +116,10 @@ export function scatterMarks(
   drawPart: (x: number, y: number, index: number) => Marks,
 ): Marks {
   const [left, top, width, height] = bounds;
-  const getRandom = createRandomGenerator(count * height);
+  const getRandom = createRandomGenerator(count * height * width);
+  const offset = getRandom();
   return mapRange(count, (index) => {
-    const x = left + width * ((index * GOLDEN_RATIO + getRandom() * 0.08) % 1);
+    const x = left + width * ((offset + index * GOLDEN_RATIO + getRandom() * 0.12) % 1);
     return drawPart(x, top + (height * (index + getRandom())) / count, index);
   });
 }
