@@ -1,16 +1,16 @@
 import type { Config, Human } from '@vladmandic/human';
 
-import { applyPose, getCentroid, getDirection, getDistance, type Point, type Pose } from './geometry';
+import { getFaceBounds, getLandmarks, type Landmarks } from './faceMesh';
+import { applyPose, type Pose } from './geometry';
 import { sampleRegion, type Frame } from './sampleRegion';
 
 export const FACE_MODEL_NAMES = ['blazeface', 'facemesh'] as const;
 
-/** The URL scheme that the phone and the server each route to their own copy of the model files. */
-export const FACE_MODEL_BASE_PATH = 'file://models/';
+const MODEL_BASE_PATH = 'file://models/';
 
 export const HUMAN_CONFIG: Partial<Config> = {
   backend: 'wasm',
-  modelBasePath: FACE_MODEL_BASE_PATH,
+  modelBasePath: MODEL_BASE_PATH,
   cacheModels: false,
   // Human otherwise treats inputs as video frames and reuses the previous input's faces.
   cacheSensitivity: 0,
@@ -19,7 +19,7 @@ export const HUMAN_CONFIG: Partial<Config> = {
   body: { enabled: false },
   hand: { enabled: false },
   face: {
-    detector: { maxDetected: 6, minConfidence: 0.3 },
+    detector: { maxDetected: 6, minConfidence: 0.5 },
     iris: { enabled: false },
     emotion: { enabled: false },
     description: { enabled: false },
@@ -28,15 +28,6 @@ export const HUMAN_CONFIG: Partial<Config> = {
 
 const INPUT_SIZE = 512;
 
-/** Indexes into the 468-point face mesh. Left and right are as seen in the photo. */
-const MESH_INDEXES = {
-  leftEye: [33, 133],
-  rightEye: [362, 263],
-  noseBase: [2],
-  chin: [152],
-  forehead: [10],
-};
-
 export interface Face {
   /** The detector's confidence, 0 to 1. */
   boxScore: number;
@@ -44,14 +35,22 @@ export interface Face {
   faceScore: number;
   /** The face's center, its height from forehead to chin, and the tilt of its eye line. */
   bounds: Pose;
-  mesh: Point[];
+  landmarks: Landmarks;
 }
 
 /** Returns the faces in the square `region` of `frame`, in frame pixels. */
 export type FaceDetector = (frame: Frame, region: Pose) => Promise<Face[]>;
 
-/** Loads the models of `human`. Human keeps state between awaits: run one detection at a time. */
-export async function createFaceDetector(human: Human): Promise<FaceDetector> {
+/**
+ * Loads the models of `human` through `readModelFile` instead of the network. Human keeps state
+ * between awaits, so the caller runs one detection at a time.
+ */
+export async function createFaceDetector(
+  human: Human,
+  readModelFile: (fileName: string) => Promise<Response>,
+): Promise<FaceDetector> {
+  const fetchFunc = (url: string): Promise<Response> => readModelFile(url.replace(MODEL_BASE_PATH, ''));
+  human.tf.io.registerLoadRouter((url: string) => human.tf.io.http(url, { fetchFunc }));
   await human.load();
   // Human logs a failed load and then reports no faces, which would let every photo pass.
   const { modelStats } = human.models.stats();
@@ -66,22 +65,8 @@ export async function createFaceDetector(human: Human): Promise<FaceDetector> {
     if (result.error) throw new Error(`Face detection failed: ${result.error}`);
 
     return result.face.map(({ boxScore, faceScore, meshRaw }) => {
-      const mesh = meshRaw.map(([x, y]) => applyPose(region, { x: x - 0.5, y: y - 0.5 }));
-      return { boxScore, faceScore, mesh, bounds: getBounds(mesh) };
+      const landmarks = getLandmarks(meshRaw.map(([x, y]) => applyPose(region, { x: x - 0.5, y: y - 0.5 })));
+      return { boxScore, faceScore, landmarks, bounds: getFaceBounds(landmarks) };
     });
-  };
-}
-
-export function getLandmark(mesh: Point[], landmarkName: keyof typeof MESH_INDEXES): Point {
-  return getCentroid(MESH_INDEXES[landmarkName].flatMap((index) => mesh[index] ?? []));
-}
-
-function getBounds(mesh: Point[]): Pose {
-  const forehead = getLandmark(mesh, 'forehead');
-  const chin = getLandmark(mesh, 'chin');
-  return {
-    ...getCentroid([forehead, chin]),
-    scale: getDistance(forehead, chin),
-    angle: getDirection(getLandmark(mesh, 'leftEye'), getLandmark(mesh, 'rightEye')),
   };
 }

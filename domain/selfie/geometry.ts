@@ -30,3 +30,13 @@ export function applyPose(pose: Pose, point: Point): Point {
   const sine = Math.sin(pose.angle) * pose.scale;
   return { x: pose.x + point.x * cosine - point.y * sine, y: pose.y + point.x * sine + point.y * cosine };
 }
+
+/** The inverse of `applyPose`. */
+export function toLocalPoint(pose: Pose, point: Point): Point {
+  const inverse = { x: 0, y: 0, scale: 1 / pose.scale, angle: -pose.angle };
+  return applyPose(inverse, { x: point.x - pose.x, y: point.y - pose.y });
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}

@@ -13,6 +13,7 @@ export interface Frame {
  */
 export function sampleRegion(frame: Frame, region: Pose, outputSize: number): Float32Array {
   const { pixels, size } = frame;
+  const { floor } = Math;
   const output = new Float32Array(outputSize * outputSize * 3);
   const origin = applyPose(region, { x: 0.5 / outputSize - 0.5, y: 0.5 / outputSize - 0.5 });
   const step = applyPose({ ...region, x: 0, y: 0 }, { x: 1 / outputSize, y: 0 });
@@ -23,8 +24,8 @@ export function sampleRegion(frame: Frame, region: Pose, outputSize: number): Fl
       const y = origin.y + column * step.y + row * step.x - 0.5;
       if (x < 0 || y < 0 || x > size - 1 || y > size - 1) continue;
 
-      const left = Math.floor(x);
-      const top = Math.floor(y);
+      const left = floor(x);
+      const top = floor(y);
       for (let channel = 0; channel < 3; channel++) {
         const upperIndex = (top * size + left) * 4 + channel;
         const lowerIndex = upperIndex + size * 4;

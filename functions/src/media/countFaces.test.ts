@@ -1,7 +1,6 @@
 import { composePhoto, readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
 
-
 import { countFaces } from './countFaces';
 
 test.each([
@@ -18,6 +17,12 @@ test('counts a small face in the background', async () => {
   const photo = await composePhoto('one-face', [{ left: 900, top: 120, size: 90 }]);
 
   expect(await countFaces(photo)).toBe(2);
+});
+
+test('does not count a face-like rocket nose beside a small face', async () => {
+  const photo = await composePhoto('no-face-rocket', [{ left: 20, top: 20, size: 130 }]);
+
+  expect(await countFaces(photo)).toBe(1);
 });
 
 test('counts a face that fills the photo once', async () => {

@@ -4,7 +4,6 @@ import { readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
-
 import { hasQrCode } from './hasQrCode';
 
 prepareZXingModule({

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
@@ -7,7 +6,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const MAX_SCAN_SIZE = 2160;
 
 // Without `wasmBinary`, zxing-wasm downloads the file. It is compiled on the first scan.
-const wasmPath = createRequire(__filename).resolve('zxing-wasm/reader/zxing_reader.wasm');
+const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer } });
 
 /** Returns whether the encoded `image` holds a readable QR code. Rejects if it cannot be decoded. */

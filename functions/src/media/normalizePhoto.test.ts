@@ -1,7 +1,6 @@
 import { readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
 
-
 import { normalizePhoto } from './normalizePhoto';
 
 function createImage(width, height, background = 'red') {

@@ -1,4 +1,3 @@
-
 import { FRAME_SIZE } from '@/domain/selfie/findFaces';
 import type { Frame } from '@/domain/selfie/sampleRegion';
 import sharp from 'sharp';
