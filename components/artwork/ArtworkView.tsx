@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Artwork } from '@/domain/artwork/schema';
 
 import { useBackdrop } from './BackdropShapes';
 import { DrawingLayers } from './DrawingLayers';
@@ -8,7 +9,6 @@ import { GifOverlay } from './GifOverlay';
 import { StickerImage } from './ItemImages';
 import { getPlacementStyle } from './placementStyle';
 
-import type { Artwork } from '@/domain/artwork/schema';
 
 interface ArtworkViewProps {
   artwork: Artwork;
@@ -19,7 +19,7 @@ interface ArtworkViewProps {
 }
 
 /** Draws a whole artwork, read-only. The caller gives it a label. */
-export function ArtworkView({ artwork, photoUri, size }: ArtworkViewProps): ReactElement {
+export function ArtworkView({ artwork, photoUri, size }: ArtworkViewProps): ReactNode {
   const backdrop = useBackdrop(artwork, photoUri);
   return (
     <View style={[styles.frame, { width: size, height: size }]}>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Image, Path } from 'react-native-svg';
 
 import { getBackgroundShapes } from '@/domain/artwork/backgrounds';
@@ -27,7 +27,7 @@ export function useBackdrop(
   );
 }
 
-export function BackdropShapes({ backdrop }: { backdrop: Backdrop }): ReactElement {
+export function BackdropShapes({ backdrop }: { backdrop: Backdrop }): ReactNode {
   if (backdrop.photoUri) {
     return (
       <Image

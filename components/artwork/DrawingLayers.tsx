@@ -1,14 +1,14 @@
 import { memo } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import type { Stroke } from '@/domain/artwork/schema';
 
 import { ArtworkSvg } from './ArtworkSvg';
 import { BackdropShapes } from './BackdropShapes';
 import type { Backdrop } from './BackdropShapes';
 import { StrokeShapes } from './StrokeShapes';
 
-import type { Stroke } from '@/domain/artwork/schema';
 
 /**
  * Android redraws a whole `<Svg>` on any change, and keeps a bitmap for each. This bounds both the
@@ -22,7 +22,7 @@ interface LayerProps {
 }
 
 export const StrokeLayer = memo(
-  function StrokeLayer({ strokes, backdrop }: LayerProps): ReactElement {
+  function StrokeLayer({ strokes, backdrop }: LayerProps): ReactNode {
     return (
       <ArtworkSvg>
         {strokes.map((stroke, index) => (
@@ -34,7 +34,7 @@ export const StrokeLayer = memo(
   (previous, next) => previous.backdrop === next.backdrop && shallowEqual(previous.strokes, next.strokes),
 );
 
-export const BackdropLayer = memo(function BackdropLayer({ backdrop }: { backdrop: Backdrop }): ReactElement {
+export const BackdropLayer = memo(function BackdropLayer({ backdrop }: { backdrop: Backdrop }): ReactNode {
   return (
     <ArtworkSvg>
       <BackdropShapes backdrop={backdrop} />
@@ -43,7 +43,7 @@ export const BackdropLayer = memo(function BackdropLayer({ backdrop }: { backdro
 });
 
 /** Draws the backdrop and the finished strokes over the whole of its square parent. */
-export function DrawingLayers({ strokes, backdrop }: LayerProps): ReactElement {
+export function DrawingLayers({ strokes, backdrop }: LayerProps): ReactNode {
   const layers = Array.from({ length: Math.ceil(strokes.length / STROKES_PER_LAYER) }, (_, index) =>
     strokes.slice(index * STROKES_PER_LAYER, (index + 1) * STROKES_PER_LAYER),
   );

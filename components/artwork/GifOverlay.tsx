@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { GifPlacement } from '@/domain/artwork/schema';
 
 import { GifImage } from './ItemImages';
 import { getPlacementStyle } from './placementStyle';
 
-import type { GifPlacement } from '@/domain/artwork/schema';
 
 /** Draws an artwork's animated GIFs over the whole of its square parent, and lets touches through. */
-export function GifOverlay({ placements }: { placements: GifPlacement[] }): ReactElement {
+export function GifOverlay({ placements }: { placements: GifPlacement[] }): ReactNode {
   return (
     <View style={styles.overlay}>
       {placements.map((placement, index) => (

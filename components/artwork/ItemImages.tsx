@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,7 +10,7 @@ import type { GifId } from '@/domain/gifs';
 import type { StickerId } from '@/domain/pictures';
 
 /** Fills its parent. It stays on its first frame when the system asks for reduced motion. */
-export function GifImage({ gifId }: { gifId: GifId }): ReactElement {
+export function GifImage({ gifId }: { gifId: GifId }): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Image
@@ -26,7 +26,7 @@ export function GifImage({ gifId }: { gifId: GifId }): ReactElement {
 }
 
 /** Fills its parent. It is decoded at full size, because a pinch enlarges it. */
-export function StickerImage({ stickerId }: { stickerId: StickerId }): ReactElement {
+export function StickerImage({ stickerId }: { stickerId: StickerId }): ReactNode {
   return (
     <Image
       source={PICTURE_SOURCES[stickerId]}

@@ -1,21 +1,18 @@
 import { memo, useId, useMemo } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ClipPath, Defs, G, Path, Pattern } from 'react-native-svg';
 
-import { BackdropShapes } from './BackdropShapes';
-import type { Backdrop } from './BackdropShapes';
 
 import { getStrokeShapes, GRAIN_TILE } from '@/domain/artwork/brushes';
 import type { Stroke } from '@/domain/artwork/schema';
 import { getPathAttributes } from '@/domain/artwork/shapes';
 import type { Shape } from '@/domain/artwork/shapes';
 
+import type { Backdrop } from './BackdropShapes';
+import { BackdropShapes } from './BackdropShapes';
 
 /** The shape's fields are separate props, so that `memo` skips the unchanged shapes of a growing stroke. */
-const ShapePath = memo(function ShapePath({
-  backdrop,
-  ...shape
-}: Shape & { backdrop: Backdrop }): ReactElement {
+const ShapePath = memo(function ShapePath({ backdrop, ...shape }: Shape & { backdrop: Backdrop }): ReactNode {
   const id = useId();
   if (shape.paint === 'solid') return <Path {...getPathAttributes(shape, shape.color)} />;
   if (shape.paint === 'grain') {
@@ -52,10 +49,7 @@ interface StrokeShapesProps {
   backdrop: Backdrop;
 }
 
-export const StrokeShapes = memo(function StrokeShapes({
-  stroke,
-  backdrop,
-}: StrokeShapesProps): ReactElement {
+export const StrokeShapes = memo(function StrokeShapes({ stroke, backdrop }: StrokeShapesProps): ReactNode {
   const shapes = useMemo(() => getStrokeShapes(stroke), [stroke]);
   return (
     <>
