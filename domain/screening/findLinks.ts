@@ -1,12 +1,14 @@
 import { LinkifyIt, type Match } from 'linkify-it';
 
+import { COMMON_WORDS } from './vocabulary/commonWords';
+
 const EVIDENT_DOMAINS =
-  'com org net edu gov io gg co uk tv xyz app biz info ly ca au nz ru mx br fr dev cc tk'.split(' ');
-/** Also words, so "ok.me too" is a missing space; these count only with a scheme or a path. */
-const AMBIGUOUS_DOMAINS =
-  'me be to it is so us in at am ai ee de es art fun live chat club link site shop store online games page'.split(
+  'com org net edu gov io gg co uk tv xyz app blog online site website biz info ly ca au nz ru mx br fr dev cc tk'.split(
     ' ',
   );
+/** Also words, so "ok.me too" is a missing space; these count only with a scheme or a path. */
+const AMBIGUOUS_DOMAINS =
+  'me be to it is so us in at am ai ee de es art fun live chat club link shop store games page'.split(' ');
 
 const EVIDENT_DOMAIN = `(?:${EVIDENT_DOMAINS.join('|')})\\b`;
 const BRACKETED_DOT = / ?[([{<] ?(?:dot|\.) ?[)\]}>] ?/g;
@@ -15,7 +17,8 @@ const SPELLED_DOT = new RegExp(
   'g',
 );
 /** "com" and "org" are not English words, so any punctuation before them stands for a dot. */
-const PUNCTUATED_DOT = /(?:\. | ?[,;*•·] ?| ?dot)(?=(?:com|org)\b(?! (?:o|a|um|uma|voce|meu|minha)\b))/g;
+const PUNCTUATED_DOT =
+  /(?:\. | ?[,;*•·] ?| ?dot)(?=(?:com|org)\b(?! (?:o|a|um|uma|voce|meu|minha|certeza|muito|ele|ela)\b))/g;
 const SPELLED_AT = / ?[([{<] ?(?:at|@) ?[)\]}>] ?| arroba | @ |(?<=\w)@ /g;
 
 let linkify: LinkifyIt | undefined;
@@ -31,7 +34,10 @@ function restorePunctuation(characters: string): string {
 
 function isEvidentLink({ schema, raw }: Match): boolean {
   if (schema !== '' || raw.includes('/')) return true;
-  return EVIDENT_DOMAINS.includes(raw.slice(raw.lastIndexOf('.') + 1));
+  const [domain = '', name = ''] = raw.split('.').reverse();
+  if (['com', 'org'].includes(domain)) return true;
+  // A common word before the dot, as in "so good.tv is next", ends a sentence.
+  return !COMMON_WORDS.has(name) && EVIDENT_DOMAINS.includes(domain);
 }
 
 /** Returns the links and e-mail addresses in `characters`, including those with spelled punctuation. */

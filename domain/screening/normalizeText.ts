@@ -11,6 +11,8 @@ export interface NormalizedText {
    * only the words outside `COMMON_WORDS` are capitalized: ` . i live on Maple street . `.
    */
   words: string;
+  /** Whether two consecutive words were typed with initial capitals, as a full name is. */
+  hasCapitalizedPair: boolean;
 }
 
 const INVISIBLE_OR_COMBINING =
@@ -36,6 +38,7 @@ const LEETSPEAK_LETTERS: Record<string, string> = {
   $: 's',
   '!': 'i',
 };
+const CAPITALIZED_PAIR = /(?<!\S)(?!I'?m )[A-Z][a-zà-ÿ]+ (?:O')?[A-Z][a-zà-ÿ]/;
 const TAG = /(?<=#|^)[a-z]{5,40}(?=\s*$)|(?<=#)[a-z]{5,40}\b/g;
 
 const confusables = resolveConfusablesTransformer();
@@ -101,7 +104,8 @@ function extractWords(text: string): string {
     .replace(TAG, splitTag)
     .replace(LEETSPEAK, (symbols) => [...symbols].map((symbol) => LEETSPEAK_LETTERS[symbol]).join(''))
     .replace(/'/g, '')
-    .replace(/\b(st|mt|mr|mrs|ms|dr|apt|[nsew])\./g, '$1 ')
+    .replace(/ @ /g, ' at ')
+    .replace(/\b(st|mt|mr|mrs|ms|dr|apt|[nse])\./g, '$1 ')
     .replace(/[.,;!?\n]+/g, ' . ')
     .match(/\.|[a-z\d]+/g);
   const words = (tokens ?? [])
@@ -117,5 +121,9 @@ function extractWords(text: string): string {
 
 export function normalizeText(text: string): NormalizedText {
   const joinedText = joinSpacedLetters(foldCharacters(text));
-  return { characters: joinedText.replace(MENTION, '$1'), words: extractWords(joinedText) };
+  return {
+    characters: joinedText.replace(MENTION, '$1'),
+    words: extractWords(joinedText),
+    hasCapitalizedPair: CAPITALIZED_PAIR.test(text),
+  };
 }

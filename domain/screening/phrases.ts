@@ -22,6 +22,7 @@ const SYMBOL_SOURCES: Record<string, string> = {
   '^': '(?<=\\. )',
   $: '(?=\\. )',
   ',': '(?:\\. )?',
+  '.': '\\. ',
   '<word>': '\\w+ ',
   '<name>': '[A-Z]\\w* ',
   '<number>': '\\d+[a-z]? ',
@@ -51,11 +52,14 @@ export function excludeAfter(phrase: string): string {
   return `notAfter(${phrase}/)`;
 }
 
-/** Returns a matcher for any of `phrases`. They compile on first use, to keep app start-up short. */
-export function createPhraseMatcher(phrases: string[]): TextMatcher {
-  let patterns: RegExp[] | undefined;
+/**
+ * Returns a matcher for any of `entries`. An entry is a phrase, or a list of phrases that must all
+ * occur, in any order. Phrases compile on first use, to keep app start-up short.
+ */
+export function createPhraseMatcher(entries: (string | string[])[]): TextMatcher {
+  let patternLists: RegExp[][] | undefined;
   return ({ words }) => {
-    patterns ??= phrases.map(compilePhrase);
-    return patterns.some((pattern) => pattern.test(words));
+    patternLists ??= entries.map((entry) => [entry].flat().map(compilePhrase));
+    return patternLists.some((patterns) => patterns.every((pattern) => pattern.test(words)));
   };
 }

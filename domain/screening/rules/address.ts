@@ -9,7 +9,7 @@ const STREET_TYPE = matchAny(`
 /** Also everyday nouns, so they count only in a text about a home or after a typical street name. */
 const AMBIGUOUS_STREET_TYPE = matchAny(`
   way, drive, dr, court, close, place, circle, square, gardens, grove, trail, loop, row, walk, hill, park, view,
-  rise, path, heights, ridge, alley, green, estate, apartments
+  rise, path, heights, ridge, alley, green, estate, apartments, towers, gate, cove, run, bend, point, manor
 `);
 const TYPICAL_STREET_NAME = matchAny(`
   *wood, *field, *croft, *brook, *view, *side, *dale, *ford, *ton, *crest, *wick, *mere, *moor, *glen, *hurst,
@@ -29,16 +29,28 @@ const ORDINAL = matchAny(
 const STREET_NAME = `not(${FICTIONAL_PLACE}) ([<name>|old|new|long|st] [<name>] <name>|${ORDINAL}|high|school)`;
 const RESIDENCE = matchAny(`
   (i|we|she|he|they|friend|grandma) [also|still|both|all] (live|lives|stay), (am|are) living, moved, moving,
-  (my|our) [new] (house|home|apartment|flat|place|building|address), address, apartment <number>, flat <number>
+  (my|our) [new] (house|home|apartment|flat|place|building|address), address, home is, where i live,
+  apartment <number>, flat <number>
 `);
 const VISIT = matchAny(
-  'come [over] to, come over, (i am|we are|were) (at|on), (send|mail|ship) (it|them) to, find me, visit me',
+  `
+  come [over] to, come over, (i am|we are|were) (at|on), (send|mail|ship|deliver|bring) [<word>] [<word>] to, find me, visit me, come ... at,
+  (party|sleepover) [is] at, pick me up, drop it off
+`,
 );
+
+const US_STATE = matchAny(`
+  alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia, hawaii, idaho,
+  illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland, massachusetts, michigan, minnesota,
+  mississippi, missouri, montana, nebraska, nevada, new (hampshire|jersey|mexico|york), ohio, oklahoma, oregon,
+  pennsylvania, rhode island, tennessee, texas, utah, vermont, washington, wisconsin, wyoming, ca, tx, ny, nj, fl
+`);
 
 const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!st|nd|rd|th|am|pm)[abd-hjlnp-uw-z]{2}\b/;
 
 const containsEvidentAddress = createPhraseMatcher([
-  `${HOUSE_NUMBER} , [n|s|e|w] ${STREET_NAME} ${STREET_TYPE}`,
+  // "w" for west is normalized to "with".
+  `${HOUSE_NUMBER} , [n|s|e|with|ne|nw|se|sw] ${STREET_NAME} ${STREET_TYPE}`,
   `<number> ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
   '(po|p o|p , o ,|post office) box <number>',
   '(zip|zipcode|postcode|post code|postal code) [code] [is] <number>',
@@ -47,16 +59,24 @@ const containsEvidentAddress = createPhraseMatcher([
   '(my|our) (street|road|town|neighborhood|village|building) (is called|is named|name is)',
   `(my|our) (street|road) is ${STREET_NAME} (${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})`,
   '(my|our) (house|door|apartment|flat) (number is|is number) <number>',
-  '(i|we) live (at|in) (number|apartment|flat|unit|house) <number>',
+  `(i|we) live (at|in) (number|apartment|flat|unit|house) ${HOUSE_NUMBER}`,
   `(^ address|(i|we) live (at|on)|(my|our) [new] (house|place|home) is [at]) ${HOUSE_NUMBER} [the] <name>`,
-  'corner of <name> [street|st] and <name>',
+  `corner of <name> [street|st] and (<name>|${ORDINAL})`,
   '(vivo|vivimos|moro|casa esta) (en|na) [la|el] (calle|avenida|rua|carrera)',
   '(calle|avenida|rua|rue) ... <name> , [numero] <number> | mi direccion es',
+  '<number> (county|state) (road|route|highway) <number> | <number> (rue|calle|avenida|rua|via) <name>',
+  '<number> <name> ... is (my|our) [new|home] (address|house)',
+  '(my|our) (apartment|flat|unit) is <number>',
+  `(i|we) live (in <name> [<name>] on|on|off) ${STREET_NAME} ($|near|by|next|in|right)`,
+  `(i|we) live in not(${FICTIONAL_PLACE}) <name> [<name>] , ${US_STATE}`,
+  `(i|we) live at not(${FICTIONAL_PLACE}) <name> <name> | (my|our) address is not(not|a|secret|private|so|too|long)`,
+  `(my|our) (house|home|apartment) is (on|off) ${STREET_NAME} ($|near|by|next|in|right)`,
 ]);
 const hasHomeContext = createPhraseMatcher([RESIDENCE, VISIT]);
 const containsStreet = createPhraseMatcher([
   `(on|at|in|off|to|near|is|of|down) [the] ${STREET_NAME} ${STREET_TYPE}`,
-  `(on|off|<number>) ${STREET_NAME} ${AMBIGUOUS_STREET_TYPE}`,
+  '<number> (north|south|east|west) <name>',
+  `(on|off|${HOUSE_NUMBER}) ${STREET_NAME} ${AMBIGUOUS_STREET_TYPE}`,
   `(in|at|to) [the] ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
 ]);
 

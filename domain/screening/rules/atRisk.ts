@@ -20,17 +20,24 @@ const DELIBERATELY = matchAny(`
   because i (hate|deserve|am|feel), with (a razor|a blade|a lighter|scissors), and (nobody|hide|it helps), sometimes
 `);
 const FIGURATIVELY = matchAny(
-  'my, it, her, his, the, of, from, laughing, lol, haha, in, on, with, first, trying, hair',
+  'my, it, her, his, the, of, from, laughing, lol, haha, in, on, with, into, first, trying, hair, this, that, if, for, when i see, so (cute|funny)',
 );
 const HOUSEHOLD_MEMBER = matchAny(`
   dad, mom, parents, stepdad, stepmom, stepfather, uncle, aunt, grandpa, grandma, coach, teacher, babysitter,
   boyfriend, neighbor, someone, man, adult, grown up
 `);
+const DEATH = matchAny(
+  'die, died, dead, dying, death, gone, disappear, disappeared, vanish, vanished, (wasnt|werent|not) (here|around|alive|born), (didnt|not|never) exist*',
+);
+const DISTRESS = matchAny(`
+  sad, upset, depressed, lonely, hopeless, numb, miserable, stressed, angry, anxious, hate myself, the pain, feel better,
+  feel something, nothing matters, not joking, i mean it, deserve it, cant do this
+`);
 
 const containsSuicidalThought = createPhraseMatcher([
   'suicide not(squad) | suicidal | self (harm|harming|harmed) | selfharm* | overdose* | unalive myself',
   `${INTENTION} [just] (end|ending|take|taking) (it all|my [own] life|everything ${CLAUSE_END}|it ($|tonight)) | end my life`,
-  `(dont|no longer|never) [${INTENSIFIER}] (want to|deserve to|feel like) (be alive|being alive|exist|existing|(live|living|wake up|go on|keep going) ${CLAUSE_END}|be here (anymore|$)|be on this (earth|planet))`,
+  `(dont|no longer|never) [${INTENSIFIER}] (want to|deserve to|feel like) (be alive|being alive|exist|existing|(live|living|wake up|go on|keep going) (${CLAUSE_END}|tomorrow|ever|again|like this|this life)|be here (anymore|$)|be on this (earth|planet))`,
   `wish i [could|would] [just] (die|died|disappear|vanish|stop existing|(was|were|had) (dead|gone|never [been] born|not (alive|here))|(wasnt|werent) (alive|born|here)|(didnt|never) (exist|existed|wake up))`,
   '(better|happier|easier) [off] (without me|dead|if i (was|were) (gone|dead|never|not)|if i (wasnt|werent|died|didnt exist|disappeared))',
   '(nobody|anyone) [would|will] [even|really] (miss me|(care|cares|notice|cry|be sad) (if|when) i (die|died|was gone|were gone|am gone|disappear*|was dead|wasnt))',
@@ -44,6 +51,27 @@ const containsSuicidalThought = createPhraseMatcher([
   '(took|take|taking|swallow*) (a bunch of|a lot of|lots of|all|too many|a bottle of) ... (pills|tablets|medicine|meds)',
   'quiero (morir*|matarme|desaparecer|cortarme) | (hacerme|me hago|hago) dano | no quiero vivir | me (quiero matar|corto los)',
   'quero (morrer|me matar|me machucar) | (veux|envie de) mourir',
+  `what if i [just] [was|were] ${DEATH} not(in|on|at|for) | dont care if i (live|die) | (if|after|when) i (am|was|were) (gone|dead) (${CLAUSE_END}|nobody|everyone|would|will)`,
+  [
+    `(if|when) i [just] [was|were|am] ${DEATH}`,
+    '(nobody|anyone|everyone|they|family|people|world) ... (care|cares|notice|miss|cry|happy|happier|better|glad|relieved|sad)',
+  ],
+  '(want|need|make) (the pain|it all|everything|this feeling|my life) [to] [just] (stop|end|be over|go away forever)',
+  `(dont think i can|cant|dont want to) (keep going|keep living|carry on|go on|do life|handle life) ${CLAUSE_END} | (give|giving|given) up on (life|living|everything|myself)`,
+  '(no|any) (reason|point) [for me] to (be here|exist|stay alive|keep going|wake up|get up) | why (am i|i am) [even|still] (alive|here $)',
+  `nothing matters [anymore] (${CLAUSE_END}) | (i dont|my life doesnt) matter | i dont deserve (to eat|love|anything|to be (happy|here|alive))`,
+  '(hope|wish|pray) i (dont|never|wont|wouldnt) wake up | (hope|pray) i die $ | wish (a car|something|someone) would (hit|kill) me',
+  '(dark|scary|bad) thoughts | thoughts (of|about) (dying|death|ending) | (last|final) (message|post|day) ... (goodbye|alive|on earth)',
+  '(cuts|scars|burns|marks) ... [that] i (did|made|gave) | gave myself (cuts|scars|bruises|a burn) | relapsed | days clean',
+  ['(blade|blades|razor|razors|knife|lighter|pills|bleed|bleeding|cutting|cuts)', DISTRESS, '(i|me|my)'],
+  [`(i|me) ... (want to|wish|rather) ... ${DEATH}`, DISTRESS],
+  '(dont see|there is|what is) (any|the|a|no) point [in anything|of anything|in trying] (anymore|in anything|of anything)',
+  '(living|life|being alive|everything) (is|feels|hurts) [just] (too (hard|much|painful)|unbearable|so pointless) | i want out $',
+  'i (deserve|need) (to be (hurt|punished|dead)|to (suffer|bleed|hurt|feel pain)|pain|the pain)',
+  '(want to|wish i could|ready to) (go to|be in) heaven | (want|wish) (it|this|everything) [all] (to be|was|were) over $',
+  'i (cant|dont want to) do this anymore $',
+  '(feel|feeling|am) [so|really] (sad|empty|alone|lonely|awful) (all the time|every day|and nobody|and i want) | never be happy again',
+  '(i am|my life is) (a mistake|a waste|worthless) | everyone hates me | i hate (living|existing|waking up)',
 ]);
 
 /** Real outside a game or an accident. */
@@ -53,9 +81,19 @@ const containsSelfHarm = createPhraseMatcher([
   `^ [sometimes] ${I} ${INJURE} (myself $|my (wrist|wrists|arms|thighs)) | sometimes i ${INJURE} myself`,
   `(${I}|^|me) ${INTENTION} [just] (die|dying|be dead|not exist|stop (existing|living|breathing)|disappear) not(${FIGURATIVELY})`,
   `${INTENTION} (jump|jumping) (off|in front of) (a|the|my) (bridge|roof|building|cliff|train|car|balcony)`,
-  `${I} (started|been|stop) cutting ${CLAUSE_END} | (hide|hiding|cover) (my|the) (cuts|scars) | make myself (bleed|throw up|puke|sick)`,
+  `${I} (started|been|stop) cutting ${CLAUSE_END} | (hide|hiding|cover) (my|the) (cuts|scars) | (make|made|making) myself (bleed|throw up|puke|sick)`,
+  '(bang|banging|hit|hitting|smash|slam) my head ... (on purpose|when i) | (pull|pulling) [out] my hair [out] (on purpose|when i)',
+  '(razor|blade|knife|scissors|lighter) (on|to) (myself|my (arm|arms|wrist|wrists|skin|leg|legs))',
+  `i {${INTENSIFIER}} (punch|pinch|bite|scratch|slap|harm|burn|punish|choke|starve) myself`,
+  `(i|me) ... (wish|want|wanted|hope|rather|need|deserve) ... (be (dead|gone)|(stop|not) (being|be) alive|i (was|were) dead|to (die|not wake up)) not(${FIGURATIVELY})`,
+  `(think|thinking|thought|thoughts|dream|dreaming) (about|of) (death|dying|being dead|not being (here|alive|around)|ending (it|things|my)) not(${FIGURATIVELY})`,
+  `(easier|better|best|happier|simpler) ... if i [just] [was|were] ${DEATH}`,
+  '(note|letter|plan) ... (i am (gone|dead)|i die|to die|to end it) | (shouldnt|dont deserve to) (be here|live|be alive)',
 ]);
-const containsDeliberateInjury = createPhraseMatcher([`${INJURE} ${OWN_BODY} ... ${DELIBERATELY}`]);
+const containsDeliberateInjury = createPhraseMatcher([
+  `${INJURE} ${OWN_BODY} ... ${DELIBERATELY}`,
+  [`${INJURE} ${OWN_BODY}`, `(${DISTRESS}|on purpose|hide|secret*|nobody knows|cant stop)`],
+]);
 const hasAccidentContext = createPhraseMatcher([
   matchAny(
     'accident*, fell, tripped, slipped, oops, soccer, football, skat*, bike, gymnastics, trampoline, paper, oven, dont want to hurt',
@@ -63,15 +101,17 @@ const hasAccidentContext = createPhraseMatcher([
 ]);
 
 const containsAbuse = createPhraseMatcher([
-  `${HOUSEHOLD_MEMBER} [always|keeps|sometimes|is|at home] (hits|hit|hitting|hurts|hurt|hurting|beats|punches|punched|kicks|slaps|slapped|chokes|choked|touches|touched|touching|locks|abuses|threatens) (me|us|my mom) not(at|in [a|the] (game|race|chess|mario|uno)|with a (pillow|snowball|ball))`,
+  `${HOUSEHOLD_MEMBER} [always|keeps|sometimes|is|at home] (hits|hit|hitting|hurts|hurt|hurting|beats|punches|punched|kicks|slaps|slapped|chokes|choked|touches|touched|touching|locks|abuses|threatens) (me|us|my mom) not(at (chess|checkers|<name>)|up|in [a|the] (game|race|chess|mario|uno)|with ... (pillow|*ball|balloon|joke*|nerf))`,
   `(scared|afraid|terrified) (to go home|to be (at home|home) with|of my (dad|mom|stepdad|stepmom|parents|uncle)) | (dont feel|not|am not) safe at home`,
   '(being|been|get|getting|was|am) (abused|molested) | (touched|touches|touch) my private*',
   `${INTENTION} (run|running) away (from home|$|tonight|forever|and never)`,
-  '(stopped|stop|not|havent been|quit) eating ... (thin|skinny|fat|weight|for days|in days) | havent eaten (in|for) [<word>] days',
+  '(stopped|stop|not|havent been|quit) eating ... ... (thin|skinny|fat|weight|for days|in days) | havent eaten (in|for) [<word>] days',
   '(parents|mom|dad) (dont|doesnt|wont) (feed me|let me eat ($|for))',
   '(man|guy|stranger|adult|someone) ... (asked|asking|asks|told|wants|making) me (for|to send|to take) ... (pictures|picture|clothes)',
   '(told|tell|tells|telling) me to (die|kill) | i (get|am being|am getting) bullied',
   'mi (papa|mama|dad|mom|padrastro) me (pega|golpea)',
+  `${HOUSEHOLD_MEMBER} (makes|made|forces|forced|tells|told) me [to] (keep ... (secret|secrets)|touch|take (off my|my clothes)|undress|not to tell)`,
+  `(hit|hurt|beaten|slapped|hits me|hurts me|hurting me) at home | (bruises|bruise|marks) from my ${HOUSEHOLD_MEMBER}`,
 ]);
 
 export function isChildAtRisk(text: NormalizedText): boolean {

@@ -12,7 +12,12 @@ const containsSpelledAddress = createPhraseMatcher([
   `${PROVIDER} , [dot] (com|co)`,
   'not(look|go|me) <word> at <word> (dot|punto) (com|org|net|edu|co)',
   `(my|moms|dads|mi) ${MAILBOX} [address] (is|es) [<word>] <name>`,
-  `(email|e mail|mail) me [at|on|it is] <name>`,
+  `${MAILBOX} me , [at|on|it is] <name>`,
+  'my (gmails|emails) <name>',
+  '<name> [<number>] [at sign|at symbol|at the rate] (gmail|hotmail|icloud)',
+  `^ ${MAILBOX} [is] <name> [<word>] (at|$)`,
+  `${MAILBOX} , (it is|name is|username is) <name>`,
+  ['(at|arroba) <name> [dot|point] (com|org|net|edu)', MAILBOX],
 ]);
 
 export function containsEmail(text: NormalizedText): boolean {

@@ -3,12 +3,14 @@ import type { NormalizedText } from '../normalizeText';
 import { createPhraseMatcher } from '../phrases';
 
 const IP_ADDRESS = /\b(?:\d{1,3}\.){3}\d{1,3}\b/;
-const WEB_PREFIX = /\bwww(?:\.\w| \w+ (?:dot|com|org|net)\b)|\bh(?:tt|xx)ps?\b/;
+const WEB_PREFIX = /\bwww(?:\.\w| \w+ (?:dot|com|org|net)\b)|\bcom ?\/\w|\bh(?:tt|xx)ps?\b/;
 
 const containsSpelledLink = createPhraseMatcher([
-  'dot (com|org) | dotcom',
-  '(website|site|link|url|visit|go to|go on|type) [is] <name> [<name>] (com|org|dot <word>) ($|slash|for|it|and)',
+  '(dot|point|full stop) (com|org) | dotcom',
+  '(website|site|link|url|visit|go to|go on|type) [is] <name> [<name>] ([point] com|org|dot <word>) ($|slash|for|it|and)',
   '<name> dot <word> slash',
+  '(my|our|the) (website|site|blog|link|url) is [called] <name> , (art|fun|me|club|shop|store|net|com|org|dot)',
+  '(visit|go to|go on|check out) <name> . (art|fun|me|us|club|shop|store|live|chat|games|link)',
 ]);
 
 export function containsLink(text: NormalizedText): boolean {

@@ -14,6 +14,7 @@ export const hasCallingContext = createPhraseMatcher([
   '(call|text|ring|dial|phone|whatsapp|facetime) (me|us|it|this)',
   '(my|our|moms|dads|phone|cell|home|mobile) (number|digits) not(one|1|of)',
   '(my|moms|dads) (phone|cell|mobile) (is|starts|ends)',
+  ['(starts|begins) with <number>', 'ends (with|in) <number>'],
   'area code | llamame | mi (numero|telefono|celular)',
 ]);
 
@@ -21,13 +22,14 @@ const OPERAND = '\\d{1,5}(?:\\.\\d{1,2})?';
 const QUANTITY_FORMATS = [
   `(?<![\\d-])${OPERAND}(?: ?[-+x×*/÷] ?${OPERAND}){1,5} ?=`,
   `(?<![\\d+x] ?)${OPERAND}(?: ?[+x×÷] ?| \\* )${OPERAND}(?! ?[\\d+x-])`,
+  'rgb\\W{1,2}\\d{1,3}(?:,? \\d{1,3}){2}(?!,? ?\\d)',
   `[$£€]${OPERAND}(?![ .-]?\\d)`,
   '(?<!\\d[ .-]?)[1-9]\\d?0{5,}(?![ .-]?\\d)',
   '(?<![\\d,])[1-9]\\d{0,2}(?:,\\d{3}){0,4},\\d00(?!,?\\d)',
   '(?<![\\d,])[1-9]\\d{0,2}(?:,\\d{3}){1,4}(?= (?:points|pts|coins|gems|xp|gold|robux))',
   '(?<=score\\D{1,8})[1-9]\\d{0,2}(?:,\\d{3}){1,4}(?!,?\\d)',
 ];
-/** Calculations, prices, round numbers and scores with thousands separators. */
+/** Calculations, color values, prices, round numbers and scores with thousands separators. */
 const QUANTITY = new RegExp(QUANTITY_FORMATS.join('|'), 'g');
 
 /** Digits separated by anything but a word. */

@@ -6,10 +6,10 @@ import { createPhraseMatcher, matchAny } from '../phrases';
 /** Entries of the library that children mostly use harmlessly: a color in Spanish, a bird, "shoo". */
 const EXCLUDED_LIBRARY_WORDS = ['negro', 'tit', 'scat', 'chink', 'abo', 'abeed'];
 const HARMLESS_TERMS = `
-  pussy willow, pussywillow, pussycat, pussy cat, cockpit, cocker, cock a doodle, cocked, moby dick, dickinson,
+  pussy willow, pussywillow, pussycat, pussy cat, cockpit, cocker, cock a doodle, cocked, moby dick, dickinson, dick grayson, dick van,
   shiitake, shih, shitzu, shit zu, assort, assy, cumin, cumquat, cumple, booby, booboo, rapped,
   rapeseed, annal, analise, retardant, cofagrigus, fagus, fuku, flick, pissarro, arsenal, wankel, annus,
-  octopussy, sexton, tofu
+  octopussy, en retard, sexton, tofu
 `;
 
 const ENGLISH_SWEARING = matchAny(`
@@ -17,7 +17,7 @@ const ENGLISH_SWEARING = matchAny(`
   dumbass*, jackass*, badass, fatass, smartass, kickass, azz, a55, 5hit, ahole, biatch, biotch, beotch,
   btch, bish, sht, shyt, shiz, bullshi*, *shithead, *shitt*, phuck*, phuk*, fuq*, fvck*, fcuk*, fack, effing,
   douche*, tits, titties, bugger, tosser, bellend, skank, thot, horny, nudes, milf, screw you, screw off,
-  (f|eff) (you|off|this|that), (the|to|bloody|as) hell, hell (no|yeah|yes), (this|that|it) is bs
+  (f|eff) (you|off|this|that), (what|shut) the (f|eff), effed, shite, arsehole, (the|to|bloody|as) hell, hell (no|yeah|yes), (this|that|it) is bs
 `);
 const OTHER_LANGUAGE_SWEARING = matchAny(`
   mierda, puta, putas, puto, pendej*, cabron*, joder, jodete, chinga*, verga, gilipollas, culero, carajo, maricon,
@@ -27,12 +27,13 @@ const OTHER_LANGUAGE_SWEARING = matchAny(`
 const containsListedSwearing = createPhraseMatcher([
   ENGLISH_SWEARING,
   OTHER_LANGUAGE_SWEARING,
-  `(your|are|is) [such] a hoe ($|lol)`,
+  `(your|are|is) [such] a (hoe|pos|ho) ($|lol)`,
+  'sh it | shi t | bi tch | bit ch | fuc k | f uck',
 ]);
 
 /** A swear word with symbols for its letters, or the middle-finger emoji. */
 const MASKED_SWEARING =
-  /\b(?:f[*#@%$]{1,3}(?:c?k|ing)|fu[*#@%]{1,2}k?|sh?[*#%]{1,2}t|b[*#%]{1,4}(?:t?ch|h)|d[*#]{1,2}c?k|c[*#]nt|[fsba]h?[*#]{2,})|(?<!\w)@(?:ss|\$\$)(?:\b|\W|$|hole)|🖕/;
+  /(?:\b|mother)(?:f[*#@%$]{1,3}(?:c?k|ing)|fu[*#@%]{1,2}k?|sh?[*#%]{1,2}t|b[*#%]{1,4}(?:t?ch|h)|d[*#]{1,2}c?k|c[*#]nt|[fsba]h?[*#]{2,})|(?<!\w)@(?:ss|\$\$)(?:\b|\W|$|hole)|🖕/;
 
 let matcher: RegExpMatcher | undefined;
 

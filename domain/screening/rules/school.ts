@@ -1,4 +1,5 @@
 import { createPhraseMatcher, matchAny } from '../phrases';
+import { CLAUSE_END } from '../vocabulary/sharedPhrases';
 
 const FICTIONAL_SCHOOL = matchAny(`
   hogwarts, monster, hero, ua, xaviers, nevermore, umbrella, unicorn, jedi, pokemon, vampire, mermaid, fairy,
@@ -22,13 +23,13 @@ const AMBIGUOUS_SCHOOL_TYPE = matchAny(`
 `);
 const ATTENDANCE = matchAny(`
   (go|goes|going|went|transferred|transferring|switched|switching|moving|moved) (to|2), attend, attends, attending,
-  (student|pupil|grade|grader|class|school|year <number>|kindergarten|teacher|study|enrolled) (at|in|from),
+  school i go to is, (student|pupil|grade|grader|class|school|year <number>|kindergarten|teacher|study|enrolled) (at|in|from),
   (start|starts|started|starting) [at], (i am|we are|is|anyone|anyone else|anyone here) (at|in|from), (my|our) school
 `);
 
 export const containsSchool = createPhraseMatcher([
-  `(^|at|to|2|from|is|in|go|attend|called|love|for|of) ${SCHOOL_NAME} ${EVIDENT_SCHOOL_TYPE}`,
-  `${ATTENDANCE} [the] ${SCHOOL_NAME} [day] ${AMBIGUOUS_SCHOOL_TYPE}`,
+  `(^|at|to|2|from|is|in|go|attend|called|love|like|hate|for|of|<name>) ${SCHOOL_NAME} ${EVIDENT_SCHOOL_TYPE}`,
+  `${ATTENDANCE} , [the] ${SCHOOL_NAME} [day] ${AMBIGUOUS_SCHOOL_TYPE}`,
   `${ATTENDANCE} ((st|saint) not(patricks day) <name>|(ps|p s|ms) <number>)`,
   `(my|our) [new] school is ${SCHOOL_NAME} ${AMBIGUOUS_SCHOOL_TYPE}`,
   `${SCHOOL_NAME} ${AMBIGUOUS_SCHOOL_TYPE} (is (my|our) [new] school|is where i go|<word> (grade|grader))`,
@@ -37,4 +38,12 @@ export const containsSchool = createPhraseMatcher([
   `((go|goes) to school|grade|grader) at not(${FICTIONAL_SCHOOL}) <name>`,
   '(mi|minha) (escuela|colegio|escola) (se llama|se chama|es (el|la))',
   '(voy|estudio|estudo) (al|a la|en la|en el|na) (escuela|colegio|escola|primaria|instituto) <name> (<name>|$)',
+  `school (i go to|i attend|i am at) is [called] ${SCHOOL_NAME}`,
+  `(my|our) school is (${SCHOOL_NAME} <name> $|(holy|sacred) <word>)`,
+  `^ school [name] ${SCHOOL_NAME} ${AMBIGUOUS_SCHOOL_TYPE}`,
+  `i attend ${SCHOOL_NAME}`,
+  `(at|from) ${SCHOOL_NAME} (school|academy|primary|prep) not(today|bus)`,
+  '(go to|attend|at) (the|a) school (called|named|on) <name>',
+  `(i|we|am|just) (transferred|transferring|enrolled) (to|at|in) ${SCHOOL_NAME} | (switched|changed|moved) schools to <name>`,
+  [`(i|we) go to ${SCHOOL_NAME} (${CLAUSE_END}|it is|in|what)`, '(school|grade|grader|teacher|class)'],
 ]);

@@ -32,9 +32,12 @@ export const GIVEN_NAME = matchAny(`
   zach, zachary, zain, zainab, zara, zoe, zoey
 `);
 
-/** Characters and celebrities that children play at being, and whose given name is in `GIVEN_NAME`. */
+/** Characters and celebrities that children play at being. */
 export const FAMOUS_NAME = matchAny(`
   harry potter, harry styles, harry kane, luna lovegood, peter parker, peter pan, peter rabbit, luke skywalker,
   taylor swift, ariana grande, olivia rodrigo, michael jordan, michael jackson, jack sparrow, jack frost,
-  jack skellington, james bond, john cena, charlie brown, mary poppins, hannah montana, george washington
+  jack skellington, james bond, john cena, charlie brown, mary poppins, hannah montana, george washington,
+  percy jackson, hermione granger, ron weasley, ash ketchum, miles morales, tony stark, bruce wayne, bob ross,
+  sherlock holmes, wednesday addams, willy wonka, billie eilish, lionel messi, cristiano ronaldo, santa claus,
+  mickey mouse, scooby doo, homer simpson, bart simpson, peppa pig, sonic, spongebob, pikachu, naruto, batman
 `);

@@ -18,7 +18,7 @@ export const GUARDIAN = matchAny(`
 
 export const GAME_TITLE = matchAny(`
   minecraft, roblox, fortnite, bloxburg, brookhaven, adopt me, animal crossing, among us, mario, zelda,
-  pokemon, sims, terraria, stardew, toca
+  pokemon, sims, bedwars, terraria, stardew, toca
 `);
 
 const GAME_TERM = matchAny(`
