@@ -1,5 +1,4 @@
 import type { PictureId } from '../pictures';
-
 import type { EngineId } from './schema';
 
 export type GameKind = 'puzzle' | 'arcade';

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { pictureIdSchema, type PictureId } from '../pictures';
 import { topicIdSchema } from '../topics';
-
 import { WORD_GRID_SIZE } from './engines';
 
 function createIntegerSchema(min: number, max: number): z.ZodNumber {

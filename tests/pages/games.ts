@@ -1,0 +1,71 @@
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
+
+export type GameRoot = FrameLocator | Locator;
+
+const POINTS_PER_BUBBLE = 10;
+const COUNTDOWN_MILLISECONDS = 2500;
+const ENDING_MILLISECONDS = 2000;
+const STEP_MILLISECONDS = 250;
+
+export function getScoreLocator(root: GameRoot): Locator {
+  return root.getByRole('group', { name: 'Score' });
+}
+
+export async function getRemainingSeconds(root: GameRoot): Promise<number> {
+  const [minutes = 0, seconds = 0] = (await root.getByRole('timer').innerText()).split(':').map(Number);
+  return minutes * 60 + seconds;
+}
+
+/** Stops the installed clock. `pauseAt` rejects a time that has passed, so it aims a little ahead. */
+export async function pauseClock(page: Page): Promise<void> {
+  await expect(async () => {
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  }).toPass();
+}
+
+export async function skipCountdown(page: Page): Promise<void> {
+  await page.clock.fastForward(COUNTDOWN_MILLISECONDS);
+}
+
+export async function skipEnding(page: Page): Promise<void> {
+  await page.clock.fastForward(ENDING_MILLISECONDS);
+}
+
+export async function runOutTimer(page: Page, root: GameRoot): Promise<void> {
+  await page.clock.fastForward((await getRemainingSeconds(root)) * 1000 + STEP_MILLISECONDS);
+  await skipEnding(page);
+}
+
+/** Clicks a matching bubble whose center is well inside the field, and returns whether there was one. */
+export async function popMatchingBubble(page: Page, root: GameRoot): Promise<boolean> {
+  const targetName = await root.getByRole('status').getByRole('img').getAttribute('alt');
+  const field = await root.locator('.scene').boundingBox();
+  for (const bubble of await root.getByRole('button', { name: `${targetName} bubble`, exact: true }).all()) {
+    const box = await bubble.boundingBox();
+    if (field && box && box.y > field.y && box.y + box.height < field.y + field.height) {
+      await page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+      return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * Plays a started Bubble Pop to exactly `targetScore`, then lets its timer run out, so that the page
+ * sends `finished`. Call `page.clock.install()` before the game's page loads. The clock is running
+ * again on return, up to a minute ahead.
+ */
+export async function playBubblePop(page: Page, root: GameRoot, targetScore: number): Promise<void> {
+  await expect(getScoreLocator(root)).toHaveText('0');
+  await pauseClock(page);
+  await skipCountdown(page);
+  for (let score = POINTS_PER_BUBBLE; score <= targetScore; score += POINTS_PER_BUBBLE) {
+    while (!(await popMatchingBubble(page, root))) {
+      expect(await getRemainingSeconds(root), `seconds left to reach ${score}`).toBeGreaterThan(0);
+      await page.clock.runFor(STEP_MILLISECONDS);
+    }
+    await expect(getScoreLocator(root)).toHaveText(String(score));
+  }
+  await runOutTimer(page, root);
+  await page.clock.resume();
+}

@@ -1,0 +1,2 @@
+// esbuild bundles the stylesheets that a page imports.
+declare module '*.css';
