@@ -1,4 +1,4 @@
-import type { Face, FaceDetector } from './faceDetector';
+import type { Detection, Face, FaceDetector } from './faceDetector';
 import { getDistance, type Pose } from './geometry';
 import type { Frame } from './sampleRegion';
 
@@ -17,43 +17,58 @@ const TILES: Pose[] = TILE_CENTERS.flatMap((y) =>
   TILE_CENTERS.map((x) => ({ x, y, scale: 0.4 * FRAME_SIZE, angle: 0 })),
 );
 
-/** Each additional pass is another chance of a false positive, so those need a higher box score. */
+/** Each pass beyond the whole frame is another chance of a false positive, so those need more. */
+const MIN_SCORES = {
+  wholeFrame: { boxScore: 0.5, faceScore: 0.9 },
+  additionalPass: { boxScore: 0.7, faceScore: 0.9 },
+  closeUp: { boxScore: 0.65, faceScore: 0.99 },
+};
+
 const PASSES = [
-  { region: WHOLE_FRAME, minBoxScore: 0.5 },
-  ...TILES.map((region) => ({ region, minBoxScore: 0.7 })),
-  ...QUARTER_TURNS.map((angle) => ({ region: { ...WHOLE_FRAME, angle }, minBoxScore: 0.7 })),
+  { region: WHOLE_FRAME, minScores: MIN_SCORES.wholeFrame },
+  ...TILES.map((region) => ({ region, minScores: MIN_SCORES.additionalPass })),
+  ...QUARTER_TURNS.map((angle) => ({
+    region: { ...WHOLE_FRAME, angle },
+    minScores: MIN_SCORES.additionalPass,
+  })),
 ];
-const MIN_FACE_SCORE = 0.9;
 
-/** `scale` is the region's side in face heights. `maxCount` bounds the time that a busy photo takes. */
-const CLOSE_UP = { scale: 2.5, minBoxScore: 0.65, maxCount: 3 };
+/** The side of a close-up region, in face heights. */
+const CLOSE_UP_SCALE = 2.5;
 
-function isSameFace(first: Face, second: Face): boolean {
+/** Bounds the time that a busy photo takes. */
+const MAX_CLOSE_UP_COUNT = 3;
+
+function isSameFace(first: Detection, second: Detection): boolean {
   return getDistance(first.bounds, second.bounds) < Math.max(first.bounds.scale, second.bounds.scale) / 2;
 }
 
-function isNewFace(face: Face, knownFaces: Face[]): boolean {
-  return !knownFaces.some((knownFace) => isSameFace(knownFace, face));
+function isNewFace(detection: Detection, knownFaces: Face[]): boolean {
+  return !knownFaces.some((knownFace) => isSameFace(knownFace, detection));
 }
 
-function isConfident(face: Face, minBoxScore: number): boolean {
-  return face.boxScore >= minBoxScore && face.faceScore >= MIN_FACE_SCORE;
+function isFace(detection: Detection, minScores: { boxScore: number; faceScore: number }): detection is Face {
+  const { boxScore, faceScore, landmarks } = detection;
+  return landmarks !== null && boxScore >= minScores.boxScore && faceScore >= minScores.faceScore;
 }
 
-function sortByScore(faces: Face[]): Face[] {
-  return [...faces].sort((a, b) => b.boxScore * b.faceScore - a.boxScore * a.faceScore);
+function compareByScore(first: Detection, second: Detection): number {
+  return second.boxScore + second.faceScore - (first.boxScore + first.faceScore);
 }
 
-/** Detects `face` again, centered, enlarged and upright, or rotated from upright by `turn` radians. */
+/** Detects `target` again, centered, enlarged and upright, or rotated from upright by `turn` radians. */
 async function detectCloseUp(
   frame: Frame,
-  face: Face,
+  target: Detection,
   detectRegion: FaceDetector,
   turn = 0,
 ): Promise<Face[]> {
-  const { bounds } = face;
-  const region = { ...bounds, scale: bounds.scale * CLOSE_UP.scale, angle: bounds.angle + turn };
-  return (await detectRegion(frame, region)).filter((candidate) => isSameFace(candidate, face));
+  const { bounds } = target;
+  const region = { ...bounds, scale: bounds.scale * CLOSE_UP_SCALE, angle: bounds.angle + turn };
+  const detections = await detectRegion(frame, region);
+  return detections
+    .filter((detection) => isFace(detection, MIN_SCORES.wholeFrame))
+    .filter((face) => isSameFace(face, target));
 }
 
 /**
@@ -62,22 +77,23 @@ async function detectCloseUp(
  */
 export async function findFaces(frame: Frame, detectRegion: FaceDetector): Promise<Face[]> {
   const faces: Face[] = [];
-  let candidates: Face[] = [];
+  const candidates: Detection[] = [];
 
-  for (const { region, minBoxScore } of PASSES) {
-    for (const face of await detectRegion(frame, region)) {
-      if (!isConfident(face, minBoxScore)) candidates.push(face);
-      else if (isNewFace(face, faces)) faces.push(face);
+  for (const { region, minScores } of PASSES) {
+    for (const detection of await detectRegion(frame, region)) {
+      if (!isNewFace(detection, faces)) continue;
+      if (isFace(detection, minScores)) faces.push(detection);
+      // Low scores in a rotated pass are mostly objects that resemble a face.
+      else if (region.angle === 0) candidates.push(detection);
       if (faces.length === MAX_FACE_COUNT) return faces;
     }
   }
 
-  for (let count = 0; count < CLOSE_UP.maxCount && faces.length < MAX_FACE_COUNT; count++) {
-    const [candidate, ...otherCandidates] = sortByScore(candidates.filter((face) => isNewFace(face, faces)));
-    if (!candidate) break;
-    candidates = otherCandidates;
+  const newCandidates = candidates.filter((candidate) => isNewFace(candidate, faces));
+  for (const candidate of newCandidates.sort(compareByScore).slice(0, MAX_CLOSE_UP_COUNT)) {
     const [face] = await detectCloseUp(frame, candidate, detectRegion);
-    if (face && isConfident(face, CLOSE_UP.minBoxScore) && isNewFace(face, faces)) faces.push(face);
+    if (face && isFace(face, MIN_SCORES.closeUp) && isNewFace(face, faces)) faces.push(face);
+    if (faces.length === MAX_FACE_COUNT) break;
   }
   return faces;
 }
@@ -92,7 +108,7 @@ export async function refineFace(frame: Frame, face: Face, detectRegion: FaceDet
   for (const turn of [0, ...QUARTER_TURNS]) {
     candidates.push(...(await detectCloseUp(frame, face, detectRegion, turn)));
   }
-  const [bestFace = face] = sortByScore(candidates);
+  const [bestFace = face] = candidates.sort(compareByScore);
   const [uprightFace = bestFace] = await detectCloseUp(frame, bestFace, detectRegion);
   return uprightFace;
 }

@@ -147,8 +147,8 @@ test('reports an unreadable photo', async ({ page }) => {
   expect(await stage.setPhoto(Buffer.from('not a photo'))).toEqual({ type: 'failed', request: 'setPhoto' });
 });
 
-test('offers a manually positioned filter when detection cannot run', async ({ page }) => {
-  const stage = await openStage(page, CONTENT_SECURITY_POLICY.replace('connect-src data: blob:', ''));
+test('offers a manually positioned filter when WebAssembly is unavailable', async ({ page }) => {
+  const stage = await openStage(page, CONTENT_SECURITY_POLICY.replace("'wasm-unsafe-eval'", ''));
 
   const { faceCount } = await stage.setPhoto(readPhoto('one-face'));
 

@@ -2,6 +2,7 @@ import { composePhoto, readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
 
 import { countFaces } from './countFaces';
+import { normalizePhoto } from './normalizePhoto';
 
 test.each([
   ['no-face-coffee', 0],
@@ -12,6 +13,13 @@ test.each([
 ])('%s.jpg has a face count of %i', async (photoName, expectedCount) => {
   expect(await countFaces(readPhoto(photoName))).toBe(expectedCount);
 });
+
+test.each(['no-face-coffee', 'no-face-rocket'])(
+  'finds no face in %s.jpg cropped to a square',
+  async (photoName) => {
+    expect(await countFaces(await normalizePhoto(readPhoto(photoName)))).toBe(0);
+  },
+);
 
 test('counts a small face in the background', async () => {
   const photo = await composePhoto('one-face', [{ left: 900, top: 120, size: 90 }]);
