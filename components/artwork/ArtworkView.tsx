@@ -9,7 +9,6 @@ import { GifOverlay } from './GifOverlay';
 import { StickerImage } from './ItemImages';
 import { getPlacementStyle } from './placementStyle';
 
-
 interface ArtworkViewProps {
   artwork: Artwork;
   /** Shown only while `artwork.hasPhoto` is true. */

@@ -9,7 +9,6 @@ import { BackdropShapes } from './BackdropShapes';
 import type { Backdrop } from './BackdropShapes';
 import { StrokeShapes } from './StrokeShapes';
 
-
 /**
  * Android redraws a whole `<Svg>` on any change, and keeps a bitmap for each. This bounds both the
  * strokes that an edit redraws and the number of bitmaps.

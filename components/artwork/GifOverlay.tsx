@@ -6,7 +6,6 @@ import type { GifPlacement } from '@/domain/artwork/schema';
 import { GifImage } from './ItemImages';
 import { getPlacementStyle } from './placementStyle';
 
-
 /** Draws an artwork's animated GIFs over the whole of its square parent, and lets touches through. */
 export function GifOverlay({ placements }: { placements: GifPlacement[] }): ReactNode {
   return (

@@ -2,7 +2,6 @@ import { memo, useId, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { ClipPath, Defs, G, Path, Pattern } from 'react-native-svg';
 
-
 import { getStrokeShapes, GRAIN_TILE } from '@/domain/artwork/brushes';
 import type { Stroke } from '@/domain/artwork/schema';
 import { getPathAttributes } from '@/domain/artwork/shapes';

@@ -34,6 +34,15 @@ function createHeartPath({ x, y }: Point): string {
   return `M${x} ${y + 24}c-48 -30 -20 -62 0 -37c20 -25 48 7 0 37Z`;
 }
 
+function createSprinklePath({ x, y }: Point): string {
+  const angle = x * 7 + y * 13;
+  const offset = { x: 14 * Math.cos(angle), y: 14 * Math.sin(angle) };
+  return createPolylinePath([
+    { x: x - offset.x, y: y - offset.y },
+    { x: x + offset.x, y: y + offset.y },
+  ]);
+}
+
 const PATTERN_GEOMETRY: Record<PatternId, Pick<Shape, 'path' | 'strokeWidth'>> = {
   dots: { path: repeatMotif(90, (center) => createCirclePath(center, 12)), strokeWidth: 0 },
   grid: {
@@ -52,6 +61,7 @@ const PATTERN_GEOMETRY: Record<PatternId, Pick<Shape, 'path' | 'strokeWidth'>> =
   },
   stars: { path: repeatMotif(135, createStarPath), strokeWidth: 0 },
   hearts: { path: repeatMotif(135, createHeartPath), strokeWidth: 0 },
+  sprinkles: { path: repeatMotif(90, createSprinklePath), strokeWidth: 12 },
 };
 
 /** Returns the shapes of the background; the pattern is a shade of the background's own color. */

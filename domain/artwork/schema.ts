@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { gifIdSchema } from '../gifs';
 import { stickerIdSchema } from '../pictures';
-
 import { ARTWORK_LIMITS, ARTWORK_SIZE } from './limits';
 import { getInkRatio } from './usage';
 
@@ -28,6 +27,7 @@ export const PATTERN_IDS = [
   'waves',
   'stars',
   'hearts',
+  'sprinkles',
 ] as const;
 
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {

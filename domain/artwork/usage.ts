@@ -8,7 +8,7 @@ const PATH_LENGTH_WEIGHTS: Record<ToolId, number> = {
   brush: 1,
   marker: 1,
   crayon: 2,
-  glow: 3,
+  glow: 5,
   rainbow: 1.5,
   spray: 4,
   fill: 1,

@@ -20,7 +20,8 @@ import { PaperSheet } from './PaperSheet';
 import { SizePreview } from './SizePreview';
 import { type SaveStatus, STATUS_LINE_HEIGHT, StatusLine } from './StatusLine';
 import { StickerSheet } from './StickerSheet';
-import { type SheetName, ToolPanel } from './ToolPanel';
+import { getToolLayout, type SheetName, ToolPanel } from './ToolPanel';
+import type { ToolLayout } from './ToolPicker';
 import { useArtworkHistory } from './useArtworkHistory';
 import { useBrush } from './useBrush';
 
@@ -55,13 +56,14 @@ export function ArtworkEditor({
   onPickPhoto,
 }: ArtworkEditorProps): ReactNode {
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top;
+  const insets = useSafeAreaInsets();
   const playPop = useFeedback('pop');
   const history = useArtworkHistory(initialArtwork, onChange);
   const { artwork, applyEdit } = history;
   const controls = useBrush();
   const backdrop = useBackdrop(artwork, photoUri);
   const [canvasSize, setCanvasSize] = useState(0);
+  const [toolLayout, setToolLayout] = useState<ToolLayout>('grid');
   const [selectedKey, setSelectedKey] = useState<ItemKey | null>(null);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [packId, setPackId] = useState<StickerPackId>('animals');
@@ -91,7 +93,12 @@ export function ArtworkEditor({
   };
 
   return (
-    <View style={[styles.screen, { paddingTop: topInset }]}>
+    <View
+      style={[styles.screen, { paddingTop: insets.top }]}
+      onLayout={({ nativeEvent }) =>
+        setToolLayout(getToolLayout(nativeEvent.layout, insets.top + insets.bottom))
+      }
+    >
       <EditorHeader
         history={history}
         nextLabel={nextLabel}
@@ -123,6 +130,7 @@ export function ArtworkEditor({
       </View>
       <ToolPanel
         controls={controls}
+        layout={toolLayout}
         hasPaperButton={!isPhotoLocked}
         onSizingChange={setIsSizing}
         onOpenSheet={openSheet}

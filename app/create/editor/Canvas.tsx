@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { Path } from 'react-native-svg';
 
 import { ArtworkSvg } from '@/components/artwork/ArtworkSvg';
 import type { Backdrop } from '@/components/artwork/BackdropShapes';
-import { DrawingLayers, StrokeLayer } from '@/components/artwork/DrawingLayers';
+import { DrawingLayers } from '@/components/artwork/DrawingLayers';
 import { RADIUS } from '@/constants/theme';
 import { createStyles, useColors } from '@/context/ThemeContext';
 import {
@@ -24,6 +24,7 @@ import { CanvasItem } from './CanvasItem';
 import { CanvasTouchController } from './CanvasTouchController';
 import { createCanvasGesture } from './createCanvasGesture';
 import { showOutOfInkNotice } from './limitNotices';
+import { LiveStroke } from './LiveStroke';
 import { SelectionControls } from './SelectionControls';
 import type { ApplyEdit } from './useArtworkHistory';
 
@@ -36,17 +37,6 @@ interface CanvasProps {
   selectedKey: ItemKey | null;
   onSelect: (key: ItemKey | null) => void;
   applyEdit: ApplyEdit;
-}
-
-function LiveStroke({
-  controller,
-  backdrop,
-}: {
-  controller: CanvasTouchController;
-  backdrop: Backdrop;
-}): ReactNode {
-  const strokes = useSyncExternalStore(controller.subscribe, controller.getLiveStrokes);
-  return <StrokeLayer strokes={strokes} backdrop={backdrop} />;
 }
 
 function MirrorGuide(): ReactNode {

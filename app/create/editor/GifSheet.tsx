@@ -16,7 +16,7 @@ interface GifSheetProps {
 export function GifSheet({ onSelect, onClose }: GifSheetProps): ReactNode {
   return (
     <Sheet isVisible title="GIFs" onClose={onClose}>
-      <AppText color="textSecondary">They keep moving when you share your picture!</AppText>
+      <AppText color="textSecondary">They keep moving in your post!</AppText>
       <TileGrid
         minTileSize={80}
         padding={SPACING.xs}

@@ -24,6 +24,7 @@ const PATTERN_LABELS: Record<PatternId, string> = {
   waves: 'Waves',
   stars: 'Stars',
   hearts: 'Hearts',
+  sprinkles: 'Sprinkles',
 };
 
 interface PaperSheetProps {
@@ -71,7 +72,7 @@ export function PaperSheet({ artwork, applyEdit, onPickPhoto, onClose }: PaperSh
       />
       <AppText variant="bodyStrong">Pattern</AppText>
       <TileGrid
-        minTileSize={48}
+        minTileSize={52}
         padding={3}
         tiles={[undefined, ...PATTERN_IDS].map((pattern) => ({
           label: pattern ? PATTERN_LABELS[pattern] : 'Plain',
@@ -103,5 +104,5 @@ export function PaperSheet({ artwork, applyEdit, onPickPhoto, onClose }: PaperSh
 
 const styles = StyleSheet.create({
   /** The tile shows a corner of the paper, in which the pattern is large enough to recognize. */
-  enlargedSample: { position: 'absolute', width: '350%', height: '350%' },
+  enlargedSample: { position: 'absolute', width: '480%', height: '480%' },
 });

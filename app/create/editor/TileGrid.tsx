@@ -6,6 +6,8 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 
 const GAP = SPACING.sm;
+/** A sheet's content on a common phone; it applies until the grid is measured. */
+const TYPICAL_WIDTH = 350;
 
 export interface Tile {
   label: string;
@@ -25,7 +27,7 @@ interface TileGridProps {
 /** Square tiles, in as many columns as fit. */
 export function TileGrid({ tiles, minTileSize, padding = SPACING.sm }: TileGridProps): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(minTileSize);
+  const [width, setWidth] = useState(TYPICAL_WIDTH);
   const columnCount = Math.max(1, Math.floor((width + GAP) / (minTileSize + GAP)));
   const size = Math.floor((width + GAP) / columnCount) - GAP;
   return (

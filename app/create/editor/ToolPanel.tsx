@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -31,37 +31,38 @@ const SHEET_BUTTONS = [
 
 interface ToolPanelProps {
   controls: BrushControls;
+  layout: ToolLayout;
   hasPaperButton: boolean;
   onSizingChange: (isSizing: boolean) => void;
   onOpenSheet: (sheetName: SheetName) => void;
 }
 
-function useToolLayout(): ToolLayout {
-  const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+/** `screen` is the editor's frame, and `verticalInset` the sum of its top and bottom safe areas. */
+export function getToolLayout({ width, height }: LayoutRectangle, verticalInset: number): ToolLayout {
   if (width >= MIN_WIDTH_FOR_ROW) return 'row';
-  return height - top - bottom - width >= GRID_CHROME_HEIGHT ? 'grid' : 'scroll';
+  return height - verticalInset - width >= GRID_CHROME_HEIGHT ? 'grid' : 'scroll';
 }
 
 export function ToolPanel({
   controls,
+  layout,
   hasPaperButton,
   onSizingChange,
   onOpenSheet,
 }: ToolPanelProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const layout = useToolLayout();
   const bottomInset = useSafeAreaInsets().bottom;
   const { tool, color, size } = controls.brush;
+  const isCompact = layout === 'scroll';
   const activeColor = usesColor(tool) ? color : null;
 
   return (
     <View
       style={[
         styles.panel,
-        layout === 'scroll' && styles.compact,
-        { paddingBottom: Math.max(bottomInset, SPACING.sm) },
+        isCompact && styles.compact,
+        { paddingBottom: Math.max(bottomInset, isCompact ? SPACING.sm : SPACING.lg) },
       ]}
     >
       <ToolPicker controls={controls} layout={layout} />

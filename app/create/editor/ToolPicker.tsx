@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
@@ -18,6 +18,8 @@ export type ToolLayout = 'grid' | 'row' | 'scroll';
 
 const PICTURE_SIZE = 30;
 const MAX_LABEL_SCALE = 1.15;
+/** With the eraser. The cut-off tile shows that the row scrolls. */
+const VISIBLE_TILE_COUNT = 5.65;
 
 /** The picture set has no marker, so `MarkerPicture` draws one. */
 const TOOLS: Record<ToolId, { label: string; pictureId?: PictureId }> = {
@@ -82,7 +84,9 @@ function ToolTile({ label, pictureId, role, isSelected, style, onPress }: ToolTi
 
 export function ToolPicker({ controls, layout }: { controls: BrushControls; layout: ToolLayout }): ReactNode {
   const styles = useStyles();
-  const tileStyle = { grid: styles.gridTile, row: styles.rowTile, scroll: styles.scrollTile }[layout];
+  const [width, setWidth] = useState(0);
+  const scrollTile = { minWidth: width / VISIBLE_TILE_COUNT };
+  const tileStyle = { grid: styles.gridTile, row: styles.rowTile, scroll: scrollTile }[layout];
   const renderTool = (tool: ToolId): ReactNode => (
     <ToolTile
       key={tool}
@@ -108,7 +112,10 @@ export function ToolPicker({ controls, layout }: { controls: BrushControls; layo
   );
 
   return (
-    <View style={[styles.tools, layout === 'grid' && styles.grid]}>
+    <View
+      style={[styles.tools, layout === 'grid' && styles.grid]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {layout === 'scroll' ? (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
           {paintTiles}
@@ -135,7 +142,6 @@ const useStyles = createStyles((colors) => ({
   },
   gridTile: { width: '20%' },
   rowTile: { flex: 1 },
-  scrollTile: { minWidth: 52, paddingHorizontal: 2 },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
   switchedOn: { backgroundColor: colors.violet, borderColor: colors.secondary },
 }));
