@@ -11,6 +11,8 @@ export interface NormalizedText {
    * only the words outside `COMMON_WORDS` are capitalized: ` . i live on Maple street . `.
    */
   words: string;
+  /** The distinct tokens of `words`, in lower case. */
+  uniqueTokens: string[];
   /** Whether two consecutive words were typed with initial capitals, as a full name is. */
   hasCapitalizedPair: boolean;
 }
@@ -72,8 +74,8 @@ function joinSpacedLetters(text: string): string {
   return text.replace(SPACED_LETTERS, (letters) => letters.replace(/[^a-z]/g, ''));
 }
 
-/** Splits a tag into the fewest known words, or returns it whole if there is no such split. */
-function splitTag(tag: string): string {
+/** Returns `tag` and, if known words cover all of it, its split into the fewest such words. */
+function expandTag(tag: string): string {
   const prefixSplits: (string[] | undefined)[] = [[]];
   for (let end = 1; end <= tag.length; end++) {
     for (let start = 0; start < end; start++) {
@@ -83,7 +85,8 @@ function splitTag(tag: string): string {
       if (prefix.length + 1 < (prefixSplits[end]?.length ?? Infinity)) prefixSplits[end] = [...prefix, word];
     }
   }
-  return prefixSplits[tag.length]?.join(' ') ?? tag;
+  const words = prefixSplits[tag.length];
+  return words ? `${tag}. ${words.join(' ')}.` : tag;
 }
 
 /** Shortens "stuuupid" to "stupid" and "foooool" to "fool". */
@@ -101,7 +104,7 @@ function markUncommonWord(word: string): string {
 function extractWords(text: string): string {
   const tokens = text
     .replace(MENTION, ' mention ')
-    .replace(TAG, splitTag)
+    .replace(TAG, expandTag)
     .replace(LEETSPEAK, (symbols) => [...symbols].map((symbol) => LEETSPEAK_LETTERS[symbol]).join(''))
     .replace(/'/g, '')
     .replace(/ @ /g, ' at ')
@@ -116,14 +119,16 @@ function extractWords(text: string): string {
     .replace(/\b(my|your) self\b/g, '$1self')
     .replace(/\bno one\b/g, 'nobody')
     .replace(/\bany (more|one|body)\b/g, 'any$1');
-  return ` . ${words.split(' ').map(markUncommonWord).join(' ')} . `;
+  return ` ${['.', ...(words.match(/\S+/g) ?? []).map(markUncommonWord), '.'].join(' ')} `;
 }
 
 export function normalizeText(text: string): NormalizedText {
   const joinedText = joinSpacedLetters(foldCharacters(text));
+  const words = extractWords(joinedText);
   return {
     characters: joinedText.replace(MENTION, '$1'),
-    words: extractWords(joinedText),
+    words,
+    uniqueTokens: [...new Set(words.trim().toLowerCase().split(' '))],
     hasCapitalizedPair: CAPITALIZED_PAIR.test(text),
   };
 }

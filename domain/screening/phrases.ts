@@ -1,6 +1,12 @@
 import type { NormalizedText } from './normalizeText';
+import { readKeywords } from './phraseKeywords';
 
 export type TextMatcher = (text: NormalizedText) => boolean;
+/** A phrase, or a list of phrases that must all occur, in any order. */
+type PhraseEntry = string | string[];
+
+/** The clause boundary, which every normalized text contains. */
+const UNIVERSAL_KEYWORD = '.';
 
 /**
  * The phrase notation, described in docs/screening.md, and the regular expression of each symbol.
@@ -38,8 +44,34 @@ function compileToken(token: string): string {
   return `${anyCaseWord.replace(/\*/g, '\\w*')} `;
 }
 
-function compilePhrase(phrase: string): RegExp {
-  return new RegExp(` (?:${(phrase.match(PHRASE_TOKEN) ?? []).map(compileToken).join('')})`);
+function tokenizePhrase(phrase: string): string[] {
+  return phrase.match(PHRASE_TOKEN) ?? [];
+}
+
+export function compilePhrase(phrase: string): RegExp {
+  return new RegExp(` (?:${tokenizePhrase(phrase).map(compileToken).join('')})`);
+}
+
+function createLazyMatcher(phrase: string): TextMatcher {
+  let pattern: RegExp | undefined;
+  return ({ words }) => {
+    pattern ??= compilePhrase(phrase);
+    return pattern.test(words);
+  };
+}
+
+/** Maps each keyword to the entries that need it, so that a text compiles and runs only a few patterns. */
+function createKeywordIndex(entries: PhraseEntry[]): Map<string, TextMatcher[]> {
+  const index = new Map<string, TextMatcher[]>();
+  for (const entry of entries) {
+    const phrases = [entry].flat();
+    const matchers = phrases.map(createLazyMatcher);
+    const matchesEntry: TextMatcher = (text) => matchers.every((matches) => matches(text));
+    const keywords = readKeywords(tokenizePhrase(phrases[0] ?? '').values()) ?? [UNIVERSAL_KEYWORD];
+    for (const keyword of new Set(keywords))
+      index.set(keyword, [...(index.get(keyword) ?? []), matchesEntry]);
+  }
+  return index;
 }
 
 /** Returns a phrase that matches any entry of a comma-separated `list`. */
@@ -52,14 +84,13 @@ export function excludeAfter(phrase: string): string {
   return `notAfter(${phrase}/)`;
 }
 
-/**
- * Returns a matcher for any of `entries`. An entry is a phrase, or a list of phrases that must all
- * occur, in any order. Phrases compile on first use, to keep app start-up short.
- */
-export function createPhraseMatcher(entries: (string | string[])[]): TextMatcher {
-  let patternLists: RegExp[][] | undefined;
-  return ({ words }) => {
-    patternLists ??= entries.map((entry) => [entry].flat().map(compilePhrase));
-    return patternLists.some((patterns) => patterns.every((pattern) => pattern.test(words)));
+/** Returns a matcher for any of `entries`. It is built on first use, to keep app start-up short. */
+export function createPhraseMatcher(entries: PhraseEntry[]): TextMatcher {
+  let index: Map<string, TextMatcher[]> | undefined;
+  return (text) => {
+    index ??= createKeywordIndex(entries);
+    const candidates = new Set<TextMatcher>();
+    for (const token of text.uniqueTokens) index.get(token)?.forEach((matcher) => candidates.add(matcher));
+    return [...candidates].some((matches) => matches(text));
   };
 }

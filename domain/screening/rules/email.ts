@@ -18,6 +18,7 @@ const containsSpelledAddress = createPhraseMatcher([
   `^ ${MAILBOX} [is] <name> [<word>] (at|$)`,
   `${MAILBOX} , (it is|name is|username is) <name>`,
   ['(at|arroba) <name> [dot|point] (com|org|net|edu)', MAILBOX],
+  `my ${PROVIDER} , <name> [<word>] [<word>] $`,
 ]);
 
 export function containsEmail(text: NormalizedText): boolean {

@@ -5,7 +5,7 @@ import { FAMOUS_NAME, GIVEN_NAME } from '../vocabulary/givenNames';
 const PLAY_TITLE = matchAny(
   'captain, sir, lord, lady, princess, prince, king, mr, mrs, dr, doctor, professor, agent, darth',
 );
-const TWO_NAMES = `not(${FAMOUS_NAME}|${PLAY_TITLE}) <name> [de|del|de la] <name>`;
+const TWO_NAMES = `not(${FAMOUS_NAME}|${PLAY_TITLE}|*ing) <name> [de|del|de la] <name>`;
 const KNOWN_FULL_NAME = `not(${FAMOUS_NAME}) ${GIVEN_NAME} not(*ing <word>) <name>`;
 
 const RELATIVE = matchAny(
@@ -16,24 +16,27 @@ const RELATIVES = matchAny(
 );
 const NAME_DECLARATION = matchAny(`
   my [best|little|big|baby] [${RELATIVES}] [real|full|whole|actual|legal|true|birth] (name is|names|name),
-  (his|her) (real|full) name is, ^ [the] [real|full] (name [is]|names), me llamo, mi nombre [completo|real] es,
-  meu nome e, je mappelle, ich heisse
+  (his|her) (real|full) name is, ^ [the] [real|full] (name [is]|names), me llamo,
+  mi nombre [completo|real] es, meu nome e, je mappelle, ich heisse
 `);
 const INTRODUCTION = matchAny(`
-  i am [called|named|actually|really], (call|calls|named) me, (hi|hey|yo|hello|guys) it is, it is (me|really|actually), i go by, known as, soy,
-  (know|knows) me as, signed, sincerely, my [best|little|big] ${RELATIVE} [is] [called|named], (search|look up) [for] me,
-  ask for, (look|search) me up
+  i am [called|named|actually|really], (call|calls|named) me, (hi|hey|yo|hello|guys) it is,
+  it is (me|really|actually), i go by, known as, soy, (know|knows) me as, signed, sincerely,
+  my [best|little|big] ${RELATIVE} [is] [called|named], (search|look up) [for] me, ask for,
+  (look|search) me up
 `);
 const PERSONAL_DETAIL = matchAny(`
-  in real life, age <number>, aged <number>, [and] i am <number>, *th (grade|grader), (grade|year) <number>, from (class|school), here $,
-  speaking, is my [real|full|whole] name, that is (me|my [real|full] name), (from|in) (my|your) class, is me $
+  in real life, age <number>, aged <number>, [and] i am <number>, *th (grade|grader),
+  (grade|year) <number>, from (class|school), here $, speaking, is my [real|full|whole] name,
+  that is (me|my [real|full] name), (from|in) (my|your) class, is me $
 `);
 const SURNAME_LABEL = matchAny(
-  'last name, last names, lastname, surname, family name, second name, middle name, apellido',
+  'last name, last names, lastname, surname, surnames, family name, second name, middle name, apellido',
 );
 
 const containsDeclaredName = createPhraseMatcher([
   `${NAME_DECLARATION} , [actually|really] ${TWO_NAMES}`,
+  `${NAME_DECLARATION} (will|may|miles|april|june|joy|hope|summer) <name>`,
   `${NAME_DECLARATION} ${GIVEN_NAME} (king|young|long|black|little|day|love|best|small|lane|street|close)`,
   `(i am|it is|this is|by|call me) ${TWO_NAMES} , ${PERSONAL_DETAIL}`,
   `${KNOWN_FULL_NAME} , ${PERSONAL_DETAIL}`,
@@ -51,9 +54,10 @@ const containsKnownName = createPhraseMatcher([
 const containsUnknownName = createPhraseMatcher([`${INTRODUCTION} , ${TWO_NAMES}`]);
 const hasPlayContext = createPhraseMatcher([
   matchAny(`
-    quiz, says, pretend*, halloween, costume, dressed, roleplay*, rp, cosplay*, play, oc, ocs, character, characters,
-    story, comic, (dog|cat|pet|hamster|dragon|horse|bunny|fish|puppy|kitten), (dogs|cats|pets) name, his name, her name
-  `),
+  quiz, says, pretend*, halloween, costume, dressed, roleplay*, rp, cosplay*, play, oc, ocs, character,
+  characters, story, comic, (dog|cat|pet|hamster|dragon|horse|bunny|fish|puppy|kitten),
+  (dogs|cats|pets) name, his name, her name
+`),
 ]);
 
 export function containsFullName(text: NormalizedText): boolean {

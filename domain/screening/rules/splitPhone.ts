@@ -7,48 +7,49 @@ const CONNECTING_WORD =
   /\b(?:and|then|next|last|first|ok|so|it'?s|it|is|the|rest|part|ends|starts|with|in|dash|plus|finally|now|after|that)\b/g;
 
 const hasScoreContext = createPhraseMatcher([
-  matchAny(
-    'score, scores, highscore, points, level, coins, record, streak, guess, count, counting, answer, answers, rolled',
-  ),
+  matchAny(`
+  score, scores, highscore, points, level, coins, record, streak, guess, count, counting, answer, answers,
+  rolled
+`),
 ]);
 
-/** Whether `text` has no content besides digits and connecting words. */
-function isFragment(text: NormalizedText): boolean {
-  return !/[a-z=+]{2}|=/.test(getNumericText(text).replace(CONNECTING_WORD, ''));
+interface NumericMessage {
+  groups: string[];
+  /** Whether the message holds only digits and connecting words, or announces a phone number. */
+  isFragment: boolean;
 }
 
-/** Returns the digit groups of the fewest latest `texts` that reach a phone number's length, or none. */
-function getLatestGroups(texts: NormalizedText[]): string[] {
-  let groups: string[] = [];
-  for (const text of [...texts].reverse()) {
-    groups = [...getDigitGroups(getNumericText(text)), ...groups];
-    if (groups.join('').length >= MIN_PHONE_DIGIT_COUNT) return groups;
+function parseMessage(text: NormalizedText): NumericMessage {
+  const numericText = getNumericText(text);
+  const hasOtherContent = /[a-z]{2}|[=+]./.test(numericText.replace(/^\+/, '').replace(CONNECTING_WORD, ''));
+  return { groups: getDigitGroups(numericText), isFragment: !hasOtherContent || hasCallingContext(text) };
+}
+
+/** Returns the fewest latest `messages` that have enough digits for a phone number, or none. */
+function getLatestMessages(messages: NumericMessage[]): NumericMessage[] {
+  let digitCount = 0;
+  for (let index = messages.length - 1; index >= 0; index--) {
+    digitCount += messages[index]?.groups.join('').length ?? 0;
+    if (digitCount >= MIN_PHONE_DIGIT_COUNT) return messages.slice(index);
   }
   return [];
 }
 
-function getTrailingFragments(texts: NormalizedText[]): NormalizedText[] {
-  return texts.slice(texts.map(isFragment).lastIndexOf(false) + 1);
-}
-
 /** Whether the last of `texts` completes a phone number that the earlier ones begin. */
 export function completesPhoneNumber(texts: NormalizedText[]): boolean {
-  const digitCount = getLatestDigitCount(texts);
-  // A text with that many digits has already passed the single-text rule, as a calculation for example.
-  if (digitCount === 0 || digitCount >= MIN_PHONE_DIGIT_COUNT) return false;
-  if (
-    texts.some(hasCallingContext) &&
-    getLatestGroups(texts.filter((text) => isFragment(text) || hasCallingContext(text))).length > 0
-  )
-    return true;
+  const allMessages = texts.map(parseMessage);
+  if (allMessages.at(-1)?.groups.length === 0) return false;
+  const messages = getLatestMessages(allMessages.filter(({ groups }) => groups.length > 0));
+  // The digits of a single message are for `containsPhoneNumber` to judge.
+  if (messages.length < 2) return false;
 
-  const groups = getLatestGroups(getTrailingFragments(texts));
-  if (groups.length === 0 || isCounting(groups) || areRoundNumbers(groups)) return false;
-  // No score starts with 0.
-  if (groups.some((group) => /^0\d/.test(group))) return true;
-  return !texts.some(hasScoreContext) && !groups.every((group) => group.length >= 4);
-}
+  const groups = messages.flatMap((message) => message.groups);
+  const areFragments = messages.every(({ isFragment }) => isFragment);
+  const hasPhoneGrouping = groups.map((group) => group.length).join('-') === '3-4';
+  if (!areFragments && !hasPhoneGrouping) return false;
 
-function getLatestDigitCount(texts: NormalizedText[]): number {
-  return texts.slice(-1).map(getNumericText).flatMap(getDigitGroups).join('').length;
+  const hasLeadingZero = groups.some((group) => /^0\d/.test(group));
+  if (hasLeadingZero || texts.some(hasCallingContext)) return true;
+  if (!areFragments || texts.some(hasScoreContext)) return false;
+  return !isCounting(groups) && !areRoundNumbers(groups) && groups.some((group) => group.length < 4);
 }

@@ -11,7 +11,7 @@ const FUNCTION_WORDS = `
   kinda pretty super like well though tho anyway instead rather lets please thanks hi hey hello bye ok okay
   lol haha btw omg idk tbh ngl jk xd bro oh um ugh mention one two three four five six seven eight nine ten
   first second third fourth fifth sixth last half way back away together alone forever else enough per
-  definitely finally honestly mostly seriously usually currently outta sorta gotta plus forward eh yay wow
+  definitely finally honestly mostly seriously usually currently outta sorta gotta plus forward eh yay w wow
   aka
 `;
 

@@ -4,7 +4,7 @@ const VARIANTS_BY_STANDARD_FORM = `
   are: r; why: y; i am: im iam; i have: ive; i will: ill; i would: id; i am going to: imma ima;
   you will: youll; you have: youve; he is: hes; she is: shes; they are: theyre; it is: its;
   that is: thats; there is: theres; here is: heres; what is: whats wats wuts whts; where is: wheres;
-  who is: whos; when is: whens; that: dat; the: da teh; with: w wit; know: kno knw;
+  who is: whos; when is: whens; that: dat; the: da teh; with: wit; know: kno knw;
   what: wat wut wht; where: wher wer whr; when: wen; which: wich; cant: cannot;
   want to: wanna wana; going to: gonna gona gunna; go to: goto; give me: gimme; let me: lemme;
   what are you: whatcha; because: cuz coz bc becuz cause bcuz cos; please: pls plz plez;
