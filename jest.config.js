@@ -1,6 +1,8 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/dev/.data', '<rootDir>/functions/lib'];
 
+const backendOptions = { setupFiles: ['<rootDir>/dev/backendEnvironment.ts'] };
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -53,7 +55,7 @@ module.exports = {
     createPlatformProject('ios'),
     createPlatformProject('android'),
     // These two need the emulators: `npm run test:server` starts them.
-    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts'], backendOptions),
+    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts'], backendOptions),
   ],
 };

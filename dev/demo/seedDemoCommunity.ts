@@ -1,0 +1,25 @@
+import { firestore } from '@/functions/src/core/firebase';
+import { runScheduledJobs } from '@/functions/src/scheduledJobs';
+
+import { seedAccounts } from './demoAccounts';
+import { seedPosts } from './seedPosts';
+
+const seedMarker = firestore.doc('development/demoCommunity');
+
+/** Fills the emulators with the demo community, unless an earlier start did. */
+export async function seedDemoCommunity(): Promise<void> {
+  const marker = await seedMarker.get();
+  if (marker.get('isComplete')) return;
+  if (marker.exists) {
+    // An interrupted run left part of the community, and nothing else has been created since.
+    for (const collection of await firestore.listCollections()) await firestore.recursiveDelete(collection);
+  }
+
+  console.log('Creating the demo community…');
+  await seedMarker.set({ isComplete: false });
+  const now = Date.now();
+  const accounts = await seedAccounts(now);
+  await seedPosts(accounts, now);
+  await runScheduledJobs(Date.now());
+  await seedMarker.set({ isComplete: true });
+}

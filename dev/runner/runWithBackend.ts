@@ -1,0 +1,46 @@
+// Usage: runWithBackend.ts <suite>… [arguments for the suite's runner]
+import '../backendEnvironment';
+
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { seedDemoCommunity } from '../demo/seedDemoCommunity';
+import { LOOPBACK_HOST, PORTS } from '../endpoints';
+import { findChromium } from './findChromium';
+import { runMain, runProcess } from './lifecycle';
+import { DATA_DIRECTORY, EXPO_ENVIRONMENT, startBackend } from './startBackend';
+import { startLoginServer } from './startLoginServer';
+
+const PREVIEW_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
+
+async function runPlaywright(projects: string[], extraArguments: string[]): Promise<void> {
+  findChromium();
+  await Promise.all([
+    runProcess('expo', ['export', '--platform=web', `--output-dir=${PREVIEW_DIRECTORY}`], {
+      cwd: 'dev',
+      env: EXPO_ENVIRONMENT,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
+    seedDemoCommunity(),
+  ]);
+  startLoginServer(LOOPBACK_HOST);
+  createServer(sirv(PREVIEW_DIRECTORY)).listen(PORTS.preview, LOOPBACK_HOST);
+  await runProcess('playwright', ['test', ...projects.map((name) => `--project=${name}`), ...extraArguments]);
+}
+
+const SUITES: Record<string, (extraArguments: string[]) => Promise<void>> = {
+  server: (extraArguments) =>
+    runProcess('jest', ['--selectProjects', 'rules', 'functions', '--maxWorkers=2', ...extraArguments]),
+  e2e: (extraArguments) => runPlaywright(['pages', 'e2e'], extraArguments),
+  screenshots: (extraArguments) => runPlaywright(['screenshots'], extraArguments),
+  benchmark: (extraArguments) => runProcess('tsx', ['benchmarks/runBenchmarks.ts', ...extraArguments]),
+};
+
+runMain(async () => {
+  const commandLine = process.argv.slice(2);
+  const extraArguments = commandLine.filter((argument) => !(argument in SUITES));
+  await startBackend({ host: LOOPBACK_HOST, isPersistent: false });
+  for (const argument of commandLine) await SUITES[argument]?.(extraArguments);
+});

@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+import { ACCOUNT_COMMANDS } from '../accounts/commands';
+import { FRIEND_COMMANDS } from '../friends/commands';
+import { MODERATION_COMMANDS } from '../moderation/commands';
+import { PARENT_COMMANDS } from '../parents/commands';
+import { POST_COMMANDS } from '../posts/commands';
+
+/** Every command's contract. The app and the server both validate against it. */
+export const COMMANDS = {
+  ...ACCOUNT_COMMANDS,
+  ...FRIEND_COMMANDS,
+  ...MODERATION_COMMANDS,
+  ...PARENT_COMMANDS,
+  ...POST_COMMANDS,
+};
+
+type Commands = typeof COMMANDS;
+
+export type CommandName = keyof Commands;
+/** What the app sends, before normalization. */
+export type CommandInput<Name extends CommandName> = z.input<Commands[Name]['request']>;
+/** What a handler receives. */
+export type CommandRequest<Name extends CommandName> = z.output<Commands[Name]['request']>;
+export type CommandResponse<Name extends CommandName> = z.output<Commands[Name]['response']>;

@@ -1,0 +1,169 @@
+rules_version = '2';
+
+// Anything that no rule allows is denied. An ID token outlives a ban or a toggle by up to an hour, so
+// every decision reads the caller's live account. docs/data-and-rules.md lists each collection.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getPath(collection, id) {
+      return /databases/$(database)/documents/$(collection)/$(id);
+    }
+
+    function getAccount() {
+      return get(getPath('accounts', request.auth.uid)).data;
+    }
+
+    function isCaller(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function hasRole(roles) {
+      return request.auth != null
+        && getAccount().sessionVersion == request.auth.token.sessionVersion
+        && getAccount().role in roles
+        && getAccount().status in ['active', 'muted'];
+    }
+
+    function isMember() {
+      return hasRole(['child', 'creator']);
+    }
+
+    function isModerator() {
+      return hasRole(['moderator']);
+    }
+
+    function canPost() {
+      return isMember() && getAccount().status == 'active' && getAccount().toggles.posting;
+    }
+
+    function isInGroup(groupId) {
+      return exists(getPath('groupMembers', groupId + '_' + request.auth.uid));
+    }
+
+    // `content` has a `state` and a `groupId`, which is null for Community.
+    function isPublishedToCaller(content) {
+      return content.state == 'published' && (content.groupId == null || isInGroup(content.groupId));
+    }
+
+    function canInteractWithPost(post) {
+      return isPublishedToCaller(post) && !(post.authorId in getAccount().hiddenUserIds);
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isUuid(id) {
+      return id.matches('[0-9a-f-]{36}');
+    }
+
+    function isAwaitingScreening(content) {
+      return content.authorId == request.auth.uid && content.state == 'pending' && content.isScreened == false;
+    }
+
+    // A create must move the caller's throttle for that collection to the new document, in the same
+    // batch. The throttle's own rule sets the pace, and naming the document allows one create a batch.
+    function isThrottled(collection, id) {
+      let throttle = getAfter(/databases/$(database)/documents/accounts/$(request.auth.uid)/throttles/$(collection)).data;
+      return throttle.documentId == id && throttle.writtenAt == request.time;
+    }
+
+    match /accounts/{userId} {
+      // Readable in every status, and once deleted, so that the app learns why a session ended.
+      allow get: if isCaller(userId)
+        && (resource == null || resource.data.sessionVersion == request.auth.token.sessionVersion);
+
+      match /throttles/{collection} {
+        // The same values as WRITE_INTERVALS_MS in domain/writeIntervals.ts.
+        function getIntervalMs() {
+          return { 'posts': 2000, 'likes': 250 }[collection];
+        }
+
+        allow create, update: if isCaller(userId) && isMember()
+          && hasExactKeys(request.resource.data, ['documentId', 'writtenAt'])
+          && isText(request.resource.data.documentId, 200)
+          && request.resource.data.writtenAt == request.time
+          && getIntervalMs() > 0
+          && (resource == null || request.time >= resource.data.writtenAt + duration.value(getIntervalMs(), 'ms'));
+      }
+    }
+
+    match /users/{userId} {
+      allow get: if isMember() || isModerator();
+      // Children cannot be searched or listed.
+      allow list: if isMember() && resource.data.isCreator == true;
+    }
+
+    match /posts/{postId} {
+      function hasValidTags(tags) {
+        return tags is list && tags.size() <= 5
+          && (tags.size() == 0 || (tags.join(' ').matches('[a-z0-9]{1,20}( [a-z0-9]{1,20})*') && tags.join(' ').split(' ') == tags));
+      }
+
+      function isTextPost(post) {
+        return post.kind == 'text' && post.caption.trim().size() > 0
+          && hasExactKeys(post.textStyle, ['gradient', 'pictureId'])
+          && post.textStyle.gradient in ['peach', 'blue', 'violet', 'green']
+          && post.textStyle.pictureId.matches('[a-zA-Z]{1,30}')
+          && !exists(getPath('media', postId));
+      }
+
+      function isImagePost(post) {
+        let upload = get(getPath('media', postId)).data;
+        return post.textStyle == null && upload.ownerId == request.auth.uid && upload.kind == post.kind
+          && (post.kind == 'art' || (getAccount().toggles.filters && getAccount().hasSelfieConsent));
+      }
+
+      function isValidPost(post) {
+        return hasExactKeys(post, ['authorId', 'kind', 'caption', 'tags', 'groupId', 'textStyle', 'state', 'isScreened', 'createdAt'])
+          && isAwaitingScreening(post)
+          && post.createdAt == request.time
+          && isText(post.caption, 280)
+          && hasValidTags(post.tags)
+          && (post.groupId == null || isInGroup(post.groupId))
+          && (isTextPost(post) || isImagePost(post));
+      }
+
+      allow read: if (isMember() && (isCaller(resource.data.authorId) || isPublishedToCaller(resource.data)))
+        || isModerator();
+      allow create: if canPost() && isUuid(postId) && isValidPost(request.resource.data) && isThrottled('posts', postId);
+    }
+
+    match /likes/{likeId} {
+      function isValidLike(like) {
+        return hasExactKeys(like, ['postId', 'userId', 'createdAt'])
+          && isCaller(like.userId)
+          && likeId == like.postId + '_' + like.userId
+          && like.createdAt == request.time
+          && canInteractWithPost(get(getPath('posts', like.postId)).data);
+      }
+
+      allow read: if isMember() && isCaller(resource.data.userId);
+      allow create: if isMember() && isValidLike(request.resource.data) && isThrottled('likes', likeId);
+      // By id, so that deleting a like that is already gone succeeds.
+      allow delete: if isMember() && likeId.split('_')[1] == request.auth.uid;
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isMember() && isCaller(resource.data.userId);
+      allow update: if isMember() && isCaller(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read'])
+        && request.resource.data.read == true;
+    }
+
+    match /friendships/{friendshipId} {
+      allow read: if isMember() && (isCaller(resource.data.fromUserId) || isCaller(resource.data.toUserId));
+    }
+
+    match /moderationCases/{caseId} {
+      allow read: if isModerator();
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isModerator();
+    }
+  }
+}

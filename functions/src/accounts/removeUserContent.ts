@@ -1,0 +1,23 @@
+import { syncAuthUser } from './authUsers';
+import { accounts, users } from './collections';
+import { forEachDocument } from '../core/forEachDocument';
+import { removePostsByAuthor } from '../posts/removePost';
+
+/** Each step is idempotent, so an interrupted run starts again from the first. */
+const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
+  syncAuthUser,
+  removePostsByAuthor,
+  (userId) => users.doc(userId).delete(),
+];
+
+/** Disables a banned user's sign-in and removes everything that others can see of them. */
+export async function removeUserContent(userId: string): Promise<void> {
+  for (const runStep of REMOVAL_STEPS) await runStep(userId);
+  await accounts.doc(userId).update({ isContentRemovalPending: false });
+}
+
+export function resumeContentRemovals(): Promise<void> {
+  return forEachDocument(accounts.ref.where('isContentRemovalPending', '==', true), ({ id }) =>
+    removeUserContent(id),
+  );
+}

@@ -1,0 +1,33 @@
+import type { CommandName, CommandRequest, CommandResponse, COMMANDS } from '@/domain/commands';
+
+import type { AnonymousContext, CommandContext } from './context';
+import { banUser } from '../accounts/banUser';
+import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
+import { signUp } from '../accounts/signUp';
+import { resendConsentRequest } from '../consent/resendConsentRequest';
+import { acceptFriendRequest, sendFriendRequest } from '../friends/friendRequests';
+import { decideCase } from '../moderation/decideCase';
+import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
+import { deletePost } from '../posts/removePost';
+
+type Handlers = {
+  [Name in CommandName]: (
+    context: (typeof COMMANDS)[Name]['audience'] extends 'anonymous' ? AnonymousContext : CommandContext,
+    request: CommandRequest<Name>,
+  ) => Promise<CommandResponse<Name> extends null ? void : CommandResponse<Name>>;
+};
+
+export const HANDLERS: Handlers = {
+  acceptFriendRequest,
+  banUser,
+  createChildSignInCode,
+  decideCase,
+  deletePost,
+  listChildren,
+  requestSignInCode,
+  resendConsentRequest,
+  sendFriendRequest,
+  setChildToggles,
+  signUp,
+  verifySignInCode,
+};

@@ -1,0 +1,39 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createConsentLink, isPendingChild } from './consentLinks';
+import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from './notice';
+import { accounts, parents } from '../accounts/collections';
+import { forEachDocument } from '../core/forEachDocument';
+import { sendEmail, verifyEmailConnection } from '../email/sendEmail';
+
+/** Keeps many sign-ups from flooding one address. */
+export const CONSENT_RECIPIENT_LIMIT = {
+  name: 'consentByRecipient',
+  maxCount: 12,
+  windowMs: millisecondsInDay,
+};
+
+/** E-mails the notice and a new link, records the delivery state, and returns whether it was sent. */
+export async function sendConsentRequest(childId: string, now: number): Promise<boolean> {
+  const child = await accounts.get(childId);
+  if (!isPendingChild(child)) return false;
+
+  const [parent, url] = await Promise.all([parents.get(child.parentId), createConsentLink(child, now)]);
+  const consentEmailState = await sendEmail(parent.email, {
+    subject: 'Your child would like to join Doodlecove',
+    paragraphs: [
+      `Doodlecove is a moderated app where children draw, play and share. Your child picked the name ${child.username} and needs your permission to start.`,
+    ],
+    button: { label: 'Review and decide', url },
+    sections: NOTICE_SECTIONS,
+    footnote: `The link works for ${CONSENT_LINK_LIFETIME_DAYS} days, and opening it changes nothing. If this is not your child, ignore this e-mail.`,
+  });
+  await accounts.doc(childId).update({ consentEmailState });
+  return consentEmailState === 'sent';
+}
+
+export async function retryConsentRequests(now: number): Promise<void> {
+  const delayedAccounts = accounts.ref.where('consentEmailState', '==', 'delayed');
+  if ((await delayedAccounts.limit(1).get()).empty || !(await verifyEmailConnection())) return;
+  await forEachDocument(delayedAccounts, ({ id }) => sendConsentRequest(id, now));
+}

@@ -1,0 +1,46 @@
+import { logger } from 'firebase-functions';
+import { createTransport, type Transporter } from 'nodemailer';
+import { z } from 'zod';
+
+import { type Email, renderEmail } from './renderEmail';
+import { getConfig } from '../core/config';
+
+export type { Email };
+
+/** `bounced`: the server refused the address. `delayed`: any other failure, worth a retry. */
+export type DeliveryState = 'sent' | 'delayed' | 'bounced';
+
+/** Well under the app's command timeout, so the app hears about an outage. */
+const SMTP_TIMEOUT_MS = 5000;
+
+const smtpErrorSchema = z
+  .object({ code: z.string(), command: z.string(), responseCode: z.number() })
+  .partial()
+  .catch({});
+
+function createSmtpTransport(): Transporter {
+  const url = new URL(getConfig().SMTP_URL);
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+  }
+  return createTransport(url.href);
+}
+
+export function verifyEmailConnection(): Promise<boolean> {
+  return createSmtpTransport()
+    .verify()
+    .catch(() => false);
+}
+
+export async function sendEmail(to: string, email: Email): Promise<DeliveryState> {
+  const message = { from: getConfig().MAIL_FROM, to, subject: email.subject, ...renderEmail(email) };
+  try {
+    await createSmtpTransport().sendMail(message);
+    return 'sent';
+  } catch (error) {
+    // The error's message can quote the recipient's address, so only its codes are logged.
+    const { code, command, responseCode = 0 } = smtpErrorSchema.parse(error);
+    logger.warn('SMTP delivery failed.', { code, command, responseCode });
+    return command === 'RCPT TO' && responseCode >= 500 ? 'bounced' : 'delayed';
+  }
+}

@@ -1,0 +1,51 @@
+import type { CallableName } from '@/domain/commands/defineCommand';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { type CallableFunction, onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { dispatchCommand } from './commands/dispatchCommand';
+import { handleConsentRequest as consentHandler } from './consent/handleConsentRequest';
+import { serveContent as contentHandler } from './content/serveContent';
+import { SECRET_NAMES } from './core/config';
+import { withErrorResponses } from './core/http';
+import * as mediaHandlers from './media/mediaEndpoints';
+import { countLike } from './posts/countLike';
+import { screenPost } from './posts/screenPost';
+import { runScheduledJobs } from './scheduledJobs';
+
+const OPTIONS = { secrets: SECRET_NAMES };
+const TRIGGER_OPTIONS = { ...OPTIONS, retry: true };
+
+function createCallable(name: CallableName): CallableFunction<unknown, Promise<unknown>> {
+  return onCall(OPTIONS, (call) => dispatchCommand(name, call));
+}
+
+export const handleAuthCommand = createCallable('handleAuthCommand');
+export const handleMemberCommand = createCallable('handleMemberCommand');
+export const handleParentCommand = createCallable('handleParentCommand');
+export const handleStaffCommand = createCallable('handleStaffCommand');
+
+export const handleConsentRequest = onRequest(OPTIONS, consentHandler);
+export const serveContent = onRequest(withErrorResponses(contentHandler));
+export const serveMedia = onRequest(withErrorResponses(mediaHandlers.serveMedia));
+export const deleteMedia = onRequest(withErrorResponses(mediaHandlers.deleteMedia));
+export const uploadMedia = onRequest(
+  { ...OPTIONS, memory: '2GiB', concurrency: 4 },
+  withErrorResponses(mediaHandlers.uploadMedia),
+);
+
+export const handlePostCreated = onDocumentCreated(
+  { ...TRIGGER_OPTIONS, document: 'posts/{id}' },
+  ({ params }) => screenPost(params.id, Date.now()),
+);
+export const handleLikeWritten = onDocumentWritten(
+  { ...TRIGGER_OPTIONS, document: 'likes/{id}' },
+  ({ data }) => {
+    const like = data?.after.data() ?? data?.before.data();
+    return like && countLike(like.postId, like.userId, Date.now());
+  },
+);
+
+export const handleSchedule = onSchedule({ ...OPTIONS, schedule: 'every 1 minutes' }, () =>
+  runScheduledJobs(Date.now()),
+);

@@ -1,0 +1,38 @@
+import { type Account, toAuthor } from '@/domain/accounts/schema';
+import { type ModerationCase, moderationCaseSchema, type TargetType } from '@/domain/moderation/schema';
+import type { ScreeningResult } from '@/domain/screening/categories';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { defineCollection } from '../core/defineCollection';
+
+export const moderationCases = defineCollection('moderationCases', moderationCaseSchema);
+
+interface NewCase extends Pick<ModerationCase, 'targetType' | 'targetId' | 'title' | 'text'> {
+  author: Account;
+  screening: ScreeningResult;
+  tags?: string[];
+  image?: ModerationCase['image'];
+}
+
+export function getCaseId(targetType: TargetType, targetId: string): string {
+  return `${targetType}_${targetId}`;
+}
+
+export function openCase(
+  transaction: Transaction,
+  { author, screening, tags = [], image = null, ...content }: NewCase,
+  now: number,
+): void {
+  const reviewCategory = screening.verdict === 'review' ? screening.category : null;
+  transaction.set(moderationCases.doc(getCaseId(content.targetType, content.targetId)), {
+    ...content,
+    queue: reviewCategory ? 'urgent' : 'pictures',
+    state: 'open',
+    authorId: author.id,
+    author: toAuthor(author),
+    tags,
+    image,
+    reviewCategory,
+    createdAt: new Date(now),
+  });
+}

@@ -1,0 +1,22 @@
+import type { Account } from '@/domain/accounts/schema';
+import { parseMentionKeys } from '@/domain/posts/mentions';
+import { type MentionedUser, POST_LIMITS } from '@/domain/posts/schema';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { accounts, usernames } from '../accounts/collections';
+
+/** Returns the accepted friends of `author` whom `text` mentions. Any other `@name` stays plain text. */
+export async function resolveMentions(
+  transaction: Transaction,
+  author: Account,
+  text: string,
+): Promise<MentionedUser[]> {
+  const entries = await Promise.all(parseMentionKeys(text).map((key) => usernames.find(key, transaction)));
+  const friendIds = entries.flatMap((entry) =>
+    entry && author.friendIds.includes(entry.userId) ? [entry.userId] : [],
+  );
+  const friends = await Promise.all(
+    friendIds.slice(0, POST_LIMITS.maxMentions).map((id) => accounts.get(id, transaction)),
+  );
+  return friends.map(({ id, username }) => ({ id, username }));
+}

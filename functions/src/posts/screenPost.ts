@@ -1,0 +1,55 @@
+import { toAuthor } from '@/domain/accounts/schema';
+import { getMediaUrl } from '@/domain/posts/media';
+import { hasImage, type Post } from '@/domain/posts/schema';
+import { screenFields } from '@/domain/screening/screenFields';
+
+import { posts } from './collections';
+import { publishPost, rejectPost } from './publishPost';
+import { accounts } from '../accounts/collections';
+import { firestore } from '../core/firebase';
+import { media } from '../media/mediaRecords';
+import { openCase } from '../moderation/cases';
+import { getBlockReason } from '../moderation/screening';
+
+const CASE_TITLES: Record<Post['kind'], string> = {
+  art: 'Drawing',
+  selfie: 'Selfie',
+  text: 'Text post',
+  challenge_entry: 'Challenge entry',
+  quiz_share: 'Quiz result',
+};
+
+/** Publishes clean text, rejects and erases blocked text, and sends the rest to a moderator. Idempotent. */
+export function screenPost(postId: string, now: number): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const post = await posts.find(postId, transaction);
+    if (!post || post.isScreened) return;
+    const author = await accounts.get(post.authorId, transaction);
+    const upload = hasImage(post) ? await media.get(postId, transaction) : null;
+    const image = upload && {
+      mediaUrl: getMediaUrl(postId),
+      gifs: upload.gifs,
+      hasPhoto: upload.hasPhoto,
+      hasQrCode: upload.hasQrCode,
+    };
+
+    const screening = screenFields([post.caption, ...post.tags]);
+    if (screening.verdict === 'block') {
+      rejectPost(transaction, post, getBlockReason(screening.category), now);
+      transaction.update(posts.doc(postId), { caption: '', tags: [] });
+    } else if (screening.verdict === 'review' || image) {
+      const content = { title: CASE_TITLES[post.kind], text: post.caption, tags: post.tags, image };
+      openCase(transaction, { targetType: 'post', targetId: postId, author, screening, ...content }, now);
+    } else {
+      await publishPost(transaction, post, now);
+    }
+
+    if (image) transaction.update(media.doc(postId), { expiresAt: null });
+    transaction.update(posts.doc(postId), {
+      isScreened: true,
+      author: toAuthor(author),
+      mediaUrl: image?.mediaUrl ?? null,
+      gifs: image?.gifs ?? [],
+    });
+  });
+}

@@ -1,0 +1,35 @@
+import { signInCodes } from './accounts/collections';
+import { expireMutes } from './accounts/expireMutes';
+import { resumeContentRemovals } from './accounts/removeUserContent';
+import { consentLinks } from './consent/consentLinks';
+import { eraseUnansweredAccounts } from './consent/decideConsent';
+import { retryConsentRequests } from './consent/sendConsentRequest';
+import { deleteDocuments } from './core/forEachDocument';
+import { rateLimits } from './core/rateLimit';
+import { purgeUnattachedUploads } from './media/mediaEndpoints';
+import { screenMissedDocuments } from './moderation/screening';
+import { posts } from './posts/collections';
+import { screenPost } from './posts/screenPost';
+
+async function purgeExpiredDocuments(now: number): Promise<void> {
+  for (const { ref } of [consentLinks, rateLimits, signInCodes]) {
+    await deleteDocuments(ref.where('expiresAt', '<=', new Date(now)));
+  }
+}
+
+const JOBS: ((now: number) => Promise<void>)[] = [
+  eraseUnansweredAccounts,
+  expireMutes,
+  purgeExpiredDocuments,
+  purgeUnattachedUploads,
+  resumeContentRemovals,
+  retryConsentRequests,
+  (now) => screenMissedDocuments(posts.ref, screenPost, now),
+];
+
+/** Runs every job, each of which is idempotent. One job's failure does not stop the others. */
+export async function runScheduledJobs(now: number): Promise<void> {
+  const results = await Promise.allSettled(JOBS.map((runJob) => runJob(now)));
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} scheduled jobs failed.`);
+}
