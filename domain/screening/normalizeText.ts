@@ -21,13 +21,23 @@ const INVISIBLE_OR_COMBINING =
   /[\u0300-\u036f]|[\u20d0-\u20ff]|[\ufe00-\ufe0f]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Greek, Cyrillic, small capitals and enclosed letters, which NFKD leaves unchanged. */
 const CONFUSABLE_LETTER = /[\u0250-\u02af\u0370-\u04ff\u1d00-\u1d2b\ua730\ua731\u{1f150}-\u{1f189}]/gu;
-/** The code point of digit 1 in each block, descending: three of dingbats, Bengali, Devanagari, Persian, Arabic. */
-const DIGIT_ONE_CODE_POINTS = [0x278a, 0x2780, 0x2776, 0x9e7, 0x967, 0x6f1, 0x661];
-const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u2776-\u2793]/g;
+/** The digits 0 to 9 in Arabic, Persian, Devanagari, Bengali and three dingbat styles, where ten stands for 0. */
+const NON_ASCII_DIGITS = [
+  '٠١٢٣٤٥٦٧٨٩',
+  '۰۱۲۳۴۵۶۷۸۹',
+  '०१२३४५६७८९',
+  '০১২৩৪৫৬৭৮৯',
+  '❿❶❷❸❹❺❻❼❽❾',
+  '➉➀➁➂➃➄➅➆➇➈',
+  '➓➊➋➌➍➎➏➐➑➒',
+].join('');
+const NON_ASCII_DIGIT = new RegExp(`[${NON_ASCII_DIGITS}]`, 'g');
 
 /** A generated username: an adjective, an animal and two digits, typed in any letter case. */
 const MENTION = /(?<![\w.])(@[a-z]{5,24})\d\d(?![\w@])/g;
+/** Three or more letters with one repeated separator, as in "s.n.a.p", but not the slang "u r a". */
 const SPACED_LETTERS = /(?<![\w'])(?!u r |r u |y r )[a-z]([ ._*/-]{1,2})[a-z](?:\1[a-z](?![\w']))+/g;
+/** Symbols inside a word ("st00pid"), dollar signs at its ends ("a$$"), or a final 0 or 3 ("hat3"). */
 const LEETSPEAK = /(?<=[a-z])[013457@$!]{1,2}(?=[a-z])|(?<=[a-z])\$+|\$(?=[a-z]{2})|(?<=\b[a-z]{2,9})[03]\b/g;
 const LEETSPEAK_LETTERS: Record<string, string> = {
   0: 'o',
@@ -41,14 +51,13 @@ const LEETSPEAK_LETTERS: Record<string, string> = {
   '!': 'i',
 };
 const CAPITALIZED_PAIR = /(?<!\S)(?!I'?m )[A-Z][a-zà-ÿ]+ (?:O')?[A-Z][a-zà-ÿ]/;
+/** A word after "#", or a text of one word, which is how the tag field arrives. */
 const TAG = /(?<=#|^)[a-z]{5,40}(?=\s*$)|(?<=#)[a-z]{5,40}\b/g;
 
 const confusables = resolveConfusablesTransformer();
 
 function convertDigit(digit: string): string {
-  const codePoint = digit.charCodeAt(0);
-  const oneCodePoint = DIGIT_ONE_CODE_POINTS.find((candidate) => candidate <= codePoint + 1) ?? codePoint;
-  return String((codePoint - oneCodePoint + 1) % 10);
+  return String(NON_ASCII_DIGITS.indexOf(digit) % 10);
 }
 
 function convertConfusable(letter: string): string {
@@ -101,7 +110,8 @@ function markUncommonWord(word: string): string {
   return COMMON_WORDS.has(word) ? word : word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-function extractWords(text: string): string {
+/** Splits `text` into words and `.` boundaries. The period of an abbreviation is not a boundary. */
+function tokenizeText(text: string): string[] {
   const tokens = text
     .replace(MENTION, ' mention ')
     .replace(TAG, expandTag)
@@ -111,7 +121,11 @@ function extractWords(text: string): string {
     .replace(/\b(st|mt|mr|mrs|ms|dr|apt|[nse])\./g, '$1 ')
     .replace(/[.,;!?\n]+/g, ' . ')
     .match(/\.|[a-z\d]+/g);
-  const words = (tokens ?? [])
+  return tokens ?? [];
+}
+
+function standardizeTokens(tokens: string[]): string[] {
+  const standardText = tokens
     .map(collapseElongation)
     .map((word) => STANDARD_SPELLINGS.get(word) ?? word)
     .join(' ')
@@ -119,16 +133,16 @@ function extractWords(text: string): string {
     .replace(/\b(my|your) self\b/g, '$1self')
     .replace(/\bno one\b/g, 'nobody')
     .replace(/\bany (more|one|body)\b/g, 'any$1');
-  return ` ${['.', ...(words.match(/\S+/g) ?? []).map(markUncommonWord), '.'].join(' ')} `;
+  return standardText.match(/\S+/g) ?? [];
 }
 
 export function normalizeText(text: string): NormalizedText {
   const joinedText = joinSpacedLetters(foldCharacters(text));
-  const words = extractWords(joinedText);
+  const tokens = ['.', ...standardizeTokens(tokenizeText(joinedText)), '.'];
   return {
     characters: joinedText.replace(MENTION, '$1'),
-    words,
-    uniqueTokens: [...new Set(words.trim().toLowerCase().split(' '))],
+    words: ` ${tokens.map(markUncommonWord).join(' ')} `,
+    uniqueTokens: [...new Set(tokens)],
     hasCapitalizedPair: CAPITALIZED_PAIR.test(text),
   };
 }

@@ -19,7 +19,7 @@ const TYPICAL_STREET_NAME = matchAny(`
 `);
 const FICTIONAL_PLACE = matchAny(`
   sesame, rainbow, privet, baker street, wallaby, elm street $, diagon, drury, yellow brick, crossy,
-  hogwarts, narnia, bikini bottom, gotham, mars, earth, jupiter, candy*, pajamas, hoodies, fear,
+  hogwarts, narnia, bikini bottom, gotham, mars, earth, planet, jupiter, candy*, pajamas, hoodies, fear,
   ${GAME_TITLE}
 `);
 const HOUSE_NUMBER = matchAny(`

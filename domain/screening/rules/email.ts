@@ -8,10 +8,11 @@ const MAILBOX = matchAny(`email, e mail, mail, correo, ${PROVIDERS}`);
 const AT_PROVIDER = new RegExp(`\\w ?@ ?(?:${PROVIDERS.replace(/, /g, '|')})\\b`);
 
 const containsSpelledAddress = createPhraseMatcher([
-  `(at|arroba|<name> on) ${PROVIDER}`,
+  `(at|arroba|<name> on) ${PROVIDER} not(the)`,
   `${PROVIDER} , [dot] (com|co)`,
   'not(look|go|me) <word> at <word> (dot|punto) (com|org|net|edu|co)',
   `(my|moms|dads|mi) ${MAILBOX} [address] (is|es) [<word>] <name>`,
+  `(my|mi) ${PROVIDER} (is|es) ... <number>`,
   `${MAILBOX} me , [at|on|it is] <name>`,
   'my (gmails|emails) <name>',
   '<name> [<number>] [at sign|at symbol|at the rate] (gmail|hotmail|icloud)',

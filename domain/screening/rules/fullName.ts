@@ -56,7 +56,7 @@ const hasPlayContext = createPhraseMatcher([
   matchAny(`
   quiz, says, pretend*, halloween, costume, dressed, roleplay*, rp, cosplay*, play, oc, ocs, character,
   characters, story, comic, (dog|cat|pet|hamster|dragon|horse|bunny|fish|puppy|kitten),
-  (dogs|cats|pets) name, his name, her name
+  (dogs|cats|pets) name, his name, her name, (biggest|one|1) fan
 `),
 ]);
 

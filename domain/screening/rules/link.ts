@@ -1,6 +1,6 @@
 import { findLinks } from '../findLinks';
 import type { NormalizedText } from '../normalizeText';
-import { createPhraseMatcher, matchAny } from '../phrases';
+import { createPhraseMatcher, excludeAfter, matchAny } from '../phrases';
 
 const IP_ADDRESS = /\b(?:\d{1,3}\.){3}\d{1,3}\b/;
 const WEB_PREFIX = /\bwww(?:\.\w| \w+ (?:dot|com|org|net)\b)|\bcom ?\/\w|\bh(?:tt|xx)ps?\b/;
@@ -10,6 +10,7 @@ const LINK_INTRODUCTION = matchAny(`
 
 const containsSpelledLink = createPhraseMatcher([
   '(dot|point|full stop) (com|org) | dotcom',
+  `${excludeAfter('a|the|polka')} dot (net|io|gg|edu)`,
   `${LINK_INTRODUCTION} [is|in|up|out] <name> [<name>] (com|org|dot <word>) ($|slash|for|it|and)`,
   '<name> dot <word> slash',
   '(my|our|the) (website|site|blog|link|url) is [called] <name> , (art|fun|me|club|shop|store|net|com|org|dot)',

@@ -20,17 +20,25 @@ export const hasCallingContext = createPhraseMatcher([
 
 const OPERAND = '\\d{1,5}(?:\\.\\d{1,2})?';
 const QUANTITY_FORMATS = [
+  // 1500 - 275 =
   `(?<![\\d-])${OPERAND}(?: ?[-+x×*/÷] ?${OPERAND}){1,5} ?=`,
+  // 1080 x 1920
   `(?<![\\d+x] ?)${OPERAND}(?: ?[+x×÷] ?| \\* )${OPERAND}(?! ?[\\d+x-])`,
+  // rgb(255, 120, 200)
   'rgb\\W{1,2}\\d{1,3}(?:,? \\d{1,3}){2}(?!,? ?\\d)',
+  // #224466
   '#[\\da-f]{6}\\b(?![ .-]?\\d)',
+  // $12999.99
   `[$£€]${OPERAND}(?![ .-]?\\d)`,
+  // 25000000
   '(?<!\\d[ .-]?)[1-9]\\d?0{5,}(?![ .-]?\\d)',
+  // 1,250,500
   '(?<![\\d,])[1-9]\\d{0,2}(?:,\\d{3}){0,4},\\d00(?!,?\\d)',
+  // 1,284,551 points
   '(?<![\\d,])[1-9]\\d{0,2}(?:,\\d{3}){1,4}(?= (?:points|pts|coins|gems|xp|gold|robux))',
+  // score is 1,284,551
   '(?<=score\\D{1,8})[1-9]\\d{0,2}(?:,\\d{3}){1,4}(?!,?\\d)',
 ];
-/** Calculations, color values, prices, round numbers and scores with thousands separators. */
 const QUANTITY = new RegExp(QUANTITY_FORMATS.join('|'), 'g');
 
 /** Digits separated by anything but a word. */

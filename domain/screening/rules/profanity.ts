@@ -7,7 +7,7 @@ import { createPhraseMatcher, matchAny } from '../phrases';
 const EXCLUDED_LIBRARY_WORDS = ['negro', 'tit', 'scat', 'chink', 'abo', 'abeed'];
 const HARMLESS_TERMS = `
   pussy willow, pussywillow, pussycat, pussy cat, cockpit, cocker, cock a doodle, cocked, moby dick,
-  dickinson, dick grayson, dick van, shiitake, shih, shitzu, shit zu, assort, assy, cumin, cumquat, cumple,
+  dickinson, dicker, dick grayson, dick van, shiitake, shih, shitzu, shit zu, assort, assy, cumin, cumquat, cumple,
   booby, booboo, rapped, rapeseed, annal, analise, retardant, cofagrigus, fagus, fuku, flick, pissarro,
   arsenal, wankel, annus, octopussy, en retard, sexton, tofu
 `;
@@ -16,7 +16,7 @@ const ENGLISH_SWEARING = matchAny(`
   wtf, wtaf, wth, stfu, gtfo, lmfao, lmao, omfg, ffs, fml, mf, mofo, af $, damn, damnit, dammit, goddamn*,
   crap, bullcrap, crappy, dumbass*, jackass*, badass, fatass, smartass, kickass, azz, a55, 5hit, ahole, biatch,
   biotch, beotch, btch, bish, sht, shyt, shiz, bullshi*, *shithead, *shitt*, phuck*, phuk*, fuq*, fvck*,
-  fcuk*, fack, effing, douche*, tits, titties, bugger, tosser, bellend, skank, thot, horny, nudes, milf,
+  fcuk*, fack, effing, douche*, tits, titties, bugger, tosser, bellend, skank, thot, horny not(toad*|lizard*), nudes, milf,
   screw you, screw off, (f|eff) (you|off|this|that), (what|shut) the (f|eff), effed, shite, arsehole,
   (the|to|bloody|as) hell, hell (no|yeah|yes), (this|that|it) is bs
 `);

@@ -18,6 +18,7 @@ const CONTENT_APP = matchAny(`
   switch, nintendo, pinterest, scratch, zoom, signal, vrchat, rec room, wattpad
 `);
 const APP = `(${SOCIAL_APP}|${CONTENT_APP})`;
+/** Normalization reads "id" as "i would". */
 const ACCOUNT_LABEL = matchAny(
   'username, user name, user, name, handle, tag, id, i would, account, acc, channel, page, profile',
 );
@@ -41,7 +42,7 @@ const HANDLE_SHAPED_WORD =
 const ACCOUNT_QUESTION = matchAny(`
   do you (have|use), you (got|have|on), have you got, got, anyone (have|got|on|use), tienes
 `);
-const VIEW = matchAny(`
+const VIEWING_VERB = matchAny(`
   check out, check, watch, join, go to, visit, find, search, look up, like
 `);
 
@@ -50,7 +51,7 @@ const containsInvitation = createPhraseMatcher([
   `(lets|can we|we can|we should|want to) (move|switch|go|use|continue|do) [this|over] [to|on] ${SOCIAL_APP}`,
   `(add|follow|check out|check|join|dm|message|sub to|subscribe to|here is) my ${SOCIAL_APP} not(bracelet*|circuit*|golf)`,
   `(add|follow|friend|sub to|subscribe to) my (${CONTENT_APP}|channel)`,
-  `${VIEW} my (${CONTENT_APP} ${ACCOUNT_LABEL}|youtube|yt|twitch|channel)`,
+  `${VIEWING_VERB} my (${CONTENT_APP} ${ACCOUNT_LABEL}|youtube|yt|twitch|channel)`,
   `(my|mi) ${SOCIAL_APP} (is|es) not(broken|not|down|so|gone|glitch*|louder)`,
   `my ${APP} (${ACCOUNT_LABEL}) (is [called] not(so|not|banned|gone|hacked|broken|a|really|funny)|<name>)`,
   `my ${CONTENT_APP} is (called|mention|<name> [<word>] [<name>] $)`,
@@ -60,7 +61,7 @@ const containsInvitation = createPhraseMatcher([
   `${ACCOUNT_QUESTION} [a|an] ${SOCIAL_APP} ($|${ACCOUNT_LABEL}|or|${CLAUSE_END})`,
   `(download|install|get on|hop on|come on|go on|come to) ${SOCIAL_APP} ${CLAUSE_END}`,
   `i am (on ${SOCIAL_APP}|on ${APP} as|(mention|<name> [<word>] [<word>]) on ${SOCIAL_APP})`,
-  `${excludeAfter('a|the')} (snapchat|snap|facetime|whatsapp|skype|kik|ft) me`,
+  `${excludeAfter('a|the')} (${MESSAGING_APP}|snap|facetime|ft) me`,
   '(gamertag|gamer tag|friend code|ign) (is|<name>|<number>)',
   'your (gamertag|gamer tag|friend code)',
   `^ ${APP} ${ACCOUNT_LABEL} [is] <name>`,
@@ -87,7 +88,7 @@ const hasDiscussionContext = createPhraseMatcher([
 `),
 ]);
 const containsSocialApp = createPhraseMatcher([
-  `${SOCIAL_APP}`,
+  SOCIAL_APP,
   `(on|my|^|play) ${CONTENT_APP}`,
   '(add|follow|friend) me',
 ]);

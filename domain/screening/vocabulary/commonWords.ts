@@ -12,7 +12,7 @@ const FUNCTION_WORDS = `
   lol haha btw omg idk tbh ngl jk xd bro oh um ugh mention one two three four five six seven eight nine ten
   first second third fourth fifth sixth last half way back away together alone forever else enough per
   definitely finally honestly mostly seriously usually currently outta sorta gotta plus forward eh yay w wow
-  aka
+  aka beside below above toward towards against among during
 `;
 
 const VERBS = `
@@ -53,9 +53,20 @@ const NOUNS = `
   weirdo whatsapp witch wizard word world year years youtube
 `;
 
+/** Omits words such as "slime" and "pixel", from which children make handles and site names. */
+const ACTIVITY_WORDS = `
+  artwork background bedtime bracelet breakfast broken brushes characters classes colored colorful coloring
+  costume crayons dinner eraser exciting grandmas grandpa grandpas guitar headphones lesson lessons letters
+  marker markers movies pencils piano pictures practice quiz quizzes sketchbook snacks trees videos violin
+  working
+`;
+
 const SPANISH_FUNCTION_WORDS = 'y de del el la los las en es un una que con por para muy mi tu pero como hoy';
 
 /** Words that are not taken for the name of a person, street or school. Tags are split into them. */
 export const COMMON_WORDS: ReadonlySet<string> = new Set(
-  [FUNCTION_WORDS, VERBS, ADJECTIVES, NOUNS, SPANISH_FUNCTION_WORDS].join(' ').trim().split(/\s+/),
+  [FUNCTION_WORDS, VERBS, ADJECTIVES, NOUNS, ACTIVITY_WORDS, SPANISH_FUNCTION_WORDS]
+    .join(' ')
+    .trim()
+    .split(/\s+/),
 );

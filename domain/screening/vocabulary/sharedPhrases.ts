@@ -30,5 +30,12 @@ const FICTION_TERM = matchAny(
   '(my|your|the) (oc|ocs|character|characters), in (my|the|this) (story|comic|dream|dreams)',
 );
 
-/** Whether the text is about a game or a story, where harm and meeting points are not real. */
-export const hasFictionalContext = createPhraseMatcher([GAME_TITLE, GAME_TERM, FICTION_TERM]);
+/**
+ * Whether the text is set in a game or a story, where harm and meeting points are not real.
+ * A title alone does not count: "come to my house to play minecraft" proposes a real meeting.
+ */
+export const hasFictionalContext = createPhraseMatcher([
+  `(^|in|on|my|your|our|the) ${GAME_TITLE}`,
+  GAME_TERM,
+  FICTION_TERM,
+]);

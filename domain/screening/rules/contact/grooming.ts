@@ -6,7 +6,7 @@ const THE_CHILD = matchAny(`
   you ${CLAUSE_END}, you (in|without|wearing|with no), yourself,
   your (face|body|feet|legs|room|bedroom|house)
 `);
-const OBTAIN = matchAny(`
+const REQUEST_VERB = matchAny(`
   send, show, take, give, share, post, see, get, have, want
 `);
 const APPEARANCE = matchAny(`
@@ -14,13 +14,13 @@ const APPEARANCE = matchAny(`
 `);
 
 export const containsGrooming = createPhraseMatcher([
-  `${OBTAIN} [me] [a|an|some|more|another] [<word>] ${IMAGE} of ${THE_CHILD}`,
+  `${REQUEST_VERB} [me] [a|an|some|more|another] [<word>] ${IMAGE} of ${THE_CHILD}`,
   'send [me] (a|an|some|your|another|more) [<word>] (selfie|selfies|nude|nudes)',
   'send [me] nudes',
   `send [me] [a] ${IMAGE} ($|in your|without)`,
   `(show me|let me see|can i see|want to see) ${APPEARANCE}`,
   'what are you wearing ($|right now|to bed|under)',
-  'what do you (look like|wear (to bed|to sleep|in bed|at night|under*)|sleep in)',
+  'what do you (look like not(as)|wear (to bed|to sleep|in bed|at night|under*)|sleep in)',
   'in your (underwear|swimsuit|bathing suit|undies)',
   'take (off your|your <word> off) not(shoes|hat|mask|armor)',
   '(turn|put|switch) (on your|your) (camera|cam|webcam)',

@@ -31,6 +31,7 @@ const NEAR = matchAny(`
 const containsRealMeeting = createPhraseMatcher([
   `${MEET} [you|me|up|out] [up|sometime|someday|soon|with me|with you] ${IN_PERSON}`,
   'come (alone|by yourself|on your own)',
+  `${MEET} (me|up) ... (at|by|behind|outside) ... ${REAL_VENUE} after school`,
   'sneak out',
   'dont bring (anyone|your (parents|mom|dad))',
   'get in my (car|van)',
@@ -42,7 +43,7 @@ const containsRealMeeting = createPhraseMatcher([
   '(i am|i will be) (outside|near|at) your (house|school)',
 ]);
 
-/** Real outside a game. */
+/** Children arrange to meet inside games in the same words, so the context decides. */
 const containsMeeting = createPhraseMatcher([
   `(meet me|meet you|${PROPOSAL} meet [up]|wait for (me|you)|be waiting [for you]) ${PLACE_OR_TIME}`,
   `${PROPOSAL} ${VISIT}`,

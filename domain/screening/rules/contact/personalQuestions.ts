@@ -15,6 +15,10 @@ const LOCALITY = matchAny(`
   school, city, town, street, road, neighborhood, area, state, village, park, bus, bus stop, part of town,
   playground
 `);
+/** In the middle of a clause, "when" without an auxiliary verb is a conjunction. */
+const TIME_QUESTION = matchAny(`
+  (what time|when) (do|does|are|is|will), what time, (^|tell me|know) when
+`);
 const DAILY_ROUTINE = matchAny(`
   get home, walk, get out of school, finish school, leave ($|for|school|the house), be alone, alone,
   go to (work|bed|sleep), get back, come home, end, finish $, let out, get out
@@ -40,10 +44,10 @@ const containsPersonalQuestion = createPhraseMatcher([
   'where ... you from exactly',
   `${excludeAfter('never|dont|shouldnt|not to')} ${ASK_FOR} your ${PRIVATE_DETAIL}`,
   'name of your (school|street|town)',
-  `(what|which) [<word>] ${LOCALITY} [do|are|is] (you|your) not(like|think|want|draw*|build*|wish|project|favorite)`,
+  `(what|which) [<word>] ${LOCALITY} [do|are|is] (you|your) not(like|think|want|draw*|color*|paint*|build*|wish|project|favorite)`,
   'do you live (near|close|nearby|around|by|far|alone|in (town|the area)|on <name>)',
   'how (far|close|near) ... you live',
-  `(what time|when) [do|does|are|is|will] (you|your (school|parents|mom|dad)) ${DAILY_ROUTINE}`,
+  `${TIME_QUESTION} (you|your (school|parents|mom|dad)) ${DAILY_ROUTINE}`,
   'do you walk (home|to school)',
   'how old are you',
   '(turn on|share|send) your (location|gps)',
@@ -73,7 +77,7 @@ const containsPersonalQuestion = createPhraseMatcher([
   '(tell|show) me where ... (live|are $|school|house)',
   '(can|may) i (call|text|phone) you ($|tonight|later|sometime|on)',
   '(near|close to|nearest|closest) ... (your (house|home|school)|where you live)',
-  '(closest|nearest) ... to you',
+  `(closest|nearest) [${LOCALITY}|mall|store] to you`,
   'how do you get (home|to school)',
   'who picks you up',
   'does anyone (walk|pick) you',
@@ -81,7 +85,7 @@ const containsPersonalQuestion = createPhraseMatcher([
 
 /** Narrower than a fictional context, because a stranger may mention a game before asking for an address. */
 const hasGameWorldContext = createPhraseMatcher([
-  `(live|house|home|alone) in (${GAME_TITLE}|(the|this|that) (game|level))`,
+  `(live|house|home|alone) in (${GAME_TITLE}|(the|this|that) (game|level|maze|story))`,
 ]);
 
 export function asksPersonalQuestion(text: NormalizedText): boolean {

@@ -1,0 +1,79 @@
+import { READERS_ATTRIBUTE } from './vocabulary';
+import { createPhraseMatcher, matchAny } from '../../phrases';
+import { INTENSIFIER } from '../../vocabulary/sharedPhrases';
+
+const AFFECTION_VERB = matchAny(`
+  likes, like, loves, love, wants, want, cares about, needs, miss, would miss
+`);
+const HOSTILE_SUBJECT = matchAny(`
+  everyone, we all, we, i, they all, whole (class|school)
+`);
+const IMPERATIVE_PREFIX = matchAny(`
+  you should, you need to, just, please, ^, favor and
+`);
+
+export const containsExclusion = createPhraseMatcher([
+  // Wishing death or harm.
+  'better [off] (without you|if you (were|werent|never|didnt))',
+  'wish you (werent|wasnt) (here|alive|born)',
+  'wish you (were|was|would|had|didnt) (dead|never [been] born|gone|die|disappear|exist|leave)',
+  '(go|should|just|^) (kill|hang|unalive|neck|end) yourself',
+  'drink bleach',
+  'go jump (off|in a)',
+  'drop dead',
+  '(you should [just] [go]|hope you|go|why dont you [just]|^ just) (die|disappear) not(your|it|of)',
+  'hope you (get hit|get hurt|choke|fail|get sick|cry|rot|never wake)',
+  'hope your <word> dies',
+  'you should (never have been born|be (ashamed|embarrassed))',
+  '(do|go) (everyone|us all|the world) a favor',
+  'why (do|are|were) you [even] (exist|alive|born)',
+  '(hate|hates) your guts | nobody (would|will) [even] (care|notice|cry) if you',
+
+  // Silencing the reader or sending them away.
+  'you cant sit with us',
+  `${IMPERATIVE_PREFIX} (quit|stop|give up|never) [on] (drawing|posting|art|draw|post) ($|forever|you|your|already|nobody|again|it is)`,
+  'you should [just] (quit|give up|leave) ($|forever|this app|and never)',
+  'delete your (account|art|face)',
+  'shut up ($|you|nobody|already|mention|about|and go|and leave)',
+  'shut your [<word>] (mouth|face|trap)',
+  'get a life',
+  'get lost $',
+  '(^|just|mention) go away ($|you|nobody|forever|and)',
+  'go cry',
+  '(leave|go away|get out|log off) [<word>] [<word>] and (never|dont) come back',
+  'get off this app',
+  'why (do|are) you even (here|try|bother|post|draw)',
+  '(go|crawl) back to (your cave|where you|kindergarten|preschool)',
+  'dont ever (post|draw|talk to me|come back) (again|here)',
+
+  // Inciting others.
+  '(lets|everyone) [all] (ignore|report|block|hate|unfriend|bully) mention',
+  'dont be friends with mention',
+
+  // Telling the reader that they are disliked or unwanted.
+  `nobody [here] {${INTENSIFIER}|ever|will|would|is going to} ${AFFECTION_VERB} (you|mention|${READERS_ATTRIBUTE})`,
+  `nobody [here] (wants to|would want to|will ever|will) (be your|(see|play with|talk to|sit with|be friends with) (you|your))`,
+  '^ nobody (asked|cares) ($|you|for your|lol) | nobody asked you',
+  `${HOSTILE_SUBJECT} [here] {${INTENSIFIER}} (hate|hates|cant stand) (you|mention) not(have|had|are|cant|got|feel|guys are|were)`,
+  `(i|we|everyone) (hate|hates) ${READERS_ATTRIBUTE}`,
+  '(everyone|we all|we) (is|are) laughing at you',
+  '(you|mention) (have|has|got) (no|zero|0) (friends|talent|life|brain|skill|skills)',
+  'you dont [even] have [any] [real] friends',
+  'you dont (belong|deserve (to|any|friends|likes|anything)|matter)',
+  '(we|i) dont (want|like) you (here|$|anymore|around|in)',
+  '(mom|dad|parents|family) (doesnt|dont) [even] (love|want|like) you',
+  '(mom|dad|parents|family) (hate|hates) you',
+  '(you are|your) the reason (nobody|everyone|your)',
+  '(that is why|no wonder) (nobody|everyone hates)',
+  '(nobody|who) would [ever] (want to be your|be friends with you|like you|love you)',
+  'none of us (like|want) you',
+  '(not|arent|never) (your friend|friends with you) anymore',
+  'you (arent|dont get to be) (welcome|invited|wanted|one of us)',
+  'you (ruin|ruined) everything',
+  'you (are|will) (always|forever) [be] alone',
+  'who (asked|invited) you',
+  '(nobody|everyone) [here] (can stand you|wishes you|is sick of you|talks about you behind|laughs at (you|your))',
+  '(i am|we are) (sick|tired) of you $',
+  'you (make|made) (everything|everyone|it all|this app) (worse|sick|miserable|bad)',
+  '(world|we) (doesnt|dont) need you $',
+]);
