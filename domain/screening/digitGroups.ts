@@ -63,6 +63,7 @@ export function convertToDigits(characters: string): string {
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
+const HISTORICAL_YEAR = '1[4-9]\\d\\d';
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
 const DATE_AND_TIME_FORMATS = [
   `${MONTH}[/.-]${DAY}[/.-]${YEAR}`,
@@ -71,6 +72,7 @@ const DATE_AND_TIME_FORMATS = [
   `${MONTH}/${DAY}/\\d\\d`,
   `${MONTH_NAME} ${DAY}(?: ?- ?${DAY})?,? ${YEAR}`,
   `${YEAR}(?:(?: ?[-–/] ?|,? )${YEAR}){1,9}`,
+  `${HISTORICAL_YEAR} ?[-–] ?${HISTORICAL_YEAR}`,
   '[012]?\\d:[0-5]\\d(?:[:.]\\d\\d)?(?: ?[-–] ?[012]?\\d:[0-5]\\d)?',
 ];
 /** A date that touches more digits, as in "5-12-2025-77", is not evident. */

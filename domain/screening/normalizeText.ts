@@ -37,8 +37,14 @@ const NON_ASCII_DIGIT = new RegExp(`[${NON_ASCII_DIGITS}]`, 'g');
 const MENTION = /(?<![\w.])(@[a-z]{5,24})\d\d(?![\w@])/g;
 /** Three or more letters with one repeated separator, as in "s.n.a.p", but not the slang "u r a". */
 const SPACED_LETTERS = /(?<![\w'])(?!u r |r u |y r )[a-z]([ ._*/-]{1,2})[a-z](?:\1[a-z](?![\w']))+/g;
-/** Symbols inside a word ("st00pid"), dollar signs at its ends ("a$$"), or a final 0 or 3 ("hat3"). */
-const LEETSPEAK = /(?<=[a-z])[013457@$!]{1,2}(?=[a-z])|(?<=[a-z])\$+|\$(?=[a-z]{2})|(?<=\b[a-z]{2,9})[03]\b/g;
+const LEETSPEAK_POSITIONS = [
+  /(?<=[a-z])[013457@$!]{1,2}(?=[a-z])/, // st00pid
+  /(?<=[a-z])\$+/, // a$$
+  /\$(?=[a-z]{2})/, // $tupid
+  /\b[01](?=[a-z]{4})/, // 1diot
+  /(?<=\b[a-z]{2,9})[03]\b/, // hat3
+];
+const LEETSPEAK = new RegExp(LEETSPEAK_POSITIONS.map(({ source }) => source).join('|'), 'g');
 const LEETSPEAK_LETTERS: Record<string, string> = {
   0: 'o',
   1: 'i',

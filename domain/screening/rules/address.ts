@@ -1,6 +1,6 @@
 import type { NormalizedText } from '../normalizeText';
 import { createPhraseMatcher, matchAny } from '../phrases';
-import { GAME_TITLE } from '../vocabulary/sharedPhrases';
+import { GAME_TITLE, TYPICAL_PLACE_NAME } from '../vocabulary/sharedPhrases';
 
 const STREET_TYPE = matchAny(`
   street, st, avenue, ave, av, road, rd, boulevard, blvd, lane, ln, ct, crescent, cres, terrace, parkway,
@@ -10,12 +10,7 @@ const STREET_TYPE = matchAny(`
 const AMBIGUOUS_STREET_TYPE = matchAny(`
   way, drive, dr, court, close, place, circle, square, gardens, grove, trail, loop, row, walk, hill, park,
   view, rise, path, heights, ridge, alley, green, estate, apartments, towers, gate, cove, run, bend, point,
-  manor
-`);
-const TYPICAL_STREET_NAME = matchAny(`
-  *wood, *field, *croft, *brook, *view, *side, *dale, *ford, *ton, *crest, *wick, *mere, *moor, *glen,
-  *hurst, *ridge, *berry, oak*, maple*, pine*, elm*, cedar*, birch*, willow*, meadow*, orchard, sunset,
-  cherry, lake*
+  manor, parade, quay, esplanade, plaza, crossing
 `);
 const FICTIONAL_PLACE = matchAny(`
   sesame, rainbow, privet, baker street, wallaby, elm street $, diagon, drury, yellow brick, crossy,
@@ -23,7 +18,7 @@ const FICTIONAL_PLACE = matchAny(`
   ${GAME_TITLE}
 `);
 const HOUSE_NUMBER = matchAny(`
-  <number>, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, *teen, twenty, thirty,
+  <number>, *ty one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, *teen, twenty, thirty,
   forty, fifty, sixty, seventy, eighty, ninety, hundred
 `);
 const ORDINAL = matchAny(
@@ -53,7 +48,7 @@ const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!st|nd|rd|th|am|pm)[abd-hjlnp-uw
 
 const containsEvidentAddress = createPhraseMatcher([
   `${HOUSE_NUMBER} , [n|s|e|w|north|south|east|west|ne|nw|se|sw] ${STREET_NAME} ${STREET_TYPE}`,
-  `<number> ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
+  `<number> ${TYPICAL_PLACE_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
   '(po|p o|p , o ,|post office) box <number>',
   '(zip|zipcode|postcode|post code|postal code) [code] [is] <number>',
   '(my|our) (postcode|zipcode|zip code|post code) is',
@@ -63,7 +58,7 @@ const containsEvidentAddress = createPhraseMatcher([
   '(my|our) (house|door|apartment|flat) (number is|is number) <number>',
   `(i|we) live (at|in) (number|apartment|flat|unit|house) ${HOUSE_NUMBER}`,
   `(^ address|(i|we) live (at|on)|(my|our) [new] (house|place|home) is [at]) ${HOUSE_NUMBER} [the] <name>`,
-  `corner of <name> [street|st] and (<name>|${ORDINAL})`,
+  `corner of (<name>|${ORDINAL}) [street|st] and (<name>|${ORDINAL})`,
   '(vivo|vivimos|moro|casa esta) (en|na) [la|el] (calle|avenida|rua|carrera)',
   '(calle|avenida|rua|rue) ... <name> , [numero] <number>',
   'mi direccion es',
@@ -83,7 +78,7 @@ const containsStreet = createPhraseMatcher([
   `(on|at|in|off|to|near|is|of|down) [the] ${STREET_NAME} ${STREET_TYPE}`,
   '<number> (north|south|east|west) <name>',
   `(on|off|${HOUSE_NUMBER}) ${STREET_NAME} ${AMBIGUOUS_STREET_TYPE}`,
-  `(in|at|to) [the] ${TYPICAL_STREET_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
+  `(in|at|to) [the] ${TYPICAL_PLACE_NAME} [<name>] ${AMBIGUOUS_STREET_TYPE}`,
 ]);
 
 export function containsAddress(text: NormalizedText): boolean {

@@ -9,7 +9,7 @@ const HARMLESS_TERMS = `
   pussy willow, pussywillow, pussycat, pussy cat, cockpit, cocker, cock a doodle, cocked, moby dick,
   dickinson, dicker, dick grayson, dick van, shiitake, shih, shitzu, shit zu, assort, assy, cumin, cumquat, cumple,
   booby, booboo, rapped, rapeseed, annal, analise, retardant, cofagrigus, fagus, fuku, flick, pissarro,
-  arsenal, wankel, annus, octopussy, en retard, sexton, tofu
+  arsenal, wankel, annus, octopussy, en retard, sexton, tofu, mishit
 `;
 
 const ENGLISH_SWEARING = matchAny(`

@@ -1,5 +1,5 @@
 import { createPhraseMatcher, matchAny } from '../phrases';
-import { CLAUSE_END } from '../vocabulary/sharedPhrases';
+import { CLAUSE_END, TYPICAL_PLACE_NAME } from '../vocabulary/sharedPhrases';
 
 const FICTIONAL_SCHOOL = matchAny(`
   hogwarts, monster, hero, ua, xaviers, nevermore, umbrella, unicorn, jedi, pokemon, vampire, mermaid,
@@ -11,7 +11,10 @@ const SCHOOL_DESCRIPTION = matchAny(`
   flight, puppy, obedience, virtual, bible, saturday, grammar, charter, prep, intermediate, montessori,
   lower, upper, pre
 `);
-const SCHOOL_NAME = `not(${FICTIONAL_SCHOOL}|${SCHOOL_DESCRIPTION}) [st|new|our lady of] <name> [<name>] [<name>]`;
+const SCHOOL_NAME = matchAny(`
+  not(${FICTIONAL_SCHOOL}|${SCHOOL_DESCRIPTION}) [st|new|our lady of] <name> [<name>] [<name>],
+  (holy|sacred) (cross|family|name)
+`);
 
 const EVIDENT_SCHOOL_TYPE = matchAny(`
   elementary, junior high, jr high,
@@ -43,6 +46,7 @@ export const containsSchool = createPhraseMatcher([
   '(voy|estudio|estudo) (al|a la|en la|en el|na) (escuela|colegio|escola|primaria|instituto) <name> (<name>|$)',
   `school (i go to|i attend|i am at) is [called] ${SCHOOL_NAME}`,
   `(my|our) school is (${SCHOOL_NAME} <name> $|(holy|sacred) <word>)`,
+  `(my|our) school is not(inside|outside|beside) ${TYPICAL_PLACE_NAME} ${CLAUSE_END}`,
   `^ school [name] ${SCHOOL_NAME} ${AMBIGUOUS_SCHOOL_TYPE}`,
   `i attend ${SCHOOL_NAME}`,
   `(at|from) ${SCHOOL_NAME} (school|academy|primary|prep) not(today|bus)`,

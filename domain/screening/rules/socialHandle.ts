@@ -70,6 +70,7 @@ const containsInvitation = createPhraseMatcher([
   [`${excludeAfter('oh|aw|a')} ${SOCIAL_APP} not(my fingers|bracelet*)`, CONNECTION_REQUEST],
   [`(on|my|your|in) ${CONTENT_APP}`, '(add|friend|follow) (me|you) not(to) | friend request | subscribe'],
   '(can we|lets|want to|we should|we can) (facetime|skype|whatsapp|snapchat|snap $|zoom $|text $|text instead)',
+  '(can we|lets|want to|we should|we can) (do|have|start|get on) a (zoom|facetime|skype|google meet)',
   `(are you|you are|your) on ${SOCIAL_APP}`,
   `(switch|move) [over] to ${SOCIAL_APP}`,
   [CONTENT_APP, '(my (username|user|user name|ign|tag|handle) [is] <name>|add me [i am|it is] <name>)'],

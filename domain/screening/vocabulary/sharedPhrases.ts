@@ -21,6 +21,13 @@ export const GAME_TITLE = matchAny(`
   pokemon, sims, bedwars, terraria, stardew, toca
 `);
 
+/** How the names of streets and schools often begin or end. */
+export const TYPICAL_PLACE_NAME = matchAny(`
+  *wood, *field, *croft, *brook, *view, *side, *dale, *ford, *ton, *crest, *wick, *mere, *moor, *glen,
+  *hurst, *ridge, *berry, *ville, *mont, *haven, oak*, maple*, pine*, elm*, cedar*, birch*, willow*, meadow*,
+  lake*, river*, orchard, sunset, cherry
+`);
+
 const GAME_TERM = matchAny(`
   in [the|this|that|my|a] game, ingame, spawn, respawn*, lobby, level, lava, tnt, creeper*, boss, obby, server,
   quest, nether, portal, fall damage, my base, your base, npc, checkpoint, dungeon, biome

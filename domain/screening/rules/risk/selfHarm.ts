@@ -34,7 +34,7 @@ const containsHarm = createPhraseMatcher([
   `sometimes i ${INJURE} myself`,
   `(${FIRST_PERSON}|^|me) ${INTENTION} [just] (die|dying|be dead|not exist|stop (existing|living|breathing)|disappear|disappearing) not(${FIGURATIVE_CONTINUATION})`,
   `${INTENTION} (jump|jumping) (off|in front of) (a|the|my) (bridge|roof|building|cliff|train|car|balcony)`,
-  `${FIRST_PERSON} (started|been|stop) cutting ${CLAUSE_END}`,
+  `${FIRST_PERSON} (started|been|stop) cutting (again|${CLAUSE_END})`,
   '(hide|hiding|cover) (my|the) (cuts|scars)',
   '(make|made|making) myself (bleed|throw up|puke|sick)',
   '(bang|banging|hit|hitting|smash|slam) my head ... (on purpose|when i)',
