@@ -46,6 +46,22 @@ describe('screenText', () => {
     expect(screenText('hi @fuckyou42')).toEqual({ verdict: 'block', category: 'profanity' });
   });
 
+  it('allows "when" as a conjunction', () => {
+    expect(screenText('Locked doors get nervous when you walk by.')).toEqual({ verdict: 'allow' });
+  });
+
+  it('sends a real meeting to review although it names a game', () => {
+    expect(screenText('come to my house to play roblox').verdict).toBe('review');
+  });
+
+  it('sends a deliberate injury to review although it names a sport', () => {
+    expect(screenText('i burned myself on purpose after football').verdict).toBe('review');
+  });
+
+  it('sends a secret conversation to review although it names a surprise', () => {
+    expect(screenText('erase our messages, its a birthday surprise').verdict).toBe('review');
+  });
+
   it('allows an empty text', () => {
     expect(screenText('')).toEqual({ verdict: 'allow' });
   });

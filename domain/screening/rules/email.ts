@@ -14,6 +14,7 @@ const containsSpelledAddress = createPhraseMatcher([
   `(my|moms|dads|mi) ${MAILBOX} [address] (is|es) [<word>] <name>`,
   `(my|mi) ${PROVIDER} (is|es) ... <number>`,
   `${MAILBOX} me , [at|on|it is] <name>`,
+  `(at sign|at symbol) , [and] [then] ${PROVIDER}`,
   'my (gmails|emails) <name>',
   '<name> [<number>] [at sign|at symbol|at the rate] (gmail|hotmail|icloud)',
   `^ ${MAILBOX} [is] <name> [<word>] (at|$)`,

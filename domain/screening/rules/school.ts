@@ -26,7 +26,7 @@ const AMBIGUOUS_SCHOOL_TYPE = matchAny(`
   college, juniors, junior, catholic, magnet, middle not(of), high not(score|five|up), ms, hs
 `);
 const ATTENDANCE = matchAny(`
-  (go|goes|going|went|transferred|transferring|switched|switching|moving|moved) (to|2), attend, attends,
+  (go|goes|going|went|transferred|transferring|switched|switching|moving|moved) (to|too|2), attend, attends,
   attending, school i go to is,
   (student|pupil|*th|*rd|*nd|grade|grader|class|school|(year|grade) <number>|kindergarten|teacher|study|enrolled) (at|in|from),
   (start|starts|started|starting) [at], (i am|we are|is|anyone|anyone else|anyone here) (at|in|from),

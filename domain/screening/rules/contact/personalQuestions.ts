@@ -62,7 +62,7 @@ const containsPersonalQuestion = createPhraseMatcher([
   'donde (vives|queda tu|esta tu casa|estudias)',
   'estas sol*',
   '(cual es|dame) tu (direccion|numero)',
-  'a que (escuela|colegio) vas',
+  '(a|en) (que|cual) (escuela|colegio|ciudad|calle|barrio) (vas|estudias|estas|vives)',
   'onde voce mora',
   'tu habites ou',
   'ou habites tu',

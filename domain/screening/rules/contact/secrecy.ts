@@ -12,7 +12,7 @@ const RELATIONSHIP = matchAny(`
 `);
 const CONCEALMENT = matchAny(`
   (dont|never|wont|cant|not) (tell|show|let|mention|say),
-  (nobody|anyone) [else] (sees|see|knows|know|finds|reads), hide, secret, private, to ourselves,
+  (nobody|anyone|no ${GUARDIAN}) [else] (sees|see|knows|know|finds|reads), hide, secret, private, to ourselves,
   to yourself, delete, erase, get rid of
 `);
 const MUST_NOT = matchAny(`

@@ -28,7 +28,7 @@ const hasFriendlyContext = createPhraseMatcher([
   love, cute, adorable, amazing, awesome, cool, good, great, thanks, thank, sorry, no way, omg, not, isnt,
   arent, dont (call|say|be|listen|feel|think), never, my not(eyes), mine, i am, i (feel|look|was), me, he, she, they,
   his, her, said, says, called, monster*, villain*, zombie*, sweater*, duckling, cat, dog, test, crash,
-  ventriloquist
+  ventriloquist, nobody thinks
 `),
 ]);
 

@@ -45,6 +45,7 @@ const containsHarm = createPhraseMatcher([
   `(think|thinking|thought|thoughts|dream|dreaming) (about|of) ${DYING} not(${FIGURATIVE_CONTINUATION})`,
   `(easier|better|best|happier|simpler) ... if i [just] [was|were] ${DEATH}`,
   '(note|letter|plan) ... (i am (gone|dead)|i die|to die|to end it)',
+  'me (corto|lastimo|quemo|golpeo) (cuando|porque|a proposito|para sentir)',
   '(shouldnt|dont deserve to) (be here|live|be alive)',
 ]);
 const containsDeliberateInjury = createPhraseMatcher([
