@@ -1,0 +1,47 @@
+import { getFeatureDenial } from './permissions';
+
+const FEATURES = ['posting', 'readingChat', 'sendingChat', 'filters', 'sharingSelfies'];
+
+/** Returns the denied features of a fully permitted account that `fields` overrides, each with its code. */
+function getDenials({ toggles = {}, ...fields } = {}) {
+  const account = {
+    status: 'active',
+    hasSelfieConsent: true,
+    toggles: { chat: true, posting: true, filters: true, ...toggles },
+    ...fields,
+  };
+  const denials = FEATURES.map((feature) => [feature, getFeatureDenial(account, feature)]);
+  return Object.fromEntries(denials.filter(([, code]) => code !== null));
+}
+
+test('an active child with every toggle and a signed form may use everything', () => {
+  expect(getDenials()).toEqual({});
+});
+
+test.each([
+  ['pending_consent', 'consentPending'],
+  ['banned', 'banned'],
+  ['deleted', 'banned'],
+])('the status %s denies everything as %s', (status, code) => {
+  expect(Object.values(getDenials({ status }))).toEqual([code, code, code, code, code]);
+});
+
+test('a mute denies only what others would see', () => {
+  expect(getDenials({ status: 'muted' })).toEqual({
+    posting: 'muted',
+    sendingChat: 'muted',
+    sharingSelfies: 'muted',
+  });
+});
+
+test.each([
+  ['chat', { readingChat: 'chatOff', sendingChat: 'chatOff' }],
+  ['posting', { posting: 'postingOff', sharingSelfies: 'postingOff' }],
+  ['filters', { filters: 'filtersOff', sharingSelfies: 'filtersOff' }],
+])('switching %s off denies %j', (toggle, denials) => {
+  expect(getDenials({ toggles: { [toggle]: false } })).toEqual(denials);
+});
+
+test('without a signed form, only sharing selfies is denied', () => {
+  expect(getDenials({ hasSelfieConsent: false })).toEqual({ sharingSelfies: 'selfieFormMissing' });
+});
