@@ -1,4 +1,5 @@
 import type { AvatarId } from '@/domain/accounts/avatars';
+import { toAuthor } from '@/domain/accounts/schema';
 
 import { buildAccount, createProfile } from './accountRecords';
 import { syncAuthUser } from './authUsers';
@@ -32,7 +33,8 @@ export async function setAccountRole(
     transaction.set(staff.doc(id), { email });
     if (existing) transaction.update(accounts.doc(id), fields);
     else transaction.create(accounts.doc(id), buildAccount(fields, now));
-    if (role === 'creator' && !hasProfile) createProfile(transaction, { ...fields, id });
+    if (hasProfile) transaction.update(users.doc(id), toAuthor(fields));
+    else if (role === 'creator') createProfile(transaction, { ...fields, id });
     writeAuditEntry(
       transaction,
       { actorId, action: 'setRole', subjectId: id, targetId: id, detail: role },

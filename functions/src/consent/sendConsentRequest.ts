@@ -1,4 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { accountSchema } from '@/domain/accounts/schema';
+import { parseDocument } from '@/domain/documents';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { createConsentLink, isPendingChild } from './consentLinks';
 import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from './notice';
@@ -12,6 +14,9 @@ export const CONSENT_RECIPIENT_LIMIT = {
   maxCount: 12,
   windowMs: millisecondsInDay,
 };
+
+/** The default timeout of a callable function, after which a sign-up is no longer running. */
+const SIGN_UP_TIMEOUT_MS = millisecondsInMinute;
 
 /** E-mails the notice and a new link, records the delivery state, and returns whether it was sent. */
 export async function sendConsentRequest(childId: string, now: number): Promise<boolean> {
@@ -32,8 +37,13 @@ export async function sendConsentRequest(childId: string, now: number): Promise<
   return consentEmailState === 'sent';
 }
 
+/** Sends the requests that an SMTP failure delayed, or that an interrupted sign-up left unsent. */
 export async function retryConsentRequests(now: number): Promise<void> {
-  const delayedAccounts = accounts.ref.where('consentEmailState', '==', 'delayed');
-  if ((await delayedAccounts.limit(1).get()).empty || !(await verifyEmailConnection())) return;
-  await forEachDocument(delayedAccounts, ({ id }) => sendConsentRequest(id, now));
+  const unsentAccounts = accounts.ref.where('consentEmailState', 'in', ['delayed', 'sending']);
+  if ((await unsentAccounts.limit(1).get()).empty || !(await verifyEmailConnection())) return;
+  await forEachDocument(unsentAccounts, async (snapshot) => {
+    const { id, consentEmailState, createdAt } = parseDocument(accountSchema, snapshot);
+    const isInProgress = consentEmailState === 'sending' && now - createdAt < SIGN_UP_TIMEOUT_MS;
+    if (!isInProgress) await sendConsentRequest(id, now);
+  });
 }

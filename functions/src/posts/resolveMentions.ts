@@ -18,5 +18,7 @@ export async function resolveMentions(
   const friends = await Promise.all(
     friendIds.slice(0, POST_LIMITS.maxMentions).map((id) => accounts.get(id, transaction)),
   );
-  return friends.map(({ id, username }) => ({ id, username }));
+  return friends
+    .filter(({ status }) => status === 'active' || status === 'muted')
+    .map(({ id, username }) => ({ id, username }));
 }

@@ -33,7 +33,8 @@ export function screenPost(postId: string, now: number): Promise<void> {
       hasQrCode: upload.hasQrCode,
     };
 
-    const screening = screenFields([post.caption, ...post.tags]);
+    // Readers see the tags side by side, so a phone number can be split across them.
+    const screening = screenFields([post.caption, ...post.tags, post.tags.join(' ')]);
     if (screening.verdict === 'block') {
       rejectPost(transaction, post, getBlockReason(screening.category), now);
       transaction.update(posts.doc(postId), { caption: '', tags: [] });
