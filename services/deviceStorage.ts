@@ -9,6 +9,8 @@ export interface StoredValue<Value> {
   remove: (scope: string) => Promise<void>;
 }
 
+export type KeyValueStorage = Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem'>;
+
 export const DEVICE_SCOPE = 'device';
 
 /** `version` is part of the key: a format change takes a new version and migrates from the old one. */
@@ -16,12 +18,13 @@ export function defineStoredValue<Value>(
   name: string,
   version: number,
   schema: z.ZodType<Value>,
+  storage: KeyValueStorage = AsyncStorage,
 ): StoredValue<Value> {
   const getKey = (scope: string): string => `doodlecove/${scope}/${name}/v${version}`;
   return {
-    read: async (scope) => parseJson(await AsyncStorage.getItem(getKey(scope)), schema),
-    write: (scope, value) => AsyncStorage.setItem(getKey(scope), JSON.stringify(value)),
-    remove: (scope) => AsyncStorage.removeItem(getKey(scope)),
+    read: async (scope) => parseJson(await storage.getItem(getKey(scope)), schema),
+    write: (scope, value) => storage.setItem(getKey(scope), JSON.stringify(value)),
+    remove: (scope) => storage.removeItem(getKey(scope)),
   };
 }
 

@@ -10,5 +10,8 @@ export function sendToApp<Message>(message: Message): void {
 
 /** The app is the page's only sender and validates what it sends, so pages bundle no schemas. */
 export function subscribeToApp<Message>(onMessage: (message: Message) => void): void {
-  window.addEventListener('message', (event: MessageEvent<string>) => onMessage(JSON.parse(event.data)));
+  // Android dispatches the event on `document` without bubbling; capturing on `window` receives both platforms'.
+  window.addEventListener('message', (event: MessageEvent<string>) => onMessage(JSON.parse(event.data)), {
+    capture: true,
+  });
 }

@@ -40,7 +40,8 @@ interface StackHeaderProps {
   title?: string;
   /** The screen's background, which the back button and title contrast with. */
   background?: ColorName;
-  backIcon?: 'chevron-back' | 'close';
+  /** Null where there is no way back. */
+  backIcon?: 'chevron-back' | 'close' | null;
   /** Defaults to `navigation.goBack`. */
   onBack?: () => void;
   /** Actions on the right. */
@@ -58,12 +59,16 @@ export function StackHeader({
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        label={backIcon === 'close' ? 'Close' : 'Back'}
-        icon={backIcon}
-        background={background === 'background' ? 'surface' : 'background'}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      {backIcon === null ? (
+        <View style={styles.actions} />
+      ) : (
+        <IconButton
+          label={backIcon === 'close' ? 'Close' : 'Back'}
+          icon={backIcon}
+          background={background === 'background' ? 'surface' : 'background'}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
       {title !== undefined && (
         <AppText
           role="heading"

@@ -11,12 +11,13 @@ export interface StatusPillProps {
   label: string;
   icon: IconName;
   tint: TintName;
+  isCentered?: boolean;
 }
 
 /** A short, read-only status such as "Being checked". */
-export function StatusPill({ label, icon, tint }: StatusPillProps): ReactNode {
+export function StatusPill({ label, icon, tint, isCentered }: StatusPillProps): ReactNode {
   return (
-    <View style={[styles.pill, { backgroundColor: useColors()[tint] }]}>
+    <View style={[styles.pill, isCentered && styles.centered, { backgroundColor: useColors()[tint] }]}>
       <Icon name={icon} size={15} color={TINT_FOREGROUNDS[tint]} />
       <AppText variant="captionStrong" color={TINT_FOREGROUNDS[tint]} style={styles.label}>
         {label}
@@ -36,5 +37,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADIUS.pill,
   },
+  centered: { alignSelf: 'center' },
   label: { flexShrink: 1 },
 });

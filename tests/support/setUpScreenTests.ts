@@ -28,3 +28,7 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 require('react-native-reanimated').setUpTests();
 
 afterEach(() => require('@react-native-async-storage/async-storage').clear());
+
+// RTK Query, toasts and retries leave timers behind, which would fire after the test has ended.
+jest.useFakeTimers({ advanceTimers: true });
+afterEach(() => jest.clearAllTimers());

@@ -1,7 +1,7 @@
 import { toAuthor } from '@/domain/accounts/schema';
 import { getMediaUrl } from '@/domain/posts/media';
 import { hasImage, type Post } from '@/domain/posts/schema';
-import { screenFields } from '@/domain/screening/screenFields';
+import { screenPostText } from '@/domain/posts/screenPostText';
 
 import { posts } from './collections';
 import { publishPost, rejectPost } from './publishPost';
@@ -33,8 +33,7 @@ export function screenPost(postId: string, now: number): Promise<void> {
       hasQrCode: upload.hasQrCode,
     };
 
-    // Readers see the tags side by side, so a phone number can be split across them.
-    const screening = screenFields([post.caption, ...post.tags, post.tags.join(' ')]);
+    const screening = screenPostText(post);
     if (screening.verdict === 'block') {
       rejectPost(transaction, post, getBlockReason(screening.category), now);
       transaction.update(posts.doc(postId), { caption: '', tags: [] });

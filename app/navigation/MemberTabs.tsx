@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { MemberTabParamList } from '@/constants/routes';
+
+import { TabBar } from './TabBar';
+import { HomeScreen } from '../feed/HomeScreen';
+import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
+import { MeScreen } from '../profile/MeScreen';
+
+const Tabs = createBottomTabNavigator<MemberTabParamList>();
+
+const TAB_ICONS: Record<keyof MemberTabParamList, [IconName, IconName]> = {
+  Home: ['home-outline', 'home'],
+  Me: ['happy-outline', 'happy'],
+};
+
+export function MemberTabs(): ReactNode {
+  usePushBanners();
+  useRefreshOnModeration();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Me" component={MeScreen} />
+    </Tabs.Navigator>
+  );
+}

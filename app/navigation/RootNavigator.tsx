@@ -1,0 +1,88 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { RootStackParamList } from '@/constants/routes';
+import { COLORS } from '@/constants/theme';
+import { AccountContext } from '@/context/AccountContext';
+import { useAppSelector } from '@/store';
+import type { SessionState } from '@/store/sessionSlice';
+
+import { MemberTabs } from './MemberTabs';
+import { PostDetailScreen } from '../feed/PostDetailScreen';
+import { ReviewScreen } from '../moderation/ReviewScreen';
+import { NotificationsScreen } from '../notifications/NotificationsScreen';
+import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
+import { SignInScreen } from '../onboarding/SignInScreen';
+import { SignUpScreen } from '../onboarding/SignUpScreen';
+import { WelcomeScreen } from '../onboarding/WelcomeScreen';
+import { FamilyScreen } from '../parent/FamilyScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.background },
+};
+
+/** The screens of each kind of session. The first one opens. */
+const SCREENS = {
+  signedOut: (
+    <>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </>
+  ),
+  pendingConsent: (
+    <>
+      <Stack.Screen name="ConsentWait" component={ConsentWaitScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </>
+  ),
+  member: (
+    <>
+      <Stack.Screen name="MemberTabs" component={MemberTabs} />
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </>
+  ),
+  parent: (
+    <>
+      <Stack.Screen name="Family" component={FamilyScreen} />
+    </>
+  ),
+  moderator: (
+    <>
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </>
+  ),
+};
+
+function getSessionKind({ account, isParentSignedIn }: SessionState): keyof typeof SCREENS {
+  if (isParentSignedIn) return 'parent';
+  if (!account) return 'signedOut';
+  if (account.status === 'pending_consent') return 'pendingConsent';
+  return account.role === 'moderator' ? 'moderator' : 'member';
+}
+
+export function RootNavigator(): ReactNode {
+  const account = useAppSelector(({ session }) => session.account);
+  const sessionKind = useAppSelector(({ session }) => getSessionKind(session));
+  return (
+    <AccountContext value={account}>
+      {/* The key discards every screen, and its state, when the user changes. */}
+      <NavigationContainer
+        key={`${sessionKind}/${account?.id}`}
+        theme={NAVIGATION_THEME}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[sessionKind]}</Stack.Navigator>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { formatTimeAgo } from '@/components/formatTimeAgo';
+import { QueryList } from '@/components/lists/QueryList';
+import { AppText } from '@/components/ui/AppText';
+import { StackHeader } from '@/components/ui/Header';
+import { PictureCircle } from '@/components/ui/PictureCircle';
+import { Screen } from '@/components/ui/Screen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createStyles } from '@/context/ThemeContext';
+import type { AppNotification } from '@/domain/notifications';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useMarkNotificationsReadMutation } from '@/store/notificationsApi';
+
+import { describeNotification } from './describeNotification';
+
+function NotificationRow({ notification }: { notification: AppNotification }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { title, message, pictureId, tint, openTarget } = describeNotification(notification);
+  return (
+    <Touchable
+      label={[!notification.read && 'New', title, message].filter(Boolean).join('. ')}
+      onPress={() => openTarget(navigation)}
+      style={styles.row}
+    >
+      <PictureCircle pictureId={pictureId} tint={tint} size={52} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {!!message && <AppText variant="secondary">{message}</AppText>}
+        <AppText variant="caption" color="textSecondary">
+          {formatTimeAgo(notification.createdAt)}
+        </AppText>
+      </View>
+      {!notification.read && <View style={styles.unreadDot} />}
+    </Touchable>
+  );
+}
+
+export function NotificationsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const notifications = useNotifications();
+  const [markRead] = useMarkNotificationsReadMutation();
+
+  // Marked on leaving, so that the dots show what is new while the child reads.
+  useEffect(() => {
+    const unreadIds = notifications.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
+    return navigation.addListener('beforeRemove', () => unreadIds.length > 0 && void markRead(unreadIds));
+  }, [navigation, notifications.data, markRead]);
+
+  return (
+    <Screen header={<StackHeader title="Notifications" />}>
+      <QueryList
+        source={notifications}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        skeleton={<RowsSkeleton />}
+        empty={{
+          pose: 'sleep',
+          title: 'All quiet in the cove',
+          message: 'Likes, friends and news about your posts show up here.',
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  text: { flex: 1 },
+  unreadDot: { width: 12, height: 12, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));

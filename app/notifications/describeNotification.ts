@@ -1,0 +1,72 @@
+import type { NavigationProp } from '@react-navigation/native';
+
+import type { TintName } from '@/constants/theme';
+import { REJECT_REASONS } from '@/domain/moderation/rejectReasons';
+import type { AppNotification } from '@/domain/notifications';
+import type { PictureId } from '@/domain/pictures';
+
+type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+export interface NotificationDescription {
+  title: string;
+  message?: string;
+  pictureId: PictureId;
+  tint: TintName;
+  openTarget: (navigation: Navigation) => void;
+}
+
+function formatActors({ actor, actorCount }: AppNotification): string {
+  const name = actor?.username ?? 'Someone';
+  const otherCount = actorCount - 1;
+  if (otherCount <= 0) return name;
+  return `${name} and ${otherCount} ${otherCount === 1 ? 'other' : 'others'}`;
+}
+
+export function describeNotification(notification: AppNotification): NotificationDescription {
+  const { type, refId, rejectReason } = notification;
+  const actors = formatActors(notification);
+  const openPost = (navigation: Navigation): void => navigation.navigate('PostDetail', { postId: refId });
+  const openProfile = (navigation: Navigation): void => navigation.navigate('MemberTabs', { screen: 'Me' });
+
+  switch (type) {
+    case 'postApproved':
+      return {
+        title: 'Your post is shared!',
+        message: 'A moderator checked it and said yes.',
+        pictureId: 'partyPopper',
+        tint: 'green',
+        openTarget: openPost,
+      };
+    case 'postRejected':
+      return {
+        title: 'We couldn’t share your post',
+        message: rejectReason ? REJECT_REASONS[rejectReason].explanation : undefined,
+        pictureId: 'shield',
+        tint: 'yellow',
+        openTarget: openPost,
+      };
+    case 'like':
+      return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };
+    case 'mention':
+      return {
+        title: `${actors} mentioned you`,
+        pictureId: 'megaphone',
+        tint: 'violet',
+        openTarget: openPost,
+      };
+    case 'friendRequest':
+      return {
+        title: `${actors} wants to be friends`,
+        pictureId: 'wavingHand',
+        tint: 'blue',
+        openTarget: openProfile,
+      };
+    case 'friendAccepted':
+      return {
+        title: `You and ${actors} are friends!`,
+        pictureId: 'handshake',
+        tint: 'peach',
+        openTarget: openProfile,
+      };
+  }
+}

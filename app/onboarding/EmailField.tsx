@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { TextField } from '@/components/ui/TextField';
+import { getErrorMessage } from '@/constants/errorMessages';
+import { getErrorCode } from '@/domain/errors';
+
+interface EmailFieldProps {
+  label: string;
+  value: string;
+  /** The request's error; only one about the address is shown here. */
+  error: unknown;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function isEmailError(error: unknown): boolean {
+  return getErrorCode(error) === 'emailInvalid';
+}
+
+export function EmailField({ error, onSubmit, ...fieldProps }: EmailFieldProps): ReactNode {
+  const { title, message } = getErrorMessage(error);
+  return (
+    <TextField
+      icon="mail-outline"
+      placeholder="name@example.com"
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="email"
+      autoCorrect={false}
+      returnKeyType="send"
+      onSubmitEditing={onSubmit}
+      error={isEmailError(error) ? `${title}. ${message}` : null}
+      {...fieldProps}
+    />
+  );
+}

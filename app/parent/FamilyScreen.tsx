@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/errors';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { MessageState } from '@/components/ui/MessageState';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useListChildrenQuery } from '@/store/parentApi';
+
+import { ChildControls } from './ChildControls';
+
+export function FamilyScreen(): ReactNode {
+  const { parentAuthenticator } = useServices();
+  const { data: children, error, refetch } = useListChildrenQuery(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const child = children?.find(({ id }) => id === selectedId) ?? children?.[0];
+
+  const header = (
+    <View style={styles.header}>
+      <TabHeader title="Your *family*">
+        <IconButton
+          label="Sign out"
+          icon="log-out-outline"
+          background="background"
+          onPress={() => void parentAuthenticator.signOut()}
+        />
+      </TabHeader>
+      <ChipRow>
+        {children?.map(({ id, username, avatarId }) => (
+          <Chip
+            key={id}
+            label={username}
+            pictureId={avatarId}
+            background="background"
+            isSelected={id === child?.id}
+            onPress={() => setSelectedId(id)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  return (
+    <ScrollScreen background="surface" header={header}>
+      {!children && (error ? <ErrorState error={error} onRetry={refetch} /> : <RowsSkeleton rowCount={4} />)}
+      {children?.length === 0 && (
+        <MessageState
+          pose="wave"
+          title="No children yet"
+          message="A child appears here once you approve their request."
+        />
+      )}
+      {child && <ChildControls key={child.id} child={child} />}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar } from '@/components/Avatar';
+import { AppText } from '@/components/ui/AppText';
+import { Wave } from '@/components/ui/Backdrop';
+import { ChipRow } from '@/components/ui/Chip';
+import { Gutter } from '@/components/ui/Gutter';
+import { Picture } from '@/components/ui/Picture';
+import { Screen } from '@/components/ui/Screen';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createStyles, useColors } from '@/context/ThemeContext';
+import { AVATAR_TINTS, type AvatarId } from '@/domain/accounts/avatars';
+import { BADGE_IDS, type BadgeId, BADGES } from '@/domain/accounts/badges';
+import type { Author } from '@/domain/accounts/schema';
+
+const AVATAR_SIZE = 112;
+const COVER_HEIGHT = 136;
+
+/** A screen whose status bar area continues the profile's cover color. */
+export function ProfileFrame({ avatarId, children }: { avatarId: AvatarId; children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const backgroundColor = useColors()[AVATAR_TINTS[avatarId]];
+  return (
+    <Screen header={<View style={{ height: top, marginTop: -top, backgroundColor }} />}>{children}</Screen>
+  );
+}
+
+interface ProfileHeaderProps {
+  author: Author;
+  badges: BadgeId[];
+  leftAction?: ReactNode;
+  rightAction?: ReactNode;
+  /** Shown between the name and the badges. */
+  children: ReactNode;
+}
+
+export function ProfileHeader({
+  author,
+  badges,
+  leftAction,
+  rightAction,
+  children,
+}: ProfileHeaderProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.header}>
+      <View style={[styles.cover, { backgroundColor: colors[AVATAR_TINTS[author.avatarId]] }]}>
+        <View style={styles.actions}>
+          <View>{leftAction}</View>
+          {rightAction}
+        </View>
+        <View style={styles.wave}>
+          <Wave color="background" height={36} />
+        </View>
+      </View>
+      <View style={styles.avatar}>
+        <Avatar avatarId={author.avatarId} isCreator={author.isCreator} size={AVATAR_SIZE} />
+      </View>
+      <Gutter>
+        <AppText role="heading" variant="title" isCentered>
+          {author.username}
+        </AppText>
+        {children}
+      </Gutter>
+      {badges.length > 0 && (
+        <ChipRow>
+          {BADGE_IDS.filter((badgeId) => badges.includes(badgeId)).map((badgeId) => (
+            <View key={badgeId} style={[styles.badge, { backgroundColor: colors[BADGES[badgeId].tint] }]}>
+              <Picture pictureId={BADGES[badgeId].pictureId} size={24} />
+              <AppText variant="secondaryStrong">{BADGES[badgeId].label}</AppText>
+            </View>
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  cover: { height: COVER_HEIGHT, justifyContent: 'space-between' },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+  wave: { marginBottom: -1 },
+  avatar: {
+    alignSelf: 'center',
+    marginTop: -AVATAR_SIZE,
+    marginBottom: -SPACING.sm,
+    padding: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+}));

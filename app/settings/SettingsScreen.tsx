@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { showErrorToast } from '@/components/errors';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { StackHeader } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SettingsRow, SwitchRow } from '@/components/ui/SettingsRow';
+import { type AccessibilitySettings, useAccessibility } from '@/context/AccessibilityContext';
+import { useAccount } from '@/context/AccountContext';
+import type { Account } from '@/domain/accounts/schema';
+import { useAppDispatch } from '@/store';
+import { signOut } from '@/store/sessionLifecycle';
+
+function getSignOutMessage({ role, parentId, username }: Account): string {
+  if (role !== 'child') return 'To come back, you’ll need a code from your e-mail.';
+  const code = parentId === null ? 'your recovery code' : 'a code from your grown-up';
+  return `To come back, you’ll need your name, ${username}, and ${code}. Your drafts will wait here for you.`;
+}
+
+function AccessibilityCard(): ReactNode {
+  const { settings, updateSettings } = useAccessibility();
+  const getSwitchProps = (
+    name: keyof AccessibilitySettings,
+  ): { isOn: boolean; onChange: (isOn: boolean) => void } => ({
+    isOn: settings[name],
+    onChange: (isOn) =>
+      void updateSettings({ [name]: isOn }).catch(() => showErrorToast({ code: 'storageFailed' })),
+  });
+  return (
+    <Card>
+      <AppText role="heading" variant="bodyStrong">
+        Make it comfy
+      </AppText>
+      <SwitchRow
+        icon="text"
+        tint="blue"
+        title="Capital letters"
+        subtitle="Show all words in capitals"
+        {...getSwitchProps('isUppercase')}
+      />
+      <SwitchRow
+        icon="color-filter"
+        tint="violet"
+        title="Calm colors"
+        subtitle="Softer buttons and screens"
+        {...getSwitchProps('isLowSaturation')}
+      />
+      <SwitchRow
+        icon="volume-mute"
+        tint="peach"
+        title="Mute sounds"
+        subtitle="No pops or cheers"
+        {...getSwitchProps('isSoundMuted')}
+      />
+    </Card>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const account = useAccount();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  return (
+    <ScrollScreen background="surface" header={<StackHeader title="Settings" background="surface" />}>
+      <AccessibilityCard />
+      <Card>
+        {account.consent !== null && (
+          <SettingsRow
+            icon="people"
+            tint="green"
+            title="For grown-ups"
+            subtitle="Your grown-up can turn chat, posting and selfies on or off"
+            onPress={() => navigation.navigate('SignIn', { kind: 'parent' })}
+          />
+        )}
+        <SettingsRow
+          icon="log-out"
+          tint="pink"
+          title="Sign out"
+          subtitle={account.username}
+          isDestructive
+          onPress={() => setIsSigningOut(true)}
+        />
+      </Card>
+      <ConfirmSheet
+        isVisible={isSigningOut}
+        title="Sign out?"
+        message={getSignOutMessage(account)}
+        pose="wave"
+        confirmLabel="Sign out"
+        cancelLabel="Stay"
+        onConfirm={() => void dispatch(signOut())}
+        onCancel={() => setIsSigningOut(false)}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { createStyles } from '@/context/ThemeContext';
+import type { GifPlacement } from '@/domain/artwork/schema';
+import type { Rendition } from '@/domain/posts/media';
+import type { MediaSource } from '@/services/mediaStore';
+import { useAppSelector } from '@/store';
+
+import { GifOverlay } from '../artwork/GifOverlay';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+interface MediaImageProps {
+  /** Null while the server has not attached the upload. */
+  mediaUrl: string | null;
+  gifs: GifPlacement[];
+  label: string;
+  rendition?: Rendition;
+  onLoad?: () => void;
+}
+
+/** A square, server-rendered picture with its animated GIFs. The feed and the console both use it. */
+export function MediaImage({
+  mediaUrl,
+  gifs,
+  label,
+  rendition = 'feed',
+  onLoad,
+}: MediaImageProps): ReactNode {
+  const styles = useStyles();
+  const { mediaStore } = useServices();
+  const isOnline = useAppSelector(({ session }) => session.isOnline);
+  // Tagged with its URL, because a list recycles this component for other posts. A null source failed.
+  const [result, setResult] = useState<{ mediaUrl: string; source: MediaSource | null }>();
+  const source = result?.mediaUrl === mediaUrl ? result.source : undefined;
+  const shouldLoad = source === undefined;
+
+  useEffect(() => {
+    if (mediaUrl === null || !shouldLoad) return;
+    let isCurrent = true;
+    void mediaStore
+      .get(mediaUrl, rendition)
+      .catch(() => null)
+      .then((nextSource) => isCurrent && setResult({ mediaUrl, source: nextSource }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [mediaStore, mediaUrl, rendition, shouldLoad]);
+
+  // A change of connection gives a failed picture another try.
+  useEffect(() => () => setResult((last) => (last?.source ? last : undefined)), [isOnline]);
+
+  return (
+    <View style={styles.frame}>
+      {source && mediaUrl && (
+        <>
+          <Image
+            source={source}
+            accessible
+            accessibilityLabel={label}
+            recyclingKey={mediaUrl}
+            cachePolicy="memory-disk"
+            transition={120}
+            onLoad={onLoad}
+            onError={() => setResult({ mediaUrl, source: null })}
+            style={StyleSheet.absoluteFill}
+          />
+          <GifOverlay placements={gifs} />
+        </>
+      )}
+      {source === null && (
+        <>
+          <Icon name="image-outline" size={36} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" isCentered>
+            This picture didn’t load
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: colors.surface,
+  },
+}));

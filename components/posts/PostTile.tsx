@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import type { Post } from '@/domain/posts/schema';
+
+import { PostStatusPill } from './PostStatusPill';
+import { getPostLabel, PostVisual } from './PostVisual';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
+
+/** A square of a two-column grid, which opens the post. */
+export function PostTile({ post }: { post: Post }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      label={getPostLabel(post)}
+      onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
+      style={styles.tile}
+    >
+      <PostVisual post={post} isThumbnail />
+      <View style={styles.status}>
+        <PostStatusPill state={post.state} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function PostTilesSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock flex={1} aspectRatio={1} borderRadius={RADIUS.control} />
+      <SkeletonBlock flex={1} aspectRatio={1} borderRadius={RADIUS.control} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADIUS.control, overflow: 'hidden' },
+  status: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
+  skeleton: { flexDirection: 'row', gap: SPACING.md },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import type { TextStyle } from '@/domain/posts/schema';
+
+import { AppText } from '../ui/AppText';
+import { Gradient } from '../ui/Gradient';
+import { Picture } from '../ui/Picture';
+
+const DEFAULT_STYLE: TextStyle = { gradient: 'peach', pictureId: 'speechBubble' };
+const MAX_TITLE_LENGTH = 80;
+
+interface TextPostCardProps {
+  text: string;
+  textStyle: TextStyle | null;
+  /** A square thumbnail that shows the start of the text. */
+  isThumbnail?: boolean;
+}
+
+export function TextPostCard({ text, textStyle, isThumbnail }: TextPostCardProps): ReactNode {
+  const { gradient, pictureId } = textStyle ?? DEFAULT_STYLE;
+  const fullVariant = text.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+  return (
+    <Gradient name={gradient} style={[styles.card, isThumbnail ? styles.thumbnail : styles.full]}>
+      <Picture pictureId={pictureId} size={isThumbnail ? 44 : 96} />
+      <AppText
+        variant={isThumbnail ? 'secondaryStrong' : fullVariant}
+        numberOfLines={isThumbnail ? 3 : undefined}
+        isCentered
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center' },
+  full: { minHeight: 260, gap: SPACING.lg, padding: SPACING.xl },
+  thumbnail: { aspectRatio: 1, gap: SPACING.xs, padding: SPACING.md },
+  text: { alignSelf: 'stretch' },
+});

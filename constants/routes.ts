@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type MemberTabParamList = {
+  Home: undefined;
+  Me: undefined;
+};
+
+/** Every screen of the root stack. `RootNavigator` mounts those that the session allows. */
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: { kind: 'child' | 'parent' | 'staff' };
+  ConsentWait: undefined;
+
+  MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
+  PostDetail: { postId: string };
+  TagFeed: { tag: string };
+  Profile: { userId: string };
+  /** Without `draftId`, a new drawing; `groupId` and `challengeId` preset where it is published. */
+  Canvas: { draftId?: string; groupId?: string; challengeId?: string } | undefined;
+  Create: { groupId?: string } | undefined;
+  Quiz: { quizId: string };
+  Game: { gameId: string };
+  /** Without `challengeId`, today's Daily Challenge. */
+  Challenge: { challengeId?: string } | undefined;
+  Group: { groupId: string };
+  Notifications: undefined;
+  Settings: undefined;
+
+  Family: undefined;
+  Review: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation` everywhere, as React Navigation documents.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+export interface ScreenProps<Name extends keyof RootStackParamList> {
+  route: { params: RootStackParamList[Name] };
+}

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '..';
+import { deviceFileStore } from './deviceFileStore';
+import { DeviceWebFrame } from './DeviceWebFrame';
+
+export const deviceServices: DeviceServices = {
+  sessionStorage: AsyncStorage,
+  fileStore: deviceFileStore,
+  WebFrame: DeviceWebFrame,
+};

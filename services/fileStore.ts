@@ -1,0 +1,8 @@
+/** Text files in the app's private storage. A `path` starts with the owner's uid. */
+export interface FileStore {
+  /** Resolves to null when the file does not exist. */
+  read: (path: string) => Promise<string | null>;
+  /** Replaces the whole file, or leaves the previous content when it fails. */
+  write: (path: string, text: string) => Promise<void>;
+  remove: (path: string) => Promise<void>;
+}

@@ -1,0 +1,107 @@
+import { Image } from 'expo-image';
+
+import { type Account, accountSchema } from '@/domain/accounts/schema';
+import type { Services } from '@/services';
+import { watchConnectivity } from '@/services/connectivity';
+import { defineStoredValue, DEVICE_SCOPE, type StoredValue } from '@/services/deviceStorage';
+import { keepSubscribed } from '@/services/keepSubscribed';
+import { watchAccount } from '@/services/session';
+
+import type { AppThunk } from '.';
+import { api } from './api';
+import {
+  accountReceived,
+  connectivityChanged,
+  parentSessionChanged,
+  sessionEnded,
+  type SessionEndReason,
+} from './sessionSlice';
+
+function getAccountCache({ sessionStorage }: Services): StoredValue<Account> {
+  return defineStoredValue('session', 1, accountSchema, sessionStorage);
+}
+
+/** Hides everything of the account from the next user of the device. Drafts stay, under its uid. */
+function clearAccount(reason: SessionEndReason | null): AppThunk<Promise<unknown>> {
+  return (dispatch, _getState, services) => {
+    dispatch(sessionEnded(reason));
+    dispatch(api.util.resetApiState());
+    return Promise.all([
+      getAccountCache(services).remove(DEVICE_SCOPE),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+  };
+}
+
+export function signOut(reason: SessionEndReason | null = null): AppThunk<Promise<unknown>> {
+  return (dispatch, _getState, services) =>
+    Promise.all([dispatch(clearAccount(reason)), services.memberAuthenticator.signOut()]);
+}
+
+function applyAccount(account: Account | null): AppThunk {
+  return (dispatch, getState, services) => {
+    if (!account || account.status === 'deleted') {
+      const wasPending = getState().session.account?.status === 'pending_consent';
+      void dispatch(signOut(wasPending ? 'consentRefused' : 'sessionEnded'));
+    } else if (account.status === 'banned') {
+      void dispatch(signOut('banned'));
+    } else {
+      dispatch(accountReceived(account));
+      // Without the cache, the next launch only waits for the server.
+      getAccountCache(services)
+        .write(DEVICE_SCOPE, account)
+        .catch(() => {});
+    }
+  };
+}
+
+/** Follows the signed-in member's account document. Returns the function that stops following it. */
+function watchMemberSession(): AppThunk<() => void> {
+  return (dispatch, getState, { memberAuthenticator, firestore }) => {
+    let stopAccountListener: (() => void) | undefined;
+    const stopAuthListener = memberAuthenticator.watchUserId((userId) => {
+      stopAccountListener?.();
+      const { account, isRestoring } = getState().session;
+      if (account && account.id !== userId)
+        void dispatch(clearAccount(userId === null ? 'sessionEnded' : null));
+      else if (isRestoring && userId === null) dispatch(sessionEnded(null));
+      if (userId === null) return;
+
+      stopAccountListener = keepSubscribed(watchAccount(firestore, userId), {
+        onData: (nextAccount) => dispatch(applyAccount(nextAccount)),
+        onError: ({ code }) => {
+          if (code === 'forbidden') void dispatch(signOut('sessionEnded'));
+          else if (getState().session.isRestoring) dispatch(sessionEnded(null));
+        },
+      });
+    });
+    return () => {
+      stopAuthListener();
+      stopAccountListener?.();
+    };
+  };
+}
+
+/** Shows the cached account at once, since restoring the sign-in can take 20 s offline. */
+export function startSession(): AppThunk<Promise<() => void>> {
+  return async (dispatch, getState, services) => {
+    const cachedAccount = await getAccountCache(services).read(DEVICE_SCOPE);
+    if (cachedAccount) dispatch(accountReceived(cachedAccount));
+
+    const stopFunctions = [
+      dispatch(watchMemberSession()),
+      services.parentAuthenticator.watchUserId((userId) => {
+        const hadParent = getState().session.isParentSignedIn;
+        dispatch(parentSessionChanged(userId !== null));
+        if (hadParent) dispatch(api.util.resetApiState());
+      }),
+      watchConnectivity((isOnline) => {
+        if (isOnline === getState().session.isOnline) return;
+        dispatch(connectivityChanged(isOnline));
+        dispatch(isOnline ? api.internalActions.onOnline() : api.internalActions.onOffline());
+      }),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  };
+}

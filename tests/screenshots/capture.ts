@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+export const TABLET = { viewport: { width: 820, height: 1180 } };
+
+const SETTLE_MS = 600;
+
+/** Saves `screenshots/<name>.png` once the screen's data and pictures have loaded. */
+export async function capture(page: Page, name: string, { isLoading = false } = {}) {
+  await page.addStyleTag({ content: '[data-testid="dev-bar"] { display: none }' });
+  if (!isLoading) {
+    await page
+      .getByRole('progressbar', { name: /^(Loading|Opening Doodlecove)$/ })
+      .first()
+      .waitFor({ state: 'hidden' });
+  }
+  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+}

@@ -1,0 +1,55 @@
+import '@/dev/backendEnvironment';
+
+import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+
+import { findDemoUserId } from '@/dev/demo/demoAccounts';
+import { TEST_LOGINS, type TestLoginName } from '@/dev/testLogins';
+import { createSessionToken } from '@/functions/src/accounts/authUsers';
+import { accounts } from '@/functions/src/accounts/collections';
+
+export { expect };
+
+/** An account, a demo login's name, or null for a fresh install. */
+type User = { id: string } | TestLoginName | null;
+
+async function getEntryUrl(user: User) {
+  if (user === null) return '/';
+  const userId = typeof user === 'string' ? await findDemoUserId(TEST_LOGINS[user]) : user.id;
+  const { role } = await accounts.get(userId);
+  return `/?${role === 'parent' ? 'parentToken' : 'memberToken'}=${await createSessionToken(userId)}`;
+}
+
+export const test = base.extend<{
+  /** Opens the app on a device of its own, signed in as `user`. An uncaught error fails the test. */
+  openApp: (user?: User, options?: BrowserContextOptions) => Promise<Page>;
+}>({
+  openApp: async ({ browser }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async (user = null, options = {}) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.
+      await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.message));
+      await page.goto(await getEntryUrl(user));
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function selectTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Screens under the top one stay in the page, hidden; this matches only what the user sees. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+import { format, subMonths } from 'date-fns';
+
+import { pressButton } from './browser';
+
+/** Answers the age screen with a birthday `age` years and one month ago. */
+export async function enterAge(page: Page, age: number) {
+  const birthDate = subMonths(new Date(), age * 12 + 1);
+  await page.getByRole('radio', { name: format(birthDate, 'MMMM') }).click();
+  await page.getByLabel('Year').fill(format(birthDate, 'yyyy'));
+  await pressButton(page, 'Next');
+}
+
+/** From Welcome to Consent Wait. */
+export async function signUpAsTenYearOld(page: Page, parentEmail: string) {
+  await pressButton(page, 'Let’s go!');
+  await enterAge(page, 10);
+  await pressButton(page, 'That’s me!');
+  await page.getByLabel('Your grown-up’s e-mail').fill(parentEmail);
+  await pressButton(page, 'Ask my grown-up');
+}
