@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, pictureFieldSchema } from '../quizzes/fields';
+import { createTextSchema, pictureFieldSchema } from '../catalogue/fields';
 
 /** Three lines of the Home banner on a 320 pt screen. */
 export const MAX_PROMPT_LENGTH = 50;

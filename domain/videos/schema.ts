@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, tagListSchema, topicFieldSchema } from '../quizzes/fields';
+import { createTextSchema, tagListSchema, topicFieldSchema } from '../catalogue/fields';
 
 const MAX_TITLE_LENGTH = 40;
 
