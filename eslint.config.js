@@ -84,7 +84,7 @@ module.exports = defineConfig([
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictPackages(
     ['{app,components,constants,context,hooks,store}/**'],
-    ['firebase', 'firebase/*'],
+    ['/firebase', '/firebase/*'],
     'Only services/ and the entry points import Firebase.',
   ),
   restrictPackages(
