@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createStyles } from '@/context/ThemeContext';
+import type { Challenge } from '@/domain/challenges/challenge';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { watchChallenge } from '@/services/challenges';
+
+import { useTimeLeft } from './useTimeLeft';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Mascot } from '../ui/Mascot';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
+
+const BANNER_HEIGHT = 104;
+
+function ChallengeBanner({ challenge }: { challenge: Challenge }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const timeLeft = useTimeLeft(challenge.closesAt);
+  return (
+    <Touchable
+      label={`Daily Challenge: ${challenge.prompt}, ${timeLeft}`}
+      onPress={() => navigation.navigate('Challenge')}
+      style={styles.banner}
+    >
+      <View style={styles.blob} />
+      <View style={styles.text}>
+        <View style={styles.labelRow}>
+          <Icon name="trophy" size={14} color="yellow" />
+          <AppText variant="captionStrong" color="yellow" style={styles.label}>
+            Daily Challenge · {timeLeft}
+          </AppText>
+        </View>
+        <AppText variant="heading" color="textInverse">
+          {challenge.prompt}
+        </AppText>
+      </View>
+      <View style={styles.mascot}>
+        <Mascot pose="paint" size={BANNER_HEIGHT - SPACING.sm} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Today's prompt and countdown. It has no outer margin, and renders nothing when it cannot load. */
+export function DailyChallengeBanner(): ReactNode {
+  const { data: challenge, error } = useLiveQuery(watchChallenge);
+  if (challenge) return <ChallengeBanner challenge={challenge} />;
+  if (challenge === null || error) return null;
+  return (
+    <Skeleton>
+      <SkeletonBlock height={BANNER_HEIGHT} borderRadius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  banner: {
+    minHeight: BANNER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.secondary,
+    overflow: 'hidden',
+  },
+  blob: {
+    position: 'absolute',
+    right: -50,
+    bottom: -60,
+    width: 170,
+    height: 170,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.secondaryShade,
+  },
+  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexShrink: 1 },
+  mascot: { alignSelf: 'flex-end' },
+}));

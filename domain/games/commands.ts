@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { defineCommand } from '../commands/defineCommand';
+import { idSchema } from '../documents';
+import { leaderboardRowSchema } from './scores';
+
+/** The caller and each friend who has a score, in rank order. */
+const leaderboardSchema = z.array(leaderboardRowSchema);
+
+export const GAME_COMMANDS = {
+  getLeaderboard: defineCommand('member', z.object({ gameId: idSchema }), leaderboardSchema),
+  submitScore: defineCommand(
+    'member',
+    z.object({ gameId: idSchema, value: z.int('scoreInvalid').nonnegative('scoreInvalid') }),
+    z.object({ isNewBest: z.boolean(), passedUserIds: z.array(z.string()), leaderboard: leaderboardSchema }),
+  ),
+};
