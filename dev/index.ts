@@ -1,6 +1,7 @@
 import 'react-native-get-random-values';
 
 import { createBackendServices } from '@/services';
+import { deleteCachedPhotos } from '@/services/device/devicePhotoPicker';
 import { deviceServices } from '@/services/device/deviceServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
@@ -33,4 +34,5 @@ const services = {
 };
 
 if (isPreview) signInFromUrl(services);
+else deleteCachedPhotos();
 registerRootComponent(() => createElement(DevApp, { services, host }));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { DevMenu, type DevMenuProps } from './DevMenu';
+import { SamplePhotoSheet } from '../preview/previewPhotoPicker';
 
 /** The app under a bar of its own, so that the dev menu's button covers none of the UI. */
 export function DevApp({ services, host }: Omit<DevMenuProps, 'onClose'>): ReactNode {
@@ -29,6 +30,7 @@ export function DevApp({ services, host }: Omit<DevMenuProps, 'onClose'>): React
         <App services={services} />
       </View>
       {isMenuOpen && <DevMenu services={services} host={host} onClose={() => setIsMenuOpen(false)} />}
+      <SamplePhotoSheet />
     </SafeAreaProvider>
   );
 }

@@ -8,6 +8,7 @@ import { Linking } from 'react-native';
 
 import { PORTS } from '../endpoints';
 import type { FakePush } from '../fakes/createFakePush';
+import { PermissionSwitch, previewPhotoPicker } from '../preview/previewPhotoPicker';
 import { TEST_LOGINS } from '../testLogins';
 
 export interface DevMenuProps {
@@ -67,6 +68,12 @@ export function DevMenu({ services, host, onClose }: DevMenuProps): ReactNode {
         subtitle="Shows a member a banner"
         onPress={firePush}
       />
+      {services.photoPicker === previewPhotoPicker && (
+        <>
+          <PermissionSwitch source="camera" />
+          <PermissionSwitch source="library" />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services';
 
+import { previewPhotoPicker } from './previewPhotoPicker';
 import { PreviewWebFrame } from './PreviewWebFrame';
 
 const openFileCache = (): Promise<Cache> => caches.open('files');
@@ -16,5 +17,6 @@ export const previewServices: DeviceServices = {
     write: async (path, text) => (await openFileCache()).put(path, new Response(text)),
     remove: async (path) => void (await (await openFileCache()).delete(path)),
   },
+  photoPicker: previewPhotoPicker,
   WebFrame: PreviewWebFrame,
 };

@@ -1,0 +1,83 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { ARTWORK_SIZE } from '@/domain/artwork/limits';
+
+import type { PhotoPicker } from '../photoPicker';
+
+const JPEG_QUALITY = 0.85;
+
+/** The directories in the cache where expo-image-picker and expo-image-manipulator write. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+const SOURCES = {
+  camera: {
+    getPermission: () => ImagePicker.getCameraPermissionsAsync(),
+    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    launch: () =>
+      ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType.front }),
+  },
+  library: {
+    getPermission: () => ImagePicker.getMediaLibraryPermissionsAsync(),
+    requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+    launch: () => ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }),
+  },
+};
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Also runs at launch, for the photo that is left when the system ends the app behind the camera. */
+export function deleteCachedPhotos(): void {
+  for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+}
+
+/** Decoding converts HEIC and applies the EXIF rotation, so the size comes from the decoded image. */
+async function saveCenterSquare(uri: string): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(uri);
+  const nativeObjects: { release: () => void }[] = [context];
+  try {
+    const photo = await context.renderAsync();
+    nativeObjects.push(photo);
+    const scale = ARTWORK_SIZE / Math.min(photo.width, photo.height);
+    const width = Math.round(photo.width * scale);
+    const height = Math.round(photo.height * scale);
+    // Resizing before cropping avoids a second bitmap of up to 48 megapixels.
+    context.resize({ width, height }).crop({
+      originX: Math.floor((width - ARTWORK_SIZE) / 2),
+      originY: Math.floor((height - ARTWORK_SIZE) / 2),
+      width: ARTWORK_SIZE,
+      height: ARTWORK_SIZE,
+    });
+    const square = await context.renderAsync();
+    nativeObjects.push(square);
+    return await square.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  } finally {
+    for (const nativeObject of nativeObjects) nativeObject.release();
+  }
+}
+
+export const devicePhotoPicker: PhotoPicker = {
+  getPermission: async (source) => {
+    const { granted, canAskAgain } = await SOURCES[source].getPermission();
+    if (granted) return 'granted';
+    // Android also reports an expired one-time permission as denied, and then lets the app ask again.
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
+  pickPhoto: async (source) => {
+    if (!(await SOURCES[source].requestPermission()).granted) return { status: 'denied' };
+    const asset = (await SOURCES[source].launch()).assets?.[0];
+    try {
+      if (!asset) return { status: 'canceled' };
+      const { base64 } = await saveCenterSquare(asset.uri);
+      return { status: 'picked', photoUri: `data:image/jpeg;base64,${base64}` };
+    } finally {
+      // The asset is the picker's copy, never the library's original. iOS may put it outside the directories.
+      if (asset) deleteIfPresent(new File(asset.uri));
+      deleteCachedPhotos();
+    }
+  },
+};

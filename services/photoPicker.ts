@@ -1,0 +1,15 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** `undetermined` means that the system can still ask the user. */
+export type PhotoPermission = 'granted' | 'denied' | 'undetermined';
+
+export type PhotoResult =
+  /** `photoUri` is the data URI of an upright JPEG square of `ARTWORK_SIZE` pixels, without metadata. */
+  { status: 'picked'; photoUri: string } | { status: 'canceled' } | { status: 'denied' };
+
+export interface PhotoPicker {
+  /** Never prompts. */
+  getPermission: (source: PhotoSource) => Promise<PhotoPermission>;
+  /** Asks for permission if needed, and leaves no file behind. Rejects when the photo cannot be read. */
+  pickPhoto: (source: PhotoSource) => Promise<PhotoResult>;
+}
