@@ -79,7 +79,7 @@ service cloud.firestore {
       match /throttles/{collection} {
         // The same values as WRITE_INTERVALS_MS in domain/writeIntervals.ts.
         function getIntervalMs() {
-          return { 'posts': 2000, 'likes': 250 }[collection];
+          return { 'posts': 2000, 'likes': 250, 'follows': 250 }[collection];
         }
 
         allow create, update: if isCaller(userId) && isMember()
@@ -92,7 +92,7 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow get: if isMember() || isModerator();
+      allow get: if (isMember() && !(userId in getAccount().hiddenUserIds)) || isModerator();
       // Children cannot be searched or listed.
       allow list: if isMember() && resource.data.isCreator == true;
     }
@@ -156,6 +156,27 @@ service cloud.firestore {
 
     match /friendships/{friendshipId} {
       allow read: if isMember() && (isCaller(resource.data.fromUserId) || isCaller(resource.data.toUserId));
+    }
+
+    match /blocks/{blockId} {
+      allow read: if isMember() && isCaller(resource.data.userId);
+    }
+
+    match /follows/{followId} {
+      function isValidFollow(follow) {
+        return hasExactKeys(follow, ['userId', 'creatorId', 'createdAt'])
+          && isCaller(follow.userId)
+          && followId == follow.userId + '_' + follow.creatorId
+          && follow.createdAt == request.time
+          && follow.creatorId != follow.userId
+          && !(follow.creatorId in getAccount().hiddenUserIds)
+          && get(getPath('users', follow.creatorId)).data.isCreator;
+      }
+
+      // Only the follower reads it, so no one can count or list a creator's followers.
+      allow read: if isMember() && isCaller(resource.data.userId);
+      allow create: if isMember() && isValidFollow(request.resource.data) && isThrottled('follows', followId);
+      allow delete: if isMember() && followId.split('_')[0] == request.auth.uid;
     }
 
     match /moderationCases/{caseId} {

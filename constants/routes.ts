@@ -16,6 +16,9 @@ export type RootStackParamList = {
   PostDetail: { postId: string };
   TagFeed: { tag: string };
   Profile: { userId: string };
+  Friends: undefined;
+  Blocked: undefined;
+  Selfie: { groupId?: string } | undefined;
   /** Without `draftId`, a new drawing; `groupId` and `challengeId` preset where it is published. */
   Canvas: { draftId?: string; groupId?: string; challengeId?: string } | undefined;
   Create: { groupId?: string } | undefined;

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from './deviceStorage';
 import type { FileStore } from './fileStore';
 import type { FirebaseClient } from './firebase/createFirebaseClient';
 import { createMediaStore, type MediaStore } from './mediaStore';
+import type { PhotoPicker } from './photoPicker';
 import type { Push } from './push';
 import { type Authenticator, createAuthenticator } from './session';
 import type { WebFrame } from './webFrame';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   /** Holds the signed-in account, with the same lifetime as Firebase's own sign-in. */
   sessionStorage: KeyValueStorage;
   fileStore: FileStore;
+  photoPicker: PhotoPicker;
   WebFrame: WebFrame;
 }
 

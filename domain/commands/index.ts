@@ -5,6 +5,7 @@ import { FRIEND_COMMANDS } from '../friends/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
 import { POST_COMMANDS } from '../posts/commands';
+import { PROFILE_COMMANDS } from '../profiles/commands';
 
 /** Every command's contract. The app and the server both validate against it. */
 export const COMMANDS = {
@@ -13,6 +14,7 @@ export const COMMANDS = {
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,
   ...POST_COMMANDS,
+  ...PROFILE_COMMANDS,
 };
 
 type Commands = typeof COMMANDS;

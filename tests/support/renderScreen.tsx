@@ -10,6 +10,7 @@ import { AccessibilityProvider } from '@/context/AccessibilityContext';
 import { AccountContext } from '@/context/AccountContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
+import { createFakePhotoPicker } from '@/dev/fakes/createFakePhotoPicker';
 import { createFakePush } from '@/dev/fakes/createFakePush';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { COMMANDS } from '@/domain/commands';
@@ -47,6 +48,7 @@ export function createTestServices(commands = {}) {
     parentAuthenticator: createFakeAuthenticator(),
     sessionStorage: AsyncStorage,
     fileStore,
+    photoPicker: createFakePhotoPicker(),
     push: createFakePush(),
     WebFrame: jest.fn(() => null),
   };

@@ -1,12 +1,14 @@
 import { syncAuthUser } from './authUsers';
 import { accounts, users } from './collections';
 import { forEachDocument } from '../core/forEachDocument';
+import { removeUserRelations } from '../friends/removeUserRelations';
 import { removePostsByAuthor } from '../posts/removePost';
 
 /** Each step is idempotent, so an interrupted run starts again from the first. */
 const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
   syncAuthUser,
   removePostsByAuthor,
+  removeUserRelations,
   (userId) => users.doc(userId).delete(),
 ];
 

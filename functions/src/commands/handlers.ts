@@ -5,10 +5,17 @@ import { banUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
 import { resendConsentRequest } from '../consent/resendConsentRequest';
-import { acceptFriendRequest, sendFriendRequest } from '../friends/friendRequests';
+import { blockUser, unblockUser } from '../friends/blockUser';
+import {
+  acceptFriendRequest,
+  declineFriendRequest,
+  removeFriend,
+  sendFriendRequest,
+} from '../friends/friendRequests';
 import { decideCase } from '../moderation/decideCase';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
+import { setAvatar } from '../profiles/setAvatar';
 
 type Handlers = {
   [Name in CommandName]: (
@@ -20,14 +27,19 @@ type Handlers = {
 export const HANDLERS: Handlers = {
   acceptFriendRequest,
   banUser,
+  blockUser,
   createChildSignInCode,
   decideCase,
+  declineFriendRequest,
   deletePost,
   listChildren,
+  removeFriend,
   requestSignInCode,
   resendConsentRequest,
   sendFriendRequest,
+  setAvatar,
   setChildToggles,
   signUp,
+  unblockUser,
   verifySignInCode,
 };
