@@ -1,6 +1,7 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import { FieldValue } from 'firebase-admin/firestore';
+import type { Post } from '@/domain/posts/schema';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { posts } from './collections';
 import { users } from '../accounts/collections';
@@ -8,35 +9,34 @@ import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { eraseMedia } from '../media/mediaRecords';
-import { getCaseId, moderationCases } from '../moderation/cases';
+import { withdrawCases } from '../reports/reportCases';
 
-/** Erases a post's content and image. The emptied document stays, so that its id cannot be used again. */
+/**
+ * Erases a post's content and image. The emptied document stays, so that its id cannot be used again.
+ * Reads and then writes.
+ */
+export async function erasePost(transaction: Transaction, post: Post): Promise<void> {
+  await withdrawCases(transaction, 'post', post.id);
+  if (post.state === 'published') {
+    transaction.update(users.doc(post.authorId), { postCount: FieldValue.increment(-1) });
+  }
+  eraseMedia(transaction, post.id);
+  transaction.update(posts.doc(post.id), {
+    state: 'removed',
+    isScreened: true,
+    caption: '',
+    tags: [],
+    mediaUrl: null,
+    gifs: [],
+    mentions: [],
+    mentionedUsers: [],
+  });
+}
+
 export function removePost(postId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const post = await posts.get(postId, transaction);
-    if (post.state === 'removed') return;
-    const moderationCase = await moderationCases.find(getCaseId('post', postId), transaction);
-
-    if (post.state === 'published') {
-      transaction.update(users.doc(post.authorId), { postCount: FieldValue.increment(-1) });
-    }
-    // A child at risk who deletes the post must still reach a moderator.
-    if (moderationCase?.queue === 'urgent' && moderationCase.state === 'open') {
-      transaction.update(moderationCases.doc(moderationCase.id), { image: null });
-    } else if (moderationCase) {
-      transaction.delete(moderationCases.doc(moderationCase.id));
-    }
-    eraseMedia(transaction, postId);
-    transaction.update(posts.doc(postId), {
-      state: 'removed',
-      isScreened: true,
-      caption: '',
-      tags: [],
-      mediaUrl: null,
-      gifs: [],
-      mentions: [],
-      mentionedUsers: [],
-    });
+    if (post.state !== 'removed') await erasePost(transaction, post);
   });
 }
 

@@ -1,7 +1,9 @@
 import { toAuthor } from '@/domain/accounts/schema';
+import type { ModerationCase } from '@/domain/moderation/schema';
 import { getMediaUrl } from '@/domain/posts/media';
 import { hasImage, type Post } from '@/domain/posts/schema';
 import { screenPostText } from '@/domain/posts/screenPostText';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { posts } from './collections';
 import { publishPost, rejectPost } from './publishPost';
@@ -19,19 +21,20 @@ const CASE_TITLES: Record<Post['kind'], string> = {
   quiz_share: 'Quiz result',
 };
 
+/** Returns what a moderator is shown of the post's upload, or null for a post without an image. */
+export async function findCaseImage(transaction: Transaction, post: Post): Promise<ModerationCase['image']> {
+  if (!hasImage(post)) return null;
+  const { gifs, hasPhoto, hasQrCode } = await media.get(post.id, transaction);
+  return { mediaUrl: getMediaUrl(post.id), gifs, hasPhoto, hasQrCode };
+}
+
 /** Publishes clean text, rejects and erases blocked text, and sends the rest to a moderator. Idempotent. */
 export function screenPost(postId: string, now: number): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const post = await posts.find(postId, transaction);
     if (!post || post.isScreened) return;
     const author = await accounts.get(post.authorId, transaction);
-    const upload = hasImage(post) ? await media.get(postId, transaction) : null;
-    const image = upload && {
-      mediaUrl: getMediaUrl(postId),
-      gifs: upload.gifs,
-      hasPhoto: upload.hasPhoto,
-      hasQrCode: upload.hasQrCode,
-    };
+    const image = await findCaseImage(transaction, post);
 
     const screening = screenPostText(post);
     if (screening.verdict === 'block') {

@@ -1,0 +1,5 @@
+import { reportSchema } from '@/domain/reports/schema';
+
+import { defineCollection } from '../core/defineCollection';
+
+export const reports = defineCollection('reports', reportSchema);

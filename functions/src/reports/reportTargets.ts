@@ -1,0 +1,29 @@
+import type { RejectReason } from '@/domain/moderation/rejectReasons';
+import type { ModerationCase } from '@/domain/moderation/schema';
+import type { ReportTargetType } from '@/domain/reports/schema';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { userReportTarget } from './userReportTarget';
+import { commentReportTarget } from '../comments/commentReportTarget';
+import { postReportTarget } from '../posts/postReportTarget';
+
+type ReportedContent = Pick<ModerationCase, 'authorId' | 'text'> &
+  Partial<Pick<ModerationCase, 'tags' | 'image'>>;
+
+export interface ReportTarget {
+  /** Returns the copy that the moderator sees, or null when the content is gone. It only reads. */
+  findContent: (transaction: Transaction, targetId: string) => Promise<ReportedContent | null>;
+  /** Applies an upheld report. It may read first, and does nothing when the content is gone. */
+  removeContent: (
+    transaction: Transaction,
+    targetId: string,
+    reason: RejectReason,
+    now: number,
+  ) => Promise<void>;
+}
+
+export const REPORT_TARGETS: Partial<Record<ReportTargetType, ReportTarget>> = {
+  comment: commentReportTarget,
+  post: postReportTarget,
+  user: userReportTarget,
+};

@@ -1,0 +1,16 @@
+import type { NewReport } from '@/domain/reports/schema';
+import { createReport } from '@/services/reports';
+
+import { api, createQueryFn } from './api';
+
+const reportsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    createReport: build.mutation({
+      queryFn: createQueryFn((report: NewReport, { firestore, getAccount }) =>
+        createReport(firestore, getAccount().id, report),
+      ),
+    }),
+  }),
+});
+
+export const { useCreateReportMutation } = reportsApi;
