@@ -8,6 +8,7 @@ import { callCommand, exchangeCustomToken } from '../support/callServer';
 import {
   createChild,
   createModerator,
+  createPendingChild,
   findFreeUsername,
   generateEmail,
   getParentEmail,
@@ -44,6 +45,14 @@ test('a child signs in with the code e-mailed to their parent', async () => {
   const claims = await signIn({ kind: 'child', username: child.username }, await getParentEmail(child));
 
   expect(claims).toMatchObject({ sub: child.id, role: 'child', status: 'active', sessionVersion: 1 });
+});
+
+test('no code is sent to an address that has not consented', async () => {
+  const child = await createPendingChild();
+
+  await requestCode({ kind: 'child', username: child.username });
+
+  expect(await signInCodes.find(child.id)).toBeNull();
 });
 
 test('a parent signs in with an e-mailed code', async () => {

@@ -33,7 +33,9 @@ async function findAccount(login: Login): Promise<Account | null> {
 
 async function findRecipient(login: Login, account: Account): Promise<string | null> {
   if (login.kind !== 'child') return login.email;
-  return account.parentId === null ? null : (await parents.get(account.parentId)).email;
+  // Before consent the address is unconfirmed: a code would hand the account to whoever a typo reaches.
+  if (account.parentId === null || account.consent === null) return null;
+  return (await parents.get(account.parentId)).email;
 }
 
 function buildCodeEmail({ role, username }: Account, code: string): Email {

@@ -7,7 +7,7 @@ import { deleteConsentLinks, findChildByToken, isPendingChild, type PendingChild
 import { NOTICE_VERSION, UNANSWERED_ACCOUNT_LIFETIME_DAYS } from './notice';
 import { buildAccount, createProfile } from '../accounts/accountRecords';
 import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
-import { accounts, parents, signInCodes, usernames } from '../accounts/collections';
+import { accounts, parents, usernames } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { unlinkChildFromParent } from '../parents/parentRecords';
@@ -50,7 +50,6 @@ async function erasePendingChild(
     unlinkChildFromParent(transaction, child.id, await parents.get(child.parentId, transaction));
     transaction.delete(accounts.doc(child.id));
     transaction.delete(usernames.doc(toAlphanumericKey(child.username)));
-    transaction.delete(signInCodes.doc(child.id));
     return child;
   });
   if (erasedChild) await Promise.all([deleteAuthUser(erasedChild.id), deleteConsentLinks(erasedChild.id)]);

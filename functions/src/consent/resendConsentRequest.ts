@@ -5,7 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { deleteConsentLinks, isPendingChild } from './consentLinks';
 import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from './sendConsentRequest';
-import { accounts, parents, signInCodes } from '../accounts/collections';
+import { accounts, parents } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimit, consumeRateLimitInTransaction, type RateLimit } from '../core/rateLimit';
@@ -39,7 +39,6 @@ export async function resendConsentRequest(
     unlinkChildFromParent(transaction, child.id, parent);
     const parentId = linkChildToParent(transaction, child.id, email, existingParentId);
     transaction.update(accounts.doc(child.id), { parentId });
-    transaction.delete(signInCodes.doc(child.id));
     return true;
   });
   if (hasNewParent) await deleteConsentLinks(account.id);
