@@ -40,7 +40,9 @@ export function createQueryFn<Argument, Result>(
       return account;
     };
     try {
-      return { data: await request(argument, { ...(extra as Services), getAccount }) };
+      const result = await request(argument, { ...(extra as Services), getAccount });
+      // RTK Query treats undefined data as a fault, so a request with no result yields null.
+      return { data: (result ?? null) as Result };
     } catch (error) {
       return { error: { code: getErrorCode(error) } };
     }

@@ -8,6 +8,7 @@ import sirv from 'sirv';
 
 import { seedDemoCommunity } from '../demo/seedDemoCommunity';
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
+import { checkIndexes } from './checkIndexes';
 import { findChromium } from './findChromium';
 import { runMain, runProcess } from './lifecycle';
 import { DATA_DIRECTORY, EXPO_ENVIRONMENT, startBackend } from './startBackend';
@@ -43,4 +44,5 @@ runMain(async () => {
   const extraArguments = commandLine.filter((argument) => !(argument in SUITES));
   await startBackend({ host: LOOPBACK_HOST, isPersistent: false });
   for (const argument of commandLine) await SUITES[argument]?.(extraArguments);
+  await checkIndexes();
 });
