@@ -36,3 +36,14 @@ export function getPromptIndex(date: string, promptCount: number): number {
   }
   return daysSinceEpoch % promptCount;
 }
+
+/** Returns the windows of the `dayCount` local days after the one that contains `now`. */
+export function listUpcomingWindows(now: number, timeZone: string, dayCount: number): ChallengeWindow[] {
+  const windows: ChallengeWindow[] = [];
+  let window = getChallengeWindow(now, timeZone);
+  while (windows.length < dayCount) {
+    window = getChallengeWindow(window.closesAt, timeZone);
+    windows.push(window);
+  }
+  return windows;
+}

@@ -30,7 +30,7 @@ test('a typed word is trimmed and uppercased', () => {
 
 test.each([
   [{ id: 'Animal Words' }, 'id: Use lowercase letters, digits and hyphens, like bubble-pop.'],
-  [{ title: '  ' }, 'title: Write a title.'],
+  [{ title: '  ' }, 'title: Fill this in.'],
   [{ maxScore: 1005 }, 'maxScore: Use a multiple of 10.'],
   [{ settings: { engine: 'pinball' } }, 'settings.engine: Choose a type of game.'],
   [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { pictureIdSchema, type PictureId } from '../pictures';
-import { topicIdSchema } from '../topics';
+import { createTextSchema, pictureFieldSchema, tagListSchema, topicFieldSchema } from '../catalogue/fields';
+import type { PictureId } from '../pictures';
 import { WORD_GRID_SIZE } from './engines';
 
 function createIntegerSchema(min: number, max: number): z.ZodNumber {
@@ -9,26 +9,14 @@ function createIntegerSchema(min: number, max: number): z.ZodNumber {
   return z.int(message).min(min, message).max(max, message);
 }
 
-function createTextSchema(fieldName: string, maxLength: number): z.ZodString {
-  const missingMessage = `Write a ${fieldName}.`;
-  return z
-    .string(missingMessage)
-    .trim()
-    .min(1, missingMessage)
-    .max(maxLength, `Keep the ${fieldName} to ${maxLength} characters.`)
-    .regex(/^[^\r\n]*$/, `Keep the ${fieldName} on one line.`);
-}
-
 function hasNoDuplicates(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const pictureSchema = z.enum(pictureIdSchema.options, 'Choose a picture.');
-
 function createPictureListSchema(min: number, max: number): z.ZodType<PictureId[], PictureId[]> {
   const message = `Choose ${min} to ${max} pictures.`;
   return z
-    .array(pictureSchema, message)
+    .array(pictureFieldSchema, message)
     .min(min, message)
     .max(max, message)
     .refine(hasNoDuplicates, 'Choose each picture only once.');
@@ -83,8 +71,8 @@ const gameSettingsSchema = z.discriminatedUnion(
         engine: z.literal('fallingCatch'),
         ...arcadeFields,
         pictureIds: createPictureListSchema(3, 8),
-        catcherPictureId: pictureSchema,
-        hazardPictureId: pictureSchema,
+        catcherPictureId: pictureFieldSchema,
+        hazardPictureId: pictureFieldSchema,
       })
       .refine(({ pictureIds, hazardPictureId }) => !pictureIds.includes(hazardPictureId), {
         path: ['hazardPictureId'],
@@ -104,13 +92,11 @@ export const gameDefinitionSchema = z.object({
     .string('Write an id.')
     .max(60, 'Keep the id to 60 characters.')
     .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use lowercase letters, digits and hyphens, like bubble-pop.'),
-  title: createTextSchema('title', 30),
-  description: createTextSchema('description', 80),
-  topicId: z.enum(topicIdSchema.options, 'Choose a topic.'),
-  tags: z
-    .array(z.string().regex(/^[a-z0-9]{2,20}$/, 'A tag has 2 to 20 lowercase letters or digits.'))
-    .max(5, 'Use at most 5 tags.'),
-  pictureId: pictureSchema,
+  title: createTextSchema(30),
+  description: createTextSchema(80),
+  topicId: topicFieldSchema,
+  tags: tagListSchema,
+  pictureId: pictureFieldSchema,
   maxScore: createIntegerSchema(100, 10_000).multipleOf(10, 'Use a multiple of 10.'),
   settings: gameSettingsSchema,
 });
