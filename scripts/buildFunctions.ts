@@ -11,8 +11,9 @@ import { buildSelfiePage } from './build/buildSelfiePage';
 const OUTPUT_DIRECTORY = 'functions/lib';
 const CONTENT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'content');
 
-/** The files that `serveContent` serves to the parents' pages, by output path. */
+/** The videos and the parents' pages' files that `serveContent` serves, by output path. */
 const STATIC_FILES = {
+  videos: 'content/videos',
   ollo: 'assets/images/ollo',
   'fonts/Lexend_400Regular.ttf':
     require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'),

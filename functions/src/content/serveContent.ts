@@ -3,10 +3,12 @@ import path from 'node:path';
 import { CommandError } from '@/domain/errors';
 
 import type { HttpRequest, HttpResponse } from '../core/http';
+import { isApprovedVideoFile } from '../videos/isApprovedVideoFile';
 
 /** `scripts/buildFunctions.ts` writes this directory beside the bundle. */
 const CONTENT_DIRECTORY = path.join(__dirname, 'content');
 const FILE_PATH_PATTERN = /^\/((fonts|ollo|pictures)\/)?[\w-]+\.(html|ttf|webp)$/;
+const VIDEO_PATH_PATTERN = /^\/videos\/[\w-]+\.(mp4|webp)$/;
 
 const CONTENT_HEADERS = {
   // A page can load its own pictures and font, and can contact nothing.
@@ -15,13 +17,18 @@ const CONTENT_HEADERS = {
   'Access-Control-Allow-Origin': '*',
 };
 
-/** Serves the WebView pages and their files, with Range and ETag support. */
+/** Serves the WebView pages, their files and the approved videos, with Range and ETag support. */
 export async function serveContent(request: HttpRequest, response: HttpResponse): Promise<void> {
-  if (!FILE_PATH_PATTERN.test(request.path)) throw new CommandError('notFound');
+  const isVideo = VIDEO_PATH_PATTERN.test(request.path);
+  const isServed = isVideo
+    ? await isApprovedVideoFile(path.basename(request.path))
+    : FILE_PATH_PATTERN.test(request.path);
+  if (!isServed) throw new CommandError('notFound');
 
   response.sendFile(
     request.path,
-    { root: CONTENT_DIRECTORY, headers: CONTENT_HEADERS, maxAge: '1h' },
+    // A video is revalidated on every request, so that a withdrawal applies at once.
+    { root: CONTENT_DIRECTORY, headers: CONTENT_HEADERS, maxAge: isVideo ? 0 : '1h' },
     (error) => {
       if (error && !response.headersSent) response.sendStatus(404);
     },

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { videoDefinitionSchema } from './schema';
+import { timestampSchema } from '../documents';
+
+/** `videos/{id}`. */
+export const videoSchema = z.object({
+  ...videoDefinitionSchema.shape,
+  id: z.string(),
+  approved: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export type Video = z.infer<typeof videoSchema>;
+
+/** Returns the address of a video's file or poster. */
+export function getVideoFileUrl(functionsUrl: string, fileName: string): string {
+  return `${functionsUrl}/serveContent/videos/${fileName}`;
+}
+
+/** Formats seconds as a player shows them: 65 becomes `1:05`. */
+export function formatPlaybackTime(seconds: number): string {
+  const wholeSeconds = Math.floor(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

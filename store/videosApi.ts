@@ -1,0 +1,16 @@
+import { fetchApprovedVideos, fetchVideo } from '@/services/videos';
+
+import { api, createQueryFn } from './api';
+
+const videosApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listVideos: build.query({
+      queryFn: createQueryFn((_: void, { firestore }) => fetchApprovedVideos(firestore)),
+    }),
+    getVideo: build.query({
+      queryFn: createQueryFn((videoId: string, { firestore }) => fetchVideo(firestore, videoId)),
+    }),
+  }),
+});
+
+export const { useListVideosQuery, useGetVideoQuery } = videosApi;
