@@ -11,7 +11,8 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 const ALLOWED_IMPORTS = {
   app: ['components', 'hooks', 'context', 'store', 'services', 'constants', 'domain', 'assets'],
   components: ['hooks', 'context', 'store', 'services', 'constants', 'domain', 'assets'],
-  hooks: ['context', 'store', 'services', 'constants', 'domain', 'assets'],
+  // A hook may show a toast or return a sheet.
+  hooks: ['components', 'context', 'store', 'services', 'constants', 'domain', 'assets'],
   context: ['store', 'services', 'constants', 'domain'],
   store: ['services', 'domain'],
   services: ['domain'],

@@ -79,7 +79,7 @@ service cloud.firestore {
       match /throttles/{collection} {
         // The same values as WRITE_INTERVALS_MS in domain/writeIntervals.ts.
         function getIntervalMs() {
-          return { 'posts': 2000, 'likes': 250, 'follows': 250 }[collection];
+          return { 'posts': 2000, 'comments': 1000, 'reports': 1000, 'likes': 250, 'follows': 250 }[collection];
         }
 
         allow create, update: if isCaller(userId) && isMember()
@@ -130,6 +130,53 @@ service cloud.firestore {
       allow read: if (isMember() && (isCaller(resource.data.authorId) || isPublishedToCaller(resource.data)))
         || isModerator();
       allow create: if canPost() && isUuid(postId) && isValidPost(request.resource.data) && isThrottled('posts', postId);
+    }
+
+    // A comment has its post's audience, and is hidden with it.
+    function canReadComment(comment) {
+      return (comment.state == 'published' || isCaller(comment.authorId))
+        && canInteractWithPost(get(getPath('posts', comment.postId)).data);
+    }
+
+    match /comments/{commentId} {
+      function isValidComment(comment) {
+        let post = get(getPath('posts', comment.postId)).data;
+        return hasExactKeys(comment, ['authorId', 'postId', 'groupId', 'text', 'state', 'isScreened', 'createdAt'])
+          && isAwaitingScreening(comment)
+          && comment.createdAt == request.time
+          && isText(comment.text, 150) && comment.text.trim().size() > 0
+          && isUuid(comment.postId)
+          && comment.groupId == post.groupId
+          && canInteractWithPost(post)
+          && (getAccount().role == 'child' || post.author.isCreator);
+      }
+
+      allow read: if isMember() && canReadComment(resource.data);
+      allow create: if canPost() && isUuid(commentId) && isValidComment(request.resource.data) && isThrottled('comments', commentId);
+    }
+
+    match /reports/{reportId} {
+      function canSeeTarget(type, id) {
+        return (type == 'post' && isPublishedToCaller(get(getPath('posts', id)).data))
+          || (type == 'comment' && canReadComment(get(getPath('comments', id)).data))
+          || (type == 'message' && getAccount().toggles.chat && isPublishedToCaller(get(getPath('messages', id)).data))
+          || (type == 'group' && get(getPath('groups', id)).data.state == 'active')
+          || (type == 'user' && exists(getPath('users', id)));
+      }
+
+      function isValidReport(report) {
+        return hasExactKeys(report, ['reporterId', 'targetType', 'targetId', 'reason', 'state', 'isScreened', 'createdAt'])
+          && isCaller(report.reporterId)
+          && reportId == report.targetType + '_' + report.targetId + '_' + report.reporterId
+          && report.reason in ['unkind', 'personalInformation', 'scaryOrRude', 'unsafeContact', 'mayBeHurt', 'spam', 'other']
+          && report.state == 'open' && report.isScreened == false
+          && report.createdAt == request.time
+          && canSeeTarget(report.targetType, report.targetId);
+      }
+
+      allow get: if isMember() && isCaller(resource.data.reporterId);
+      // A muted child, or one whose posting is off, can still report.
+      allow create: if isMember() && isValidReport(request.resource.data) && isThrottled('reports', reportId);
     }
 
     match /likes/{likeId} {

@@ -11,7 +11,10 @@ export const notificationSchema = z.object({
   type: z.enum([
     'postApproved', // the post
     'postRejected', // the post
+    'postRemoved', // the post
     'like', // the post
+    'comment', // the post
+    'commentRejected', // the post
     'mention', // the post
     'friendRequest', // the other user
     'friendAccepted', // the other user

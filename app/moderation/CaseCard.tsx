@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
 import type { ModerationCase } from '@/domain/moderation/schema';
+import { REPORT_REASONS } from '@/domain/reports/schema';
 import type { ReviewCategory } from '@/domain/screening/categories';
 
 const REVIEW_LABELS: Record<ReviewCategory, string> = {
@@ -22,7 +23,14 @@ function buildFinding(warning: string | false | null, cleanLabel: string): Statu
     : { label: cleanLabel, icon: 'checkmark', tint: 'green' };
 }
 
-function listFindings({ image, reviewCategory }: ModerationCase): StatusPillProps[] {
+function listFindings({ image, reviewCategory, reportReasons }: ModerationCase): StatusPillProps[] {
+  if (reportReasons.length > 0) {
+    return [...new Set(reportReasons)].map((reason) => ({
+      label: `${REPORT_REASONS[reason].label} × ${reportReasons.filter((other) => other === reason).length}`,
+      icon: 'flag',
+      tint: REPORT_REASONS[reason].isUrgent ? 'pink' : 'yellow',
+    }));
+  }
   const textFinding = buildFinding(reviewCategory && REVIEW_LABELS[reviewCategory], 'Text clean');
   if (!image) return [textFinding];
   return [

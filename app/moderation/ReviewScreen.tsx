@@ -18,7 +18,7 @@ import { CaseCard } from './CaseCard';
 import { RejectSheet } from './RejectSheet';
 import { useReviewQueue } from './useReviewQueue';
 
-const QUEUE_LABELS: Record<QueueId, string> = { urgent: 'Urgent', pictures: 'Pictures' };
+const QUEUE_LABELS: Record<QueueId, string> = { urgent: 'Urgent', pictures: 'Pictures', reports: 'Reports' };
 const COUNT_POLLING_INTERVAL_MS = 10_000;
 
 export function ReviewScreen(): ReactNode {
@@ -57,14 +57,14 @@ export function ReviewScreen(): ReactNode {
   const footer = currentCase && (
     <View style={styles.actions}>
       <Button
-        label="Reject"
+        label={currentCase.targetType === 'report' ? 'Remove' : 'Reject'}
         icon="close"
         tone="caution"
         style={styles.action}
         onPress={() => setRejectedCaseId(currentCase.id)}
       />
       <Button
-        label="Approve"
+        label={currentCase.targetType === 'report' ? 'Keep' : 'Approve'}
         icon="checkmark"
         tone="success"
         // A picture cannot be approved unseen.

@@ -45,6 +45,22 @@ export function describeNotification(notification: AppNotification): Notificatio
         tint: 'yellow',
         openTarget: openPost,
       };
+    case 'postRemoved':
+    case 'commentRejected':
+      return {
+        title: type === 'postRemoved' ? 'We took your post down' : 'We couldn’t share your comment',
+        message: rejectReason ? REJECT_REASONS[rejectReason].explanation : undefined,
+        pictureId: 'shield',
+        tint: 'yellow',
+        openTarget: openPost,
+      };
+    case 'comment':
+      return {
+        title: `${actors} commented on your post`,
+        pictureId: 'speechBubble',
+        tint: 'blue',
+        openTarget: openPost,
+      };
     case 'like':
       return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };
     case 'mention':

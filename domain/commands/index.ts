@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_COMMANDS } from '../accounts/commands';
+import { COMMENT_COMMANDS } from '../comments/commands';
 import { FRIEND_COMMANDS } from '../friends/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
@@ -10,6 +11,7 @@ import { PROFILE_COMMANDS } from '../profiles/commands';
 /** Every command's contract. The app and the server both validate against it. */
 export const COMMANDS = {
   ...ACCOUNT_COMMANDS,
+  ...COMMENT_COMMANDS,
   ...FRIEND_COMMANDS,
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,

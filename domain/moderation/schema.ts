@@ -3,16 +3,17 @@ import { z } from 'zod';
 import { authorSchema } from '../accounts/schema';
 import { gifPlacementSchema } from '../artwork/schema';
 import { timestampSchema } from '../documents';
+import { reportReasonSchema } from '../reports/schema';
 import { REVIEW_CATEGORIES } from '../screening/categories';
 
-export const QUEUE_IDS = ['urgent', 'pictures'] as const;
+export const QUEUE_IDS = ['urgent', 'pictures', 'reports'] as const;
 
 /** `moderationCases/{id}`. It carries a copy of the content, so the console reads nothing else. */
 export const moderationCaseSchema = z.object({
   id: z.string(),
   queue: z.enum(QUEUE_IDS),
   state: z.enum(['open', 'approved', 'rejected']),
-  targetType: z.enum(['post']),
+  targetType: z.enum(['post', 'comment', 'report']),
   targetId: z.string(),
   authorId: z.string(),
   author: authorSchema,
@@ -29,6 +30,8 @@ export const moderationCaseSchema = z.object({
     })
     .nullable(),
   reviewCategory: z.enum(REVIEW_CATEGORIES).nullable(),
+  /** One entry per report in the case. */
+  reportReasons: z.array(reportReasonSchema).default([]),
   createdAt: timestampSchema,
 });
 

@@ -4,6 +4,7 @@ import { type CallableFunction, onCall, onRequest } from 'firebase-functions/htt
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { dispatchCommand } from './commands/dispatchCommand';
+import { screenComment } from './comments/screenComment';
 import { handleConsentRequest as consentHandler } from './consent/handleConsentRequest';
 import { serveContent as contentHandler } from './content/serveContent';
 import { SECRET_NAMES } from './core/config';
@@ -11,6 +12,7 @@ import { withErrorResponses } from './core/http';
 import * as mediaHandlers from './media/mediaEndpoints';
 import { countLike } from './posts/countLike';
 import { screenPost } from './posts/screenPost';
+import { mergeReport } from './reports/mergeReport';
 import { runScheduledJobs } from './scheduledJobs';
 
 const OPTIONS = { secrets: SECRET_NAMES };
@@ -37,6 +39,14 @@ export const uploadMedia = onRequest(
 export const handlePostCreated = onDocumentCreated(
   { ...TRIGGER_OPTIONS, document: 'posts/{id}' },
   ({ params }) => screenPost(params.id, Date.now()),
+);
+export const handleCommentCreated = onDocumentCreated(
+  { ...TRIGGER_OPTIONS, document: 'comments/{id}' },
+  ({ params }) => screenComment(params.id, Date.now()),
+);
+export const handleReportCreated = onDocumentCreated(
+  { ...TRIGGER_OPTIONS, document: 'reports/{id}' },
+  ({ params }) => mergeReport(params.id, Date.now()),
 );
 export const handleLikeWritten = onDocumentWritten(
   { ...TRIGGER_OPTIONS, document: 'likes/{id}' },

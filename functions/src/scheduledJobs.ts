@@ -1,6 +1,8 @@
 import { signInCodes } from './accounts/collections';
 import { expireMutes } from './accounts/expireMutes';
 import { resumeContentRemovals } from './accounts/removeUserContent';
+import { comments } from './comments/collections';
+import { screenComment } from './comments/screenComment';
 import { consentLinks } from './consent/consentLinks';
 import { eraseUnansweredAccounts } from './consent/decideConsent';
 import { retryConsentRequests } from './consent/sendConsentRequest';
@@ -10,6 +12,8 @@ import { purgeUnattachedUploads } from './media/mediaEndpoints';
 import { screenMissedDocuments } from './moderation/screening';
 import { posts } from './posts/collections';
 import { screenPost } from './posts/screenPost';
+import { reports } from './reports/collections';
+import { mergeReport } from './reports/mergeReport';
 
 async function purgeExpiredDocuments(now: number): Promise<void> {
   for (const { ref } of [consentLinks, rateLimits, signInCodes]) {
@@ -24,6 +28,8 @@ const JOBS: ((now: number) => Promise<void>)[] = [
   purgeUnattachedUploads,
   resumeContentRemovals,
   retryConsentRequests,
+  (now) => screenMissedDocuments(comments.ref, screenComment, now),
+  (now) => screenMissedDocuments(reports.ref, mergeReport, now),
   (now) => screenMissedDocuments(posts.ref, screenPost, now),
 ];
 

@@ -1,5 +1,6 @@
 import { syncAuthUser } from './authUsers';
 import { accounts, users } from './collections';
+import { removeCommentsByAuthor } from '../comments/removeComment';
 import { forEachDocument } from '../core/forEachDocument';
 import { removeUserRelations } from '../friends/removeUserRelations';
 import { removePostsByAuthor } from '../posts/removePost';
@@ -8,6 +9,7 @@ import { removePostsByAuthor } from '../posts/removePost';
 const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
   syncAuthUser,
   removePostsByAuthor,
+  removeCommentsByAuthor,
   removeUserRelations,
   (userId) => users.doc(userId).delete(),
 ];

@@ -4,6 +4,7 @@ import type { AnonymousContext, CommandContext } from './context';
 import { banUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
+import { deleteComment } from '../comments/removeComment';
 import { resendConsentRequest } from '../consent/resendConsentRequest';
 import { blockUser, unblockUser } from '../friends/blockUser';
 import {
@@ -31,6 +32,7 @@ export const HANDLERS: Handlers = {
   createChildSignInCode,
   decideCase,
   declineFriendRequest,
+  deleteComment,
   deletePost,
   listChildren,
   removeFriend,

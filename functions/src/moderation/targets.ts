@@ -2,7 +2,9 @@ import type { Decision } from '@/domain/moderation/commands';
 import type { TargetType } from '@/domain/moderation/schema';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { applyCommentDecision } from '../comments/publishComment';
 import { applyPostDecision } from '../posts/publishPost';
+import { applyReportDecision } from '../reports/applyReportDecision';
 
 /** Applies a decision to the content. It may read first, and does nothing when the content is gone. */
 export type ModerationTarget = (
@@ -13,5 +15,7 @@ export type ModerationTarget = (
 ) => Promise<void>;
 
 export const MODERATION_TARGETS: Record<TargetType, ModerationTarget> = {
+  comment: applyCommentDecision,
   post: applyPostDecision,
+  report: applyReportDecision,
 };
