@@ -226,6 +226,17 @@ service cloud.firestore {
       allow delete: if isMember() && followId.split('_')[0] == request.auth.uid;
     }
 
+    match /games/{gameId} {
+      allow read: if (isMember() && resource.data.state == 'published') || isModerator();
+    }
+
+    match /challenges/{challengeId} {
+      // A missing challenge is readable, so that an open screen learns of its withdrawal.
+      allow get: if isMember() && resource == null;
+      allow read: if isModerator()
+        || (isMember() && (resource.data.state in ['open', 'judging', 'closed'] || isCaller(resource.data.authorId)));
+    }
+
     match /moderationCases/{caseId} {
       allow read: if isModerator();
     }

@@ -75,6 +75,14 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   alreadyDecided: { title: 'Already decided', message: 'Another moderator got to this one first.' },
 
+  scoreInvalid: { title: 'We can’t count that score', message: 'Play again to get on the leaderboard.' },
+  alreadyEntered: {
+    title: 'You already entered!',
+    message: 'It’s one entry per day, and never two for the same challenge.',
+  },
+  challengeClosed: { title: 'This challenge has ended', message: 'There’s a new one to try every day.' },
+  dateNotSchedulable: { title: 'That day has already started', message: 'Choose one of the coming days.' },
+
   usernameNotFound: {
     title: 'We can’t find that name',
     message: 'Check the spelling and the number at the end.',

@@ -5,6 +5,11 @@ export type MemberTabParamList = {
   Me: undefined;
 };
 
+export type ModeratorTabParamList = {
+  Review: undefined;
+  Challenges: undefined;
+};
+
 /** Every screen of the root stack. `RootNavigator` mounts those that the session allows. */
 export type RootStackParamList = {
   Welcome: undefined;
@@ -26,11 +31,14 @@ export type RootStackParamList = {
   Game: { gameId: string };
   /** Without `challengeId`, today's Daily Challenge. */
   Challenge: { challengeId?: string } | undefined;
+  ChallengeEditor: undefined;
   Group: { groupId: string };
   Notifications: undefined;
   Settings: undefined;
 
   Family: undefined;
+  ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
+  ChallengeJudging: { challengeId: string };
   Review: undefined;
 };
 

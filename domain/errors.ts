@@ -36,6 +36,11 @@ export const errorCodeSchema = z.enum([
   'backgroundHasFace',
   'selfieHasSeveralFaces',
   'alreadyDecided',
+  // Games and challenges
+  'scoreInvalid',
+  'alreadyEntered',
+  'challengeClosed',
+  'dateNotSchedulable',
   // Friends
   'usernameNotFound',
   'friendLimit',

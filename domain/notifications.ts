@@ -12,6 +12,11 @@ export const notificationSchema = z.object({
     'postApproved', // the post
     'postRejected', // the post
     'postRemoved', // the post
+    'scorePassed', // the game
+    'challengeWon', // the challenge
+    'challengeEnded', // the challenge
+    'challengeApproved', // the challenge
+    'challengeRejected', // the challenge
     'like', // the post
     'comment', // the post
     'commentRejected', // the post
@@ -20,6 +25,8 @@ export const notificationSchema = z.object({
     'friendAccepted', // the other user
   ]),
   refId: z.string(),
+  /** The name of what `refId` identifies, such as a game's title. */
+  subject: z.string().default(''),
   read: z.boolean(),
   createdAt: timestampSchema,
   /** The user who caused it; for grouped likes, the latest one. */

@@ -18,7 +18,12 @@ import { CaseCard } from './CaseCard';
 import { RejectSheet } from './RejectSheet';
 import { useReviewQueue } from './useReviewQueue';
 
-const QUEUE_LABELS: Record<QueueId, string> = { urgent: 'Urgent', pictures: 'Pictures', reports: 'Reports' };
+const QUEUE_LABELS: Record<QueueId, string> = {
+  urgent: 'Urgent',
+  pictures: 'Pictures',
+  reports: 'Reports',
+  creatorContent: 'Creators',
+};
 const COUNT_POLLING_INTERVAL_MS = 10_000;
 
 export function ReviewScreen(): ReactNode {

@@ -23,10 +23,12 @@ function formatActors({ actor, actorCount }: AppNotification): string {
 }
 
 export function describeNotification(notification: AppNotification): NotificationDescription {
-  const { type, refId, rejectReason } = notification;
+  const { type, refId, subject, rejectReason } = notification;
   const actors = formatActors(notification);
   const openPost = (navigation: Navigation): void => navigation.navigate('PostDetail', { postId: refId });
   const openProfile = (navigation: Navigation): void => navigation.navigate('MemberTabs', { screen: 'Me' });
+  const openChallenge = (navigation: Navigation): void =>
+    navigation.navigate('Challenge', { challengeId: refId });
 
   switch (type) {
     case 'postApproved':
@@ -60,6 +62,46 @@ export function describeNotification(notification: AppNotification): Notificatio
         pictureId: 'speechBubble',
         tint: 'blue',
         openTarget: openPost,
+      };
+    case 'scorePassed':
+      return {
+        title: `${actors} passed your score`,
+        message: `Want another go at ${subject}?`,
+        pictureId: 'gameController',
+        tint: 'blue',
+        openTarget: (navigation) => navigation.navigate('Game', { gameId: refId }),
+      };
+    case 'challengeWon':
+      return {
+        title: 'You won the challenge!',
+        message: subject,
+        pictureId: 'trophy',
+        tint: 'yellow',
+        openTarget: openChallenge,
+      };
+    case 'challengeEnded':
+      return {
+        title: 'The challenge results are in!',
+        message: subject,
+        pictureId: 'medal',
+        tint: 'violet',
+        openTarget: openChallenge,
+      };
+    case 'challengeApproved':
+      return {
+        title: 'Your challenge is open!',
+        message: subject,
+        pictureId: 'partyPopper',
+        tint: 'green',
+        openTarget: openChallenge,
+      };
+    case 'challengeRejected':
+      return {
+        title: 'We couldn’t share your challenge',
+        message: rejectReason ? REJECT_REASONS[rejectReason].explanation : undefined,
+        pictureId: 'shield',
+        tint: 'yellow',
+        openTarget: (navigation) => navigation.navigate('ChallengeEditor'),
       };
     case 'like':
       return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };

@@ -1,8 +1,10 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_COMMANDS } from '../accounts/commands';
+import { CHALLENGE_COMMANDS } from '../challenges/commands';
 import { COMMENT_COMMANDS } from '../comments/commands';
 import { FRIEND_COMMANDS } from '../friends/commands';
+import { GAME_COMMANDS } from '../games/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
 import { POST_COMMANDS } from '../posts/commands';
@@ -11,8 +13,10 @@ import { PROFILE_COMMANDS } from '../profiles/commands';
 /** Every command's contract. The app and the server both validate against it. */
 export const COMMANDS = {
   ...ACCOUNT_COMMANDS,
+  ...CHALLENGE_COMMANDS,
   ...COMMENT_COMMANDS,
   ...FRIEND_COMMANDS,
+  ...GAME_COMMANDS,
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,
   ...POST_COMMANDS,

@@ -6,14 +6,14 @@ import { timestampSchema } from '../documents';
 import { reportReasonSchema } from '../reports/schema';
 import { REVIEW_CATEGORIES } from '../screening/categories';
 
-export const QUEUE_IDS = ['urgent', 'pictures', 'reports'] as const;
+export const QUEUE_IDS = ['urgent', 'pictures', 'reports', 'creatorContent'] as const;
 
 /** `moderationCases/{id}`. It carries a copy of the content, so the console reads nothing else. */
 export const moderationCaseSchema = z.object({
   id: z.string(),
   queue: z.enum(QUEUE_IDS),
   state: z.enum(['open', 'approved', 'rejected']),
-  targetType: z.enum(['post', 'comment', 'report']),
+  targetType: z.enum(['post', 'comment', 'report', 'challenge']),
   targetId: z.string(),
   authorId: z.string(),
   author: authorSchema,

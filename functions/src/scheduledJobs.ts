@@ -1,6 +1,8 @@
 import { signInCodes } from './accounts/collections';
 import { expireMutes } from './accounts/expireMutes';
 import { resumeContentRemovals } from './accounts/removeUserContent';
+import { advanceChallenges } from './challenges/advanceChallenges';
+import { resumeEntrantNotifications } from './challenges/pickChallengeWinner';
 import { comments } from './comments/collections';
 import { screenComment } from './comments/screenComment';
 import { consentLinks } from './consent/consentLinks';
@@ -22,11 +24,13 @@ async function purgeExpiredDocuments(now: number): Promise<void> {
 }
 
 const JOBS: ((now: number) => Promise<void>)[] = [
+  advanceChallenges,
   eraseUnansweredAccounts,
   expireMutes,
   purgeExpiredDocuments,
   purgeUnattachedUploads,
   resumeContentRemovals,
+  resumeEntrantNotifications,
   retryConsentRequests,
   (now) => screenMissedDocuments(comments.ref, screenComment, now),
   (now) => screenMissedDocuments(reports.ref, mergeReport, now),

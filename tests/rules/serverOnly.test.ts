@@ -3,6 +3,8 @@ import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { createCaller, expectDenied } from './harness';
 
 const SERVER_ONLY_COLLECTIONS = [
+  'challengeEntries',
+  'challengePrompts',
   'consentLinks',
   'likeCounts',
   'media',
@@ -10,6 +12,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'parents',
   'rateLimits',
   'recoveryCodes',
+  'scores',
   'signInCodes',
   'staff',
   'usernames',

@@ -1,13 +1,19 @@
 import { syncAuthUser } from './authUsers';
 import { accounts, users } from './collections';
+import { removeChallengesByAuthor } from '../challenges/creatorChallenges';
+import { removeEntriesByUser } from '../challenges/enterChallenge';
 import { removeCommentsByAuthor } from '../comments/removeComment';
 import { forEachDocument } from '../core/forEachDocument';
 import { removeUserRelations } from '../friends/removeUserRelations';
+import { removeScoresByUser } from '../games/submitScore';
 import { removePostsByAuthor } from '../posts/removePost';
 
 /** Each step is idempotent, so an interrupted run starts again from the first. */
 const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
   syncAuthUser,
+  removeChallengesByAuthor,
+  removeEntriesByUser,
+  removeScoresByUser,
   removePostsByAuthor,
   removeCommentsByAuthor,
   removeUserRelations,

@@ -4,6 +4,10 @@ import type { AnonymousContext, CommandContext } from './context';
 import { banUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
+import { submitCreatorChallenge } from '../challenges/creatorChallenges';
+import { listUpcomingChallenges, scheduleChallenge, unscheduleChallenge } from '../challenges/dailyChallenge';
+import { enterChallenge } from '../challenges/enterChallenge';
+import { pickChallengeWinner } from '../challenges/pickChallengeWinner';
 import { deleteComment } from '../comments/removeComment';
 import { resendConsentRequest } from '../consent/resendConsentRequest';
 import { blockUser, unblockUser } from '../friends/blockUser';
@@ -13,6 +17,8 @@ import {
   removeFriend,
   sendFriendRequest,
 } from '../friends/friendRequests';
+import { getLeaderboard } from '../games/leaderboard';
+import { submitScore } from '../games/submitScore';
 import { decideCase } from '../moderation/decideCase';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
@@ -34,14 +40,22 @@ export const HANDLERS: Handlers = {
   declineFriendRequest,
   deleteComment,
   deletePost,
+  enterChallenge,
+  getLeaderboard,
   listChildren,
+  listUpcomingChallenges,
+  pickChallengeWinner,
   removeFriend,
   requestSignInCode,
   resendConsentRequest,
+  scheduleChallenge,
   sendFriendRequest,
   setAvatar,
   setChildToggles,
   signUp,
+  submitCreatorChallenge,
+  submitScore,
   unblockUser,
+  unscheduleChallenge,
   verifySignInCode,
 };

@@ -10,6 +10,8 @@ export const moderationCases = defineCollection('moderationCases', moderationCas
 interface NewCase extends Pick<ModerationCase, 'targetType' | 'targetId' | 'title' | 'text'> {
   author: Account;
   screening: ScreeningResult;
+  /** Text that needs review goes to `urgent` whatever this is. */
+  queue?: ModerationCase['queue'];
   tags?: string[];
   image?: ModerationCase['image'];
 }
@@ -20,13 +22,13 @@ export function getCaseId(targetType: TargetType, targetId: string): string {
 
 export function openCase(
   transaction: Transaction,
-  { author, screening, tags = [], image = null, ...content }: NewCase,
+  { author, screening, queue = 'pictures', tags = [], image = null, ...content }: NewCase,
   now: number,
 ): void {
   const reviewCategory = screening.verdict === 'review' ? screening.category : null;
   transaction.set(moderationCases.doc(getCaseId(content.targetType, content.targetId)), {
     ...content,
-    queue: reviewCategory ? 'urgent' : 'pictures',
+    queue: reviewCategory ? 'urgent' : queue,
     state: 'open',
     authorId: author.id,
     author: toAuthor(author),

@@ -2,6 +2,7 @@ import type { Decision } from '@/domain/moderation/commands';
 import type { TargetType } from '@/domain/moderation/schema';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { applyChallengeDecision } from '../challenges/creatorChallenges';
 import { applyCommentDecision } from '../comments/publishComment';
 import { applyPostDecision } from '../posts/publishPost';
 import { applyReportDecision } from '../reports/applyReportDecision';
@@ -15,6 +16,7 @@ export type ModerationTarget = (
 ) => Promise<void>;
 
 export const MODERATION_TARGETS: Record<TargetType, ModerationTarget> = {
+  challenge: applyChallengeDecision,
   comment: applyCommentDecision,
   post: applyPostDecision,
   report: applyReportDecision,
