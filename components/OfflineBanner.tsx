@@ -4,9 +4,9 @@ import { useAppSelector } from '@/store';
 
 import { Banner } from './ui/Banner';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ message = 'You can still draw.' }: { message?: string }): ReactNode {
   const isOnline = useAppSelector(({ session }) => session.isOnline);
   return isOnline ? null : (
-    <Banner icon="cloud-offline" tint="blue" title="You’re offline." message="You can still draw." />
+    <Banner icon="cloud-offline" tint="blue" title="You’re offline." message={message} />
   );
 }

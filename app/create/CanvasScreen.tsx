@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { useDraftPicture } from '@/components/drafts/useDraftPicture';
+import { showErrorToast } from '@/components/errors';
+import { StackHeader } from '@/components/ui/Header';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/constants/routes';
+import { useAccount } from '@/context/AccountContext';
+import { type Artwork, createEmptyArtwork, isArtworkEmpty } from '@/domain/artwork/schema';
+import type { Draft, DraftFields, DraftPicture } from '@/domain/drafts/schema';
+import { canShareDraft } from '@/domain/drafts/sharing';
+import { useBackgroundPhoto } from '@/hooks/useBackgroundPhoto';
+import { buildDraft } from '@/store/draftThunks';
+
+import { DraftFallback, DraftLoader } from './DraftLoader';
+import { ArtworkEditor } from './editor/ArtworkEditor';
+import { useAutosave } from './useAutosave';
+import { useDiscardIfBlank } from './useDiscardIfBlank';
+
+interface CanvasProps {
+  draft: Draft;
+  /** Where the screen that opened the canvas asks for the picture to be published. */
+  target: Partial<DraftFields>;
+}
+
+function DraftEditor({ draft, target, picture }: CanvasProps & { picture: DraftPicture }): ReactNode {
+  const navigation = useNavigation();
+  const canShare = canShareDraft(useAccount(), draft);
+  const pickBackgroundPhoto = useBackgroundPhoto();
+  const { saveStatus, scheduleSave, saveNow, leaveSheet } = useAutosave(draft);
+  const [photoUri, setPhotoUri] = useState(picture.photoUri);
+  const [artwork, setArtwork] = useState(picture.artwork);
+  useDiscardIfBlank(draft, isArtworkEmpty(artwork));
+
+  const saveArtwork = (nextArtwork: Artwork): void => {
+    setArtwork(nextArtwork);
+    scheduleSave({ artwork: nextArtwork });
+  };
+
+  const pickPhoto = async (): Promise<boolean> => {
+    const pickedUri = await pickBackgroundPhoto?.();
+    if (!pickedUri) return false;
+    setPhotoUri(pickedUri);
+    scheduleSave({ photoUri: pickedUri, artwork });
+    return true;
+  };
+
+  const openPublish = async (): Promise<void> => {
+    if (Object.keys(target).length > 0) scheduleSave(target);
+    if (await saveNow()) navigation.navigate('Publish', { draftId: draft.id });
+    else showErrorToast({ code: 'storageFailed' });
+  };
+
+  return (
+    <>
+      <ArtworkEditor
+        initialArtwork={picture.artwork}
+        photoUri={photoUri}
+        saveStatus={saveStatus}
+        nextLabel={canShare ? 'Next' : 'Done'}
+        isPhotoLocked={draft.kind === 'selfie'}
+        onChange={saveArtwork}
+        onClose={() => navigation.goBack()}
+        onNext={() => void openPublish()}
+        onPickPhoto={pickBackgroundPhoto && pickPhoto}
+      />
+      {leaveSheet}
+    </>
+  );
+}
+
+function NewDrawing({ target }: Pick<CanvasProps, 'target'>): ReactNode {
+  const { id } = useAccount();
+  const [draft] = useState(() => buildDraft(id, 'art', target));
+  return (
+    <DraftEditor draft={draft} target={{}} picture={{ artwork: createEmptyArtwork(), photoUri: null }} />
+  );
+}
+
+function StoredDrawing(props: CanvasProps): ReactNode {
+  const picture = useDraftPicture(props.draft, 'artwork');
+  if (picture === undefined) return <DraftFallback />;
+  // No blank canvas opens in its place, since its autosave would replace the file.
+  if (picture === null) {
+    return (
+      <Screen header={<StackHeader backIcon="close" />}>
+        <MessageState pose="oops" title="This draft won’t open" message="Your other drafts are safe." />
+      </Screen>
+    );
+  }
+  return <DraftEditor {...props} picture={picture} />;
+}
+
+export function CanvasScreen({ route }: ScreenProps<'Canvas'>): ReactNode {
+  const { draftId, groupId, challengeId } = route.params ?? {};
+  const target = { ...(groupId && { groupId }), ...(challengeId && { challengeId }) };
+  if (draftId === undefined) return <NewDrawing target={target} />;
+  return (
+    <DraftLoader draftId={draftId}>
+      {(draft) => <StoredDrawing key={draft.id} draft={draft} target={target} />}
+    </DraftLoader>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Draft } from '@/domain/drafts/schema';
+import { useAppDispatch } from '@/store';
+import { discardBlankDraft } from '@/store/draftThunks';
+
+/** Leaves no blank tile in the gallery when the screen closes. Call it after `useAutosave`, which saves first. */
+export function useDiscardIfBlank(draft: Draft, hasNoPicture: boolean): void {
+  const dispatch = useAppDispatch();
+  const discardDraft = useEffectEvent(() => {
+    if (hasNoPicture) void dispatch(discardBlankDraft(draft));
+  });
+  useEffect(() => () => discardDraft(), []);
+}

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Draft } from '@/domain/drafts/schema';
+import { useAppDispatch } from '@/store';
+import { deleteDraft } from '@/store/draftThunks';
+
+import { DraftTile } from './DraftTile';
+import { useDrafts } from './useDrafts';
+import { showErrorToast } from '../errors';
+import { QueryList } from '../lists/QueryList';
+import { PostTilesSkeleton } from '../posts/PostTile';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+/** The drafts on this device. Only the visible tiles read a file, and each reads a bounded thumbnail. */
+export function DraftsGrid({ header }: { header?: ReactNode }): ReactNode {
+  const dispatch = useAppDispatch();
+  const source = useDrafts();
+  const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
+
+  const confirmDelete = (): void => {
+    if (draftToDelete) dispatch(deleteDraft(draftToDelete)).catch(showErrorToast);
+    setDraftToDelete(null);
+  };
+
+  return (
+    <>
+      <QueryList
+        source={{ ...source, data: source.data?.filter(({ status }) => status.state !== 'sent') }}
+        columnCount={2}
+        header={header}
+        renderItem={(draft) => <DraftTile draft={draft} onDelete={() => setDraftToDelete(draft)} />}
+        skeleton={<PostTilesSkeleton />}
+        empty={{ pose: 'paint', title: 'No drafts yet', message: 'Whatever you start is saved here.' }}
+      />
+      <ConfirmSheet
+        isVisible={draftToDelete !== null}
+        title="Delete this draft?"
+        message="It will be gone for good."
+        confirmLabel="Delete"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={confirmDelete}
+        onCancel={() => setDraftToDelete(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getVisibleText, pressButton } from './browser';
+
+/** Fractions of the canvas's width and height. */
+type Point = [number, number];
+
+const ZIGZAG: Point[] = [
+  [0.2, 0.7],
+  [0.5, 0.3],
+  [0.8, 0.7],
+];
+
+/** From any tab. */
+export async function openCanvas(page: Page) {
+  await pressButton(page, 'Create');
+  await pressButton(page, 'Art canvas');
+}
+
+export function getCanvas(page: Page) {
+  return page.getByRole('img', { name: 'Canvas', exact: true });
+}
+
+export async function drawStroke(page: Page, points = ZIGZAG) {
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  const [start, ...rest] = points.map(([left, top]) => [x + left * width, y + top * height]);
+  await page.mouse.move(start[0], start[1]);
+  await page.mouse.down();
+  for (const [nextX, nextY] of rest) await page.mouse.move(nextX, nextY, { steps: 4 });
+  await page.mouse.up();
+}
+
+/** Presses Publish, and confirms the safety reminder if this is the child's first post. */
+export async function pressPublish(page: Page) {
+  const publishButton = page.getByRole('button', { name: 'Publish', exact: true });
+  const reminderButton = page.getByRole('button', { name: 'Got it!' });
+  await publishButton.click();
+  await expect.poll(async () => (await reminderButton.isVisible()) || publishButton.isHidden()).toBe(true);
+  if (await reminderButton.isVisible()) await reminderButton.click();
+}
+
+/** From an open canvas: draws, captions and presses Publish. It does not wait for the server. */
+export async function submitDrawing(page: Page, caption: string) {
+  await drawStroke(page);
+  await pressButton(page, 'Next');
+  await page.getByRole('textbox', { name: 'Caption' }).fill(caption);
+  await pressPublish(page);
+}
+
+export async function expectPendingNotice(page: Page) {
+  await expect(getVisibleText(page, 'A real person checks every picture first.')).toBeVisible({
+    timeout: 30_000,
+  });
+}
+
+/** From any tab: publishes a drawing, waits until it is pending, and returns to that tab. */
+export async function publishDrawing(page: Page, caption: string) {
+  await openCanvas(page);
+  await submitDrawing(page, caption);
+  await expectPendingNotice(page);
+  await pressButton(page, 'Done');
+}
