@@ -27,6 +27,9 @@ export type RootStackParamList = {
   /** Without `draftId`, a new drawing; `groupId` and `challengeId` preset where it is published. */
   Canvas: { draftId?: string; groupId?: string; challengeId?: string } | undefined;
   Create: { groupId?: string } | undefined;
+  /** Without `draftId`, a new text post. */
+  Publish: { draftId?: string; groupId?: string } | undefined;
+  ModerationPending: { draftId: string };
   Quiz: { quizId: string };
   Game: { gameId: string };
   /** Without `challengeId`, today's Daily Challenge. */

@@ -13,6 +13,10 @@ export type KeyValueStorage = Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 
 
 export const DEVICE_SCOPE = 'device';
 
+function getScopePrefix(scope: string): string {
+  return `doodlecove/${scope}/`;
+}
+
 /** `version` is part of the key: a format change takes a new version and migrates from the old one. */
 export function defineStoredValue<Value>(
   name: string,
@@ -20,12 +24,19 @@ export function defineStoredValue<Value>(
   schema: z.ZodType<Value>,
   storage: KeyValueStorage = AsyncStorage,
 ): StoredValue<Value> {
-  const getKey = (scope: string): string => `doodlecove/${scope}/${name}/v${version}`;
+  const getKey = (scope: string): string => `${getScopePrefix(scope)}${name}/v${version}`;
   return {
     read: async (scope) => parseJson(await storage.getItem(getKey(scope)), schema),
     write: (scope, value) => storage.setItem(getKey(scope), JSON.stringify(value)),
     remove: (scope) => storage.removeItem(getKey(scope)),
   };
+}
+
+/** Returns the distinct names of the values in `scope`, of any version. */
+export async function listStoredNames(scope: string): Promise<string[]> {
+  const prefix = getScopePrefix(scope);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return [...new Set(keys.map((key) => key.slice(prefix.length, key.lastIndexOf('/'))))];
 }
 
 /** Returns null for missing, truncated or mismatched JSON. */

@@ -11,10 +11,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '@/services';
 
 import { api } from './api';
+import { draftsSlice } from './draftsSlice';
 import { likesSlice } from './likesSlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(api, likesSlice, sessionSlice);
+const rootReducer = combineSlices(api, draftsSlice, likesSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

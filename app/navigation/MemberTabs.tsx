@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { MemberTabParamList } from '@/constants/routes';
 
 import { TabBar } from './TabBar';
+import { usePublishQueue } from '../create/usePublishQueue';
 import { HomeScreen } from '../feed/HomeScreen';
 import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
 import { MeScreen } from '../profile/MeScreen';
@@ -17,13 +19,17 @@ const TAB_ICONS: Record<keyof MemberTabParamList, [IconName, IconName]> = {
 };
 
 export function MemberTabs(): ReactNode {
+  const navigation = useNavigation();
+  usePublishQueue();
   usePushBanners();
   useRefreshOnModeration();
 
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+      tabBar={(props) => (
+        <TabBar {...props} icons={TAB_ICONS} onCreate={() => navigation.navigate('Create')} />
+      )}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />

@@ -9,6 +9,10 @@ import { useAppSelector } from '@/store';
 import type { SessionState } from '@/store/sessionSlice';
 
 import { MemberTabs } from './MemberTabs';
+import { CanvasScreen } from '../create/CanvasScreen';
+import { CreateScreen } from '../create/CreateScreen';
+import { ModerationPendingScreen } from '../create/publish/ModerationPendingScreen';
+import { PublishScreen } from '../create/publish/PublishScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
 import { ReviewScreen } from '../moderation/ReviewScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
@@ -26,6 +30,16 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: COLORS.background },
 };
 
+/** A child who waits for consent has these too. A stroke from the canvas's edge is not a back swipe. */
+const CREATE_SCREENS = (
+  <>
+    <Stack.Screen name="Create" component={CreateScreen} options={{ animation: 'slide_from_bottom' }} />
+    <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
+    <Stack.Screen name="Publish" component={PublishScreen} />
+    <Stack.Screen name="ModerationPending" component={ModerationPendingScreen} />
+  </>
+);
+
 /** The screens of each kind of session. The first one opens. */
 const SCREENS = {
   signedOut: (
@@ -38,12 +52,14 @@ const SCREENS = {
   pendingConsent: (
     <>
       <Stack.Screen name="ConsentWait" component={ConsentWaitScreen} />
+      {CREATE_SCREENS}
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </>
   ),
   member: (
     <>
       <Stack.Screen name="MemberTabs" component={MemberTabs} />
+      {CREATE_SCREENS}
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

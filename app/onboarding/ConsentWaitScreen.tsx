@@ -45,6 +45,7 @@ export function ConsentWaitScreen(): ReactNode {
       }
       footer={
         <>
+          <Button label="Draw while you wait" icon="brush" onPress={() => navigation.navigate('Create')} />
           <Button
             label="Send it again"
             icon="mail"
