@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/Avatar';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
 import { QueryList } from '@/components/lists/QueryList';
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +19,8 @@ import { useMarkNotificationsReadMutation } from '@/store/notificationsApi';
 
 import { describeNotification } from './describeNotification';
 
+const PICTURE_SIZE = 52;
+
 function NotificationRow({ notification }: { notification: AppNotification }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -28,7 +31,16 @@ function NotificationRow({ notification }: { notification: AppNotification }): R
       onPress={() => openTarget(navigation)}
       style={styles.row}
     >
-      <PictureCircle pictureId={pictureId} tint={tint} size={52} />
+      {notification.actor ? (
+        <View>
+          <Avatar avatarId={notification.actor.avatarId} size={PICTURE_SIZE} />
+          <View style={styles.typeBadge}>
+            <PictureCircle pictureId={pictureId} tint={tint} size={24} />
+          </View>
+        </View>
+      ) : (
+        <PictureCircle pictureId={pictureId} tint={tint} size={PICTURE_SIZE} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {!!message && <AppText variant="secondary">{message}</AppText>}
@@ -70,6 +82,14 @@ export function NotificationsScreen(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  typeBadge: {
+    position: 'absolute',
+    right: -SPACING.xs,
+    bottom: -SPACING.xs,
+    padding: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
   text: { flex: 1 },
   unreadDot: { width: 12, height: 12, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));

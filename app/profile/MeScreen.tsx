@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DraftsGrid } from '@/components/drafts/DraftsGrid';
 import { FeedList } from '@/components/posts/FeedList';
+import { StatusBanners } from '@/components/StatusBanners';
+import { Button } from '@/components/ui/Button';
+import { Gutter } from '@/components/ui/Gutter';
 import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatCard } from '@/components/ui/StatCard';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
@@ -11,44 +16,88 @@ import { toAuthor } from '@/domain/accounts/schema';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchUser } from '@/services/users';
 
+import { AvatarSheet } from './AvatarSheet';
 import { ProfileFrame, ProfileHeader } from './ProfileHeader';
+import { useRequesterIds } from './useRequesterIds';
 
-export function MeScreen(): ReactNode {
+const SEGMENTS = [
+  { value: 'posts', label: 'Posts' },
+  { value: 'drafts', label: 'Drafts' },
+] as const;
+
+/** The Me tab. With `hasBackButton`, the same profile pushed on the stack. */
+export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean }): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const { badges = [], postCount = 0 } = useLiveQuery(watchUser, account.id).data ?? {};
+  const requestCount = useRequesterIds().data?.length ?? 0;
+  const [segment, setSegment] = useState<'posts' | 'drafts'>('posts');
+  const [isEditingAvatar, setIsEditingAvatar] = useState(false);
+  const openFriends = (): void => navigation.navigate('Friends');
+
+  const header = (
+    <>
+      <ProfileHeader
+        author={toAuthor(account)}
+        badges={badges}
+        hasBackButton={hasBackButton}
+        rightAction={
+          <IconButton
+            label="Settings"
+            icon="settings-sharp"
+            background="background"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+        onEditAvatar={() => setIsEditingAvatar(true)}
+      >
+        <View style={styles.statistics}>
+          <StatCard value={postCount} label="Creations" />
+          {account.role === 'child' && (
+            <StatCard value={account.friendIds.length} label="Friends" onPress={openFriends} />
+          )}
+          <StatCard value={badges.length} label="Badges" />
+        </View>
+        {requestCount > 0 && (
+          <Button
+            label={`${requestCount} friend ${requestCount === 1 ? 'request' : 'requests'}`}
+            pictureId="wavingHand"
+            tone="selected"
+            size="small"
+            onPress={openFriends}
+          />
+        )}
+      </ProfileHeader>
+      <Gutter style={styles.controls}>
+        <SegmentedControl segments={SEGMENTS} selectedValue={segment} onSelect={setSegment} />
+        <StatusBanners />
+      </Gutter>
+    </>
+  );
 
   return (
     <ProfileFrame avatarId={account.avatarId}>
-      <FeedList
-        feed={{ kind: 'own' }}
-        isGrid
-        header={
-          <ProfileHeader
-            author={toAuthor(account)}
-            badges={badges}
-            rightAction={
-              <IconButton
-                label="Settings"
-                icon="settings-sharp"
-                background="background"
-                onPress={() => navigation.navigate('Settings')}
-              />
-            }
-          >
-            <View style={styles.statistics}>
-              <StatCard value={postCount} label="Creations" />
-              <StatCard value={account.friendIds.length} label="Friends" />
-              <StatCard value={badges.length} label="Badges" />
-            </View>
-          </ProfileHeader>
-        }
-        empty={{ pose: 'paint', title: 'Your gallery is waiting', message: 'What you share shows up here.' }}
-      />
+      {segment === 'drafts' ? (
+        <DraftsGrid header={header} />
+      ) : (
+        <FeedList
+          feed={{ kind: 'own' }}
+          isGrid
+          header={header}
+          empty={{
+            pose: 'paint',
+            title: 'Your gallery is waiting',
+            message: 'What you share shows up here.',
+            action: { label: 'Start drawing', icon: 'brush', onPress: () => navigation.navigate('Canvas') },
+          }}
+        />
+      )}
+      {isEditingAvatar && <AvatarSheet onClose={() => setIsEditingAvatar(false)} />}
     </ProfileFrame>
   );
 }
 
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', gap: SPACING.sm },
+  controls: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

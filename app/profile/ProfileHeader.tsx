@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Wave } from '@/components/ui/Backdrop';
 import { ChipRow } from '@/components/ui/Chip';
 import { Gutter } from '@/components/ui/Gutter';
+import { IconButton } from '@/components/ui/IconButton';
 import { Picture } from '@/components/ui/Picture';
 import { Screen } from '@/components/ui/Screen';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -30,8 +32,10 @@ export function ProfileFrame({ avatarId, children }: { avatarId: AvatarId; child
 interface ProfileHeaderProps {
   author: Author;
   badges: BadgeId[];
-  leftAction?: ReactNode;
-  rightAction?: ReactNode;
+  hasBackButton: boolean;
+  rightAction: ReactNode;
+  /** Adds the edit button to the avatar. */
+  onEditAvatar?: () => void;
   /** Shown between the name and the badges. */
   children: ReactNode;
 }
@@ -39,17 +43,28 @@ interface ProfileHeaderProps {
 export function ProfileHeader({
   author,
   badges,
-  leftAction,
+  hasBackButton,
   rightAction,
+  onEditAvatar,
   children,
 }: ProfileHeaderProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <View style={[styles.cover, { backgroundColor: colors[AVATAR_TINTS[author.avatarId]] }]}>
         <View style={styles.actions}>
-          <View>{leftAction}</View>
+          <View>
+            {hasBackButton && (
+              <IconButton
+                label="Back"
+                icon="chevron-back"
+                background="background"
+                onPress={() => navigation.goBack()}
+              />
+            )}
+          </View>
           {rightAction}
         </View>
         <View style={styles.wave}>
@@ -58,6 +73,17 @@ export function ProfileHeader({
       </View>
       <View style={styles.avatar}>
         <Avatar avatarId={author.avatarId} isCreator={author.isCreator} size={AVATAR_SIZE} />
+        {onEditAvatar && (
+          <View style={styles.editButton}>
+            <IconButton
+              label="Change avatar"
+              icon="pencil"
+              color="primaryText"
+              background="primaryTint"
+              onPress={onEditAvatar}
+            />
+          </View>
+        )}
       </View>
       <Gutter>
         <AppText role="heading" variant="title" isCentered>
@@ -94,6 +120,14 @@ const useStyles = createStyles((colors) => ({
     marginTop: -AVATAR_SIZE,
     marginBottom: -SPACING.sm,
     padding: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
+  editButton: {
+    position: 'absolute',
+    left: -SPACING.md,
+    bottom: 0,
+    padding: 3,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.background,
   },

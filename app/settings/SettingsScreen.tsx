@@ -64,11 +64,21 @@ export function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const account = useAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const isMember = account.role !== 'moderator' && account.status !== 'pending_consent';
 
   return (
     <ScrollScreen background="surface" header={<StackHeader title="Settings" background="surface" />}>
       <AccessibilityCard />
       <Card>
+        {isMember && (
+          <SettingsRow
+            icon="eye-off"
+            tint="violet"
+            title="Blocked"
+            subtitle="People you don’t want to see"
+            onPress={() => navigation.navigate('Blocked')}
+          />
+        )}
         {account.consent !== null && (
           <SettingsRow
             icon="people"

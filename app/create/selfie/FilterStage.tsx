@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Gutter } from '@/components/ui/Gutter';
+import { StackHeader } from '@/components/ui/Header';
+import { Mascot } from '@/components/ui/Mascot';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { getErrorMessage } from '@/constants/errorMessages';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { createStyles, useColors } from '@/context/ThemeContext';
+
+import { FilterStrip } from './FilterStrip';
+import { type Analysis, type ExportedSelfie, type PageFailure, useFilterPage } from './useFilterPage';
+
+interface FilterStageProps {
+  photoUri: string;
+  onRetake: () => void;
+  onExported: (selfie: ExportedSelfie) => Promise<void>;
+  onFailure: (failure: PageFailure) => void;
+}
+
+function FaceCountBanner({ faceCount }: Pick<Analysis, 'faceCount'>): ReactNode {
+  if (faceCount === 1)
+    return <Banner icon="sparkles" tint="green" title="Found you!" message="Pick a disguise." />;
+  return (
+    <Banner
+      icon="move"
+      tint="yellow"
+      title={faceCount === 0 ? 'We can’t find your face.' : 'We can’t look for your face.'}
+      message="Drag the disguise on and keep it just for you, or retake to share."
+    />
+  );
+}
+
+function AnalysisCover(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+      <Mascot pose="think" size={110} />
+      <AppText variant="bodyStrong">Finding your face…</AppText>
+      <ActivityIndicator aria-label="Loading" color={useColors().primaryText} />
+    </View>
+  );
+}
+
+/** Shows one photo in the filter page. A new photo needs a new `key`. */
+export function FilterStage({ onRetake, ...options }: FilterStageProps): ReactNode {
+  const styles = useStyles();
+  const { WebFrame, functionsUrl } = useServices();
+  const { frameRef, analysis, filterId, isExporting, handleMessage, selectFilter, exportSelfie } =
+    useFilterPage(options);
+  const [photoSize, setPhotoSize] = useState(0);
+
+  if (analysis?.faceCount === 2) {
+    return (
+      <ScrollScreen background="warm" header={<StackHeader title="Selfie" background="warm" />}>
+        <MessageState
+          pose="oops"
+          {...getErrorMessage({ code: 'selfieHasSeveralFaces' })}
+          action={{ label: 'Retake', icon: 'camera-reverse', onPress: onRetake }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      <Button label="Retake" icon="camera-reverse" tone="neutral" disabled={isExporting} onPress={onRetake} />
+      <Button
+        label={analysis && analysis.faceCount !== 1 ? 'Keep it' : 'Draw on it'}
+        disabled={!analysis}
+        isLoading={isExporting}
+        onPress={exportSelfie}
+        style={styles.mainButton}
+      />
+    </View>
+  );
+
+  return (
+    <Screen background="warm" header={<StackHeader title="Selfie" background="warm" />} footer={footer}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => setPhotoSize(Math.min(layout.width, layout.height))}
+        style={styles.photoArea}
+      >
+        <View style={[styles.photo, { width: photoSize, height: photoSize }]}>
+          <WebFrame
+            ref={frameRef}
+            url={`${functionsUrl}/serveContent/selfie.html`}
+            title="Your selfie"
+            onMessage={handleMessage}
+            onError={() => options.onFailure('unreachable')}
+          />
+          {!analysis && <AnalysisCover />}
+        </View>
+      </View>
+      <Gutter style={styles.banner}>{analysis && <FaceCountBanner faceCount={analysis.faceCount} />}</Gutter>
+      <FilterStrip previews={analysis?.previews ?? []} selectedId={filterId} onSelect={selectFilter} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  photoArea: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: SPACING.gutter },
+  photo: { position: 'absolute', borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  cover: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, backgroundColor: colors.peach },
+  banner: { paddingVertical: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  mainButton: { flex: 1 },
+}));

@@ -1,0 +1,127 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { showErrorToast } from '@/components/errors';
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/Header';
+import { MessageState } from '@/components/ui/MessageState';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { getErrorMessage } from '@/constants/errorMessages';
+import type { RootStackParamList, ScreenProps } from '@/constants/routes';
+import { useAccount } from '@/context/AccountContext';
+import { getFeatureDenial } from '@/domain/accounts/permissions';
+import { createEmptyArtwork } from '@/domain/artwork/schema';
+import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { useAppDispatch } from '@/store';
+import { createDraft } from '@/store/draftThunks';
+
+import { FilterStage } from './FilterStage';
+import { SelfieIntroduction } from './SelfieIntroduction';
+import type { ExportedSelfie, PageFailure } from './useFilterPage';
+
+const CAMERA_DENIED_MESSAGE = {
+  title: 'The camera is turned off',
+  message: 'Selfies need the camera. A grown-up can allow it in this device’s settings. You can still draw!',
+};
+
+const PAGE_UNREACHABLE_MESSAGE = {
+  title: 'The disguises didn’t load',
+  message: 'They need the internet. Your photo is waiting, so check it and try again.',
+};
+
+function SelfieFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <ScrollScreen background="warm" header={<StackHeader title="Selfie" background="warm" />} footer={footer}>
+      {children}
+    </ScrollScreen>
+  );
+}
+
+export function SelfieScreen({ route }: ScreenProps<'Selfie'>): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const denial = getFeatureDenial(useAccount(), 'filters');
+  const camera = usePhotoSource('camera');
+  // The unfiltered photo exists only in this state and in the filter page.
+  const [photo, setPhoto] = useState<{ uri: string; index: number } | null>(null);
+  const [failure, setFailure] = useState<PageFailure | null>(null);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  const openCanvas = (draftId?: string): void => {
+    const params: RootStackParamList['Canvas'] = { draftId, groupId: route.params?.groupId };
+    navigation.dispatch(StackActions.replace('Canvas', params));
+  };
+
+  const takePhoto = async (): Promise<void> => {
+    if (isCameraOpen) return;
+    setIsCameraOpen(true);
+    const uri = await camera.pickPhoto().catch(showErrorToast);
+    setIsCameraOpen(false);
+    if (!uri) return;
+    setPhoto({ uri, index: (photo?.index ?? 0) + 1 });
+    setFailure(null);
+  };
+
+  const saveSelfie = async ({ photoUri, isAnchored }: ExportedSelfie): Promise<void> => {
+    const artwork = { ...createEmptyArtwork(), hasPhoto: true };
+    await dispatch(createDraft({ kind: 'selfie', artwork, photoUri, isShareable: isAnchored })).then(
+      openCanvas,
+      () => showErrorToast({ code: 'storageFailed' }),
+    );
+  };
+
+  if (denial || camera.isDenied) {
+    return (
+      <SelfieFrame>
+        <MessageState
+          pose="sleep"
+          {...(denial ? getErrorMessage({ code: denial }) : CAMERA_DENIED_MESSAGE)}
+          action={{ label: 'Draw on the canvas', icon: 'brush', onPress: () => openCanvas() }}
+        />
+      </SelfieFrame>
+    );
+  }
+
+  if (failure) {
+    return (
+      <SelfieFrame>
+        <MessageState
+          pose="oops"
+          {...(failure === 'unreachable' ? PAGE_UNREACHABLE_MESSAGE : getErrorMessage({ code: failure }))}
+          action={
+            failure === 'photoInvalid'
+              ? { label: 'Retake', icon: 'camera-reverse', onPress: () => void takePhoto() }
+              : { label: 'Try again', icon: 'refresh', onPress: () => setFailure(null) }
+          }
+        />
+      </SelfieFrame>
+    );
+  }
+
+  if (photo) {
+    return (
+      <FilterStage
+        key={photo.index}
+        photoUri={photo.uri}
+        onRetake={() => void takePhoto()}
+        onExported={saveSelfie}
+        onFailure={setFailure}
+      />
+    );
+  }
+
+  return (
+    <SelfieFrame
+      footer={
+        <Button
+          label="Open the camera"
+          icon="camera"
+          isLoading={isCameraOpen}
+          onPress={() => void takePhoto()}
+        />
+      }
+    >
+      <SelfieIntroduction />
+    </SelfieFrame>
+  );
+}
