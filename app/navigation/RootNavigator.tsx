@@ -13,6 +13,7 @@ import { CanvasScreen } from '../create/CanvasScreen';
 import { CreateScreen } from '../create/CreateScreen';
 import { ModerationPendingScreen } from '../create/publish/ModerationPendingScreen';
 import { PublishScreen } from '../create/publish/PublishScreen';
+import { SelfieScreen } from '../create/selfie/SelfieScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
 import { ReviewScreen } from '../moderation/ReviewScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
@@ -21,6 +22,9 @@ import { SignInScreen } from '../onboarding/SignInScreen';
 import { SignUpScreen } from '../onboarding/SignUpScreen';
 import { WelcomeScreen } from '../onboarding/WelcomeScreen';
 import { FamilyScreen } from '../parent/FamilyScreen';
+import { FriendsScreen } from '../profile/FriendsScreen';
+import { ProfileScreen } from '../profile/ProfileScreen';
+import { BlockedScreen } from '../settings/BlockedScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -61,6 +65,10 @@ const SCREENS = {
       <Stack.Screen name="MemberTabs" component={MemberTabs} />
       {CREATE_SCREENS}
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
+      <Stack.Screen name="Selfie" component={SelfieScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -26,7 +26,7 @@ export function describeNotification(notification: AppNotification): Notificatio
   const { type, refId, subject, rejectReason } = notification;
   const actors = formatActors(notification);
   const openPost = (navigation: Navigation): void => navigation.navigate('PostDetail', { postId: refId });
-  const openProfile = (navigation: Navigation): void => navigation.navigate('MemberTabs', { screen: 'Me' });
+  const openProfile = (navigation: Navigation): void => navigation.navigate('Profile', { userId: refId });
   const openChallenge = (navigation: Navigation): void =>
     navigation.navigate('Challenge', { challengeId: refId });
 

@@ -2,6 +2,7 @@ import { firestore } from '@/functions/src/core/firebase';
 import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 
 import { seedAccounts } from './demoAccounts';
+import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 
 const seedMarker = firestore.doc('development/demoCommunity');
@@ -21,5 +22,6 @@ export async function seedDemoCommunity(): Promise<void> {
   const accounts = await seedAccounts(now);
   await seedPosts(accounts, now);
   await runScheduledJobs(Date.now());
+  await seedPeople(accounts, now);
   await seedMarker.set({ isComplete: true });
 }
