@@ -237,6 +237,19 @@ service cloud.firestore {
         || (isMember() && (resource.data.state in ['open', 'judging', 'closed'] || isCaller(resource.data.authorId)));
     }
 
+    match /quizzes/{quizId} {
+      allow read: if (isMember() && (resource.data.state == 'published' || isCaller(resource.data.authorId)))
+        || isModerator();
+    }
+
+    match /quizAttempts/{attemptId} {
+      allow read: if isMember() && isCaller(resource.data.userId);
+    }
+
+    match /videos/{videoId} {
+      allow read: if (isMember() && resource.data.approved == true) || isModerator();
+    }
+
     match /moderationCases/{caseId} {
       allow read: if isModerator();
     }

@@ -73,6 +73,10 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     title: 'Just you in the picture, please',
     message: 'Photos of friends aren’t allowed.',
   },
+  quizLocked: {
+    title: 'This quiz is already sent',
+    message: 'It can’t be changed while it’s being checked or played.',
+  },
   alreadyDecided: { title: 'Already decided', message: 'Another moderator got to this one first.' },
 
   scoreInvalid: { title: 'We can’t count that score', message: 'Play again to get on the leaderboard.' },

@@ -30,7 +30,13 @@ export type RootStackParamList = {
   /** Without `draftId`, a new text post. */
   Publish: { draftId?: string; groupId?: string } | undefined;
   ModerationPending: { draftId: string };
+  Catalogue: { kind: 'quizzes' | 'puzzles' | 'games' | 'videos' };
+  CreatorList: undefined;
+  Video: { videoId: string };
   Quiz: { quizId: string };
+  /** Without `quizId`, a new quiz. */
+  QuizEditor: { quizId?: string } | undefined;
+  MyQuizzes: undefined;
   Game: { gameId: string };
   /** Without `challengeId`, today's Daily Challenge. */
   Challenge: { challengeId?: string } | undefined;

@@ -36,6 +36,7 @@ export const errorCodeSchema = z.enum([
   'backgroundHasFace',
   'selfieHasSeveralFaces',
   'alreadyDecided',
+  'quizLocked',
   // Games and challenges
   'scoreInvalid',
   'alreadyEntered',

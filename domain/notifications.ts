@@ -17,6 +17,8 @@ export const notificationSchema = z.object({
     'challengeEnded', // the challenge
     'challengeApproved', // the challenge
     'challengeRejected', // the challenge
+    'quizApproved', // the quiz
+    'quizRejected', // the quiz
     'like', // the post
     'comment', // the post
     'commentRejected', // the post

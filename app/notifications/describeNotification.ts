@@ -103,6 +103,22 @@ export function describeNotification(notification: AppNotification): Notificatio
         tint: 'yellow',
         openTarget: (navigation) => navigation.navigate('ChallengeEditor'),
       };
+    case 'quizApproved':
+      return {
+        title: 'Your quiz is live!',
+        message: 'A moderator checked it. Everyone can play it now.',
+        pictureId: 'partyPopper',
+        tint: 'green',
+        openTarget: (navigation) => navigation.navigate('Quiz', { quizId: refId }),
+      };
+    case 'quizRejected':
+      return {
+        title: 'Your quiz needs a change',
+        message: rejectReason ? REJECT_REASONS[rejectReason].explanation : undefined,
+        pictureId: 'memo',
+        tint: 'yellow',
+        openTarget: (navigation) => navigation.navigate('MyQuizzes'),
+      };
     case 'like':
       return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };
     case 'mention':

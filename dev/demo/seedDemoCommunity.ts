@@ -1,9 +1,11 @@
 import { firestore } from '@/functions/src/core/firebase';
 import { runScheduledJobs } from '@/functions/src/scheduledJobs';
+import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/importCatalogue';
 
 import { seedAccounts } from './demoAccounts';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
+import { seedQuizzes } from './seedQuizzes';
 
 const seedMarker = firestore.doc('development/demoCommunity');
 
@@ -19,8 +21,10 @@ export async function seedDemoCommunity(): Promise<void> {
   console.log('Creating the demo community…');
   await seedMarker.set({ isComplete: false });
   const now = Date.now();
+  await importCatalogue(DEFAULT_CONTENT_DIRECTORY, now);
   const accounts = await seedAccounts(now);
   await seedPosts(accounts, now);
+  await seedQuizzes(accounts, now);
   await runScheduledJobs(Date.now());
   await seedPeople(accounts, now);
   await seedMarker.set({ isComplete: true });

@@ -9,6 +9,7 @@ import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
 import { POST_COMMANDS } from '../posts/commands';
 import { PROFILE_COMMANDS } from '../profiles/commands';
+import { QUIZ_COMMANDS } from '../quizzes/commands';
 
 /** Every command's contract. The app and the server both validate against it. */
 export const COMMANDS = {
@@ -21,6 +22,7 @@ export const COMMANDS = {
   ...PARENT_COMMANDS,
   ...POST_COMMANDS,
   ...PROFILE_COMMANDS,
+  ...QUIZ_COMMANDS,
 };
 
 type Commands = typeof COMMANDS;

@@ -7,6 +7,7 @@ import { forEachDocument } from '../core/forEachDocument';
 import { removeUserRelations } from '../friends/removeUserRelations';
 import { removeScoresByUser } from '../games/submitScore';
 import { removePostsByAuthor } from '../posts/removePost';
+import { withdrawQuizzesByAuthor } from '../quizzes/moderateQuiz';
 
 /** Each step is idempotent, so an interrupted run starts again from the first. */
 const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
@@ -15,6 +16,7 @@ const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
   removeEntriesByUser,
   removeScoresByUser,
   removePostsByAuthor,
+  withdrawQuizzesByAuthor,
   removeCommentsByAuthor,
   removeUserRelations,
   (userId) => users.doc(userId).delete(),

@@ -23,6 +23,9 @@ import { decideCase } from '../moderation/decideCase';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
 import { setAvatar } from '../profiles/setAvatar';
+import { shareQuizResult, submitQuizAttempt } from '../quizzes/attempts';
+import { withdrawQuiz } from '../quizzes/moderateQuiz';
+import { saveQuiz } from '../quizzes/saveQuiz';
 
 type Handlers = {
   [Name in CommandName]: (
@@ -48,14 +51,18 @@ export const HANDLERS: Handlers = {
   removeFriend,
   requestSignInCode,
   resendConsentRequest,
+  saveQuiz,
   scheduleChallenge,
   sendFriendRequest,
   setAvatar,
   setChildToggles,
+  shareQuizResult,
   signUp,
   submitCreatorChallenge,
+  submitQuizAttempt,
   submitScore,
   unblockUser,
   unscheduleChallenge,
   verifySignInCode,
+  withdrawQuiz,
 };

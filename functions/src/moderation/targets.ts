@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { applyChallengeDecision } from '../challenges/creatorChallenges';
 import { applyCommentDecision } from '../comments/publishComment';
 import { applyPostDecision } from '../posts/publishPost';
+import { applyQuizDecision } from '../quizzes/moderateQuiz';
 import { applyReportDecision } from '../reports/applyReportDecision';
 
 /** Applies a decision to the content. It may read first, and does nothing when the content is gone. */
@@ -19,5 +20,6 @@ export const MODERATION_TARGETS: Record<TargetType, ModerationTarget> = {
   challenge: applyChallengeDecision,
   comment: applyCommentDecision,
   post: applyPostDecision,
+  quiz: applyQuizDecision,
   report: applyReportDecision,
 };
