@@ -1,28 +1,55 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import { useFeedPosts } from '@/hooks/useFeedPosts';
 import type { Feed } from '@/services/feeds';
 import type { ViewedPost } from '@/services/posts';
 
+import { formatTimeAgo } from '../formatTimeAgo';
 import { PostCard, PostCardSkeleton } from './PostCard';
 import { PostTile, PostTilesSkeleton } from './PostTile';
 import { QueryList, type QueryListProps } from '../lists/QueryList';
+import { Gutter } from '../ui/Gutter';
+import { StatusPill } from '../ui/StatusPill';
 
 interface FeedListProps extends Pick<QueryListProps<ViewedPost>, 'header' | 'empty'> {
   feed: Feed;
   /** Two columns of tiles instead of one of cards. */
   isGrid?: boolean;
+  /** False for a list that is mounted behind another, which then ignores its tab. */
+  isActive?: boolean;
+}
+
+function CachedFeedLabel({ cachedAt }: { cachedAt: number }): ReactNode {
+  return (
+    <Gutter role="status" style={styles.cachedLabel}>
+      <StatusPill
+        label={`Offline copy · ${formatTimeAgo(cachedAt)}`}
+        icon="cloud-offline"
+        tint="blue"
+        isCentered
+      />
+    </Gutter>
+  );
 }
 
 /** An endless list of posts. Pressing its tab again returns to the top and refreshes it. */
-export function FeedList({ feed, isGrid = false, ...listProps }: FeedListProps): ReactNode {
+export function FeedList({
+  feed,
+  isGrid = false,
+  isActive = true,
+  header,
+  ...listProps
+}: FeedListProps): ReactNode {
   const source = useFeedPosts(feed);
   const listRef = useRef<FlashListRef<ViewedPost>>(null);
   const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
   useImperativeHandle(tabPressRef, () => ({
     scrollToTop: () => {
+      if (!isActive) return;
       listRef.current?.scrollToOffset({ offset: 0, animated: true });
       void source.refetch();
     },
@@ -36,7 +63,17 @@ export function FeedList({ feed, isGrid = false, ...listProps }: FeedListProps):
       columnCount={isGrid ? 2 : 1}
       renderItem={(post) => (isGrid ? <PostTile post={post} /> : <PostCard post={post} />)}
       skeleton={isGrid ? <PostTilesSkeleton /> : <PostCardSkeleton />}
+      header={
+        <>
+          {header}
+          {source.cachedAt !== undefined && <CachedFeedLabel cachedAt={source.cachedAt} />}
+        </>
+      }
       {...listProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cachedLabel: { paddingVertical: SPACING.xs },
+});

@@ -8,19 +8,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import { createStyles } from '@/context/ThemeContext';
 import type { ViewedPost } from '@/services/posts';
 import { useAppSelector } from '@/store';
 import { useSetLikeMutation } from '@/store/postsApi';
 
 import { showErrorToast } from '../errors';
-import { AppText } from '../ui/AppText';
+import { CountButton } from './CountButton';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 export function LikeButton({ post }: { post: ViewedPost }): ReactNode {
-  const styles = useStyles();
   const [setLike] = useSetLikeMutation({ selectFromResult: () => ({}) });
   const isLiked = useAppSelector(({ likes }) => likes[post.id] ?? post.isLiked);
   const likeCount = Math.max(Number(isLiked), post.likeCount + Number(isLiked) - Number(post.isLiked));
@@ -34,32 +30,18 @@ export function LikeButton({ post }: { post: ViewedPost }): ReactNode {
   };
 
   return (
-    <Touchable
+    <CountButton
       label={`Like, ${likeCount} so far`}
       role="checkbox"
       aria-checked={isLiked}
       onPress={toggleLike}
-      style={[styles.button, isLiked && styles.liked]}
+      count={likeCount}
+      color={isLiked ? 'like' : 'text'}
+      background={isLiked ? 'pink' : 'surface'}
     >
       <Animated.View style={heartStyle}>
         <Icon name={isLiked ? 'heart' : 'heart-outline'} color={isLiked ? 'like' : 'text'} />
       </Animated.View>
-      <AppText variant="secondaryStrong" color={isLiked ? 'like' : 'text'}>
-        {likeCount}
-      </AppText>
-    </Touchable>
+    </CountButton>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  button: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-  },
-  liked: { backgroundColor: colors.pink },
-}));

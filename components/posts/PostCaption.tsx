@@ -1,15 +1,36 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
+import type { MentionedUser } from '@/domain/posts/schema';
+
+import { MentionText } from './MentionText';
 import { AppText } from '../ui/AppText';
 
-export function PostCaption({ text, tags }: { text: string; tags: string[] }): ReactNode {
+interface PostCaptionProps {
+  text: string;
+  tags: string[];
+  mentionedUsers?: MentionedUser[];
+  /** Makes the tags links. */
+  onTagPress?: (tag: string) => void;
+}
+
+export function PostCaption({ text, tags, mentionedUsers = [], onTagPress }: PostCaptionProps): ReactNode {
   if (text === '' && tags.length === 0) return null;
   return (
     <AppText>
-      {text === '' ? '' : `${text} `}
-      <AppText variant="bodyStrong" color="secondary">
-        {tags.map((tag) => `#${tag}`).join(' ')}
-      </AppText>
+      <MentionText text={text} mentionedUsers={mentionedUsers} />
+      {tags.map((tag, index) => (
+        <Fragment key={index}>
+          {(index > 0 || text !== '') && ' '}
+          <AppText
+            role={onTagPress && 'link'}
+            variant="bodyStrong"
+            color="secondary"
+            onPress={onTagPress && (() => onTagPress(tag))}
+          >
+            #{tag}
+          </AppText>
+        </Fragment>
+      ))}
     </AppText>
   );
 }

@@ -1,32 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { hasImage } from '@/domain/posts/schema';
 import type { ViewedPost } from '@/services/posts';
 
 import { AuthorRow } from '../AuthorRow';
 import { formatTimeAgo } from '../formatTimeAgo';
+import { CountButton } from './CountButton';
 import { LikeButton } from './LikeButton';
 import { PostCaption } from './PostCaption';
+import { PostMenu } from './PostMenu';
 import { PostStatusPill } from './PostStatusPill';
-import { PostVisual } from './PostVisual';
+import { getPostLabel, PostVisual } from './PostVisual';
 import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { StatusPill } from '../ui/StatusPill';
+import { Touchable } from '../ui/Touchable';
 
-export const PostCard = memo(function PostCard({ post }: { post: ViewedPost }): ReactNode {
+interface PostCardProps {
+  post: ViewedPost;
+  /** On the post's own screen, the card does not open it again, and its tags are chips. */
+  isDetail?: boolean;
+  /** Called once the viewer has deleted the post or blocked its author. */
+  onRemoved?: () => void;
+}
+
+function PostAuthor({ post: { author, authorId, publishedAt, createdAt } }: { post: ViewedPost }): ReactNode {
+  const navigation = useNavigation();
+  if (!author) return <View style={styles.author} />;
+  return (
+    <Touchable
+      label={`${author.username}’s profile`}
+      onPress={() => navigation.navigate('Profile', { userId: authorId })}
+      style={styles.author}
+    >
+      <AuthorRow author={author} detail={formatTimeAgo(publishedAt ?? createdAt)} />
+    </Touchable>
+  );
+}
+
+function PressableVisual({ post, onPress }: { post: ViewedPost; onPress: () => void }): ReactNode {
+  const visual = <PostVisual post={post} />;
+  if (hasImage(post)) {
+    return (
+      <Touchable label={getPostLabel(post)} onPress={onPress}>
+        {visual}
+      </Touchable>
+    );
+  }
+  // A button would hide the links inside it from a screen reader, which opens the post by its comment button.
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+      {visual}
+    </Pressable>
+  );
+}
+
+export const PostCard = memo(function PostCard({
+  post,
+  isDetail = false,
+  onRemoved,
+}: PostCardProps): ReactNode {
+  const navigation = useNavigation();
+  const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
+  const openTag = (tag: string): void => navigation.navigate('TagFeed', { tag });
+
   return (
     <Card isFullBleed role="article">
       <View style={styles.header}>
-        {post.author && (
-          <AuthorRow author={post.author} detail={formatTimeAgo(post.publishedAt ?? post.createdAt)} />
-        )}
+        <PostAuthor post={post} />
+        {/* The key closes an open menu when a list recycles the card for another post. */}
+        <PostMenu key={post.id} post={post} onRemoved={onRemoved} />
       </View>
-      <PostVisual post={post} />
+      {isDetail ? <PostVisual post={post} /> : <PressableVisual post={post} onPress={openPost} />}
       <View style={styles.footer}>
-        <PostCaption text={hasImage(post) ? post.caption : ''} tags={post.tags} />
-        <View style={styles.actions}>
-          {post.state === 'published' ? <LikeButton post={post} /> : <PostStatusPill state={post.state} />}
+        <PostCaption
+          text={post.kind === 'text' ? '' : post.caption}
+          tags={isDetail ? [] : post.tags}
+          mentionedUsers={post.mentionedUsers}
+          onTagPress={openTag}
+        />
+        {isDetail && post.tags.length > 0 && (
+          <View style={styles.row}>
+            {post.tags.map((tag) => (
+              <Chip key={tag} label={`#${tag}`} background="violet" onPress={() => openTag(tag)} />
+            ))}
+          </View>
+        )}
+        <View style={styles.row}>
+          {post.state === 'published' && <LikeButton post={post} />}
+          {post.state === 'published' && !isDetail && (
+            <CountButton
+              label={`Comments, ${post.commentCount} so far`}
+              count={post.commentCount}
+              onPress={openPost}
+            >
+              <Icon name="chatbubble-outline" />
+            </CountButton>
+          )}
+          <PostStatusPill state={post.state} />
+          {post.kind === 'challenge_entry' && (
+            <View style={styles.marker}>
+              <StatusPill label="Challenge entry" icon="trophy" tint="violet" />
+            </View>
+          )}
         </View>
       </View>
     </Card>
@@ -54,5 +135,7 @@ export function PostCardSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   footer: { gap: SPACING.sm, padding: SPACING.md },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  author: { flex: 1, minHeight: SIZES.touchTarget },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  marker: { marginLeft: 'auto' },
 });

@@ -4,17 +4,25 @@ import { hasImage, type Post } from '@/domain/posts/schema';
 
 import { MediaImage } from './MediaImage';
 import { TextPostCard } from './TextPostCard';
+import { QuizResultCard } from '../catalogue/QuizResultCard';
 
 export function getPostLabel({ kind, caption, author }: Post): string {
   const noun = hasImage({ kind }) ? 'Picture' : 'Post';
   return [author ? `${noun} by ${author.username}` : noun, caption].filter(Boolean).join(': ');
 }
 
-/** A post's picture, or its text on a colored card. */
-export function PostVisual({ post, isThumbnail }: { post: Post; isThumbnail?: boolean }): ReactNode {
-  return hasImage(post) ? (
-    <MediaImage mediaUrl={post.mediaUrl} gifs={post.gifs} label={getPostLabel(post)} />
-  ) : (
-    <TextPostCard text={post.caption} textStyle={post.textStyle} isThumbnail={isThumbnail} />
+/** A post's picture, its quiz result, or its text on a colored card. */
+export function PostVisual({ post, isThumbnail = false }: { post: Post; isThumbnail?: boolean }): ReactNode {
+  if (hasImage(post))
+    return <MediaImage mediaUrl={post.mediaUrl} gifs={post.gifs} label={getPostLabel(post)} />;
+  if (post.kind === 'quiz_share') return <QuizResultCard post={post} isThumbnail={isThumbnail} />;
+  return (
+    <TextPostCard
+      // The server erases the text that it blocks.
+      text={post.caption || 'These words couldn’t be shared'}
+      textStyle={post.textStyle}
+      mentionedUsers={post.mentionedUsers}
+      isThumbnail={isThumbnail}
+    />
   );
 }

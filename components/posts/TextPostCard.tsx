@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import type { TextStyle } from '@/domain/posts/schema';
+import type { MentionedUser, TextStyle } from '@/domain/posts/schema';
 
+import { MentionText } from './MentionText';
 import { AppText } from '../ui/AppText';
 import { Gradient } from '../ui/Gradient';
 import { Picture } from '../ui/Picture';
@@ -14,11 +15,17 @@ const MAX_TITLE_LENGTH = 80;
 interface TextPostCardProps {
   text: string;
   textStyle: TextStyle | null;
+  mentionedUsers?: MentionedUser[];
   /** A square thumbnail that shows the start of the text. */
   isThumbnail?: boolean;
 }
 
-export function TextPostCard({ text, textStyle, isThumbnail }: TextPostCardProps): ReactNode {
+export function TextPostCard({
+  text,
+  textStyle,
+  mentionedUsers = [],
+  isThumbnail,
+}: TextPostCardProps): ReactNode {
   const { gradient, pictureId } = textStyle ?? DEFAULT_STYLE;
   const fullVariant = text.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
   return (
@@ -30,7 +37,11 @@ export function TextPostCard({ text, textStyle, isThumbnail }: TextPostCardProps
         isCentered
         style={styles.text}
       >
-        {text}
+        {isThumbnail ? (
+          text
+        ) : (
+          <MentionText text={text} mentionedUsers={mentionedUsers} variant={fullVariant} isUnderlined />
+        )}
       </AppText>
     </Gradient>
   );

@@ -1,0 +1,109 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Composer } from '@/components/Composer';
+import { FeatureNotice } from '@/components/FeatureNotice';
+import { MentionSuggestions } from '@/components/MentionSuggestions';
+import { Banner } from '@/components/ui/Banner';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { SPACING } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
+import { getFeatureDenial } from '@/domain/accounts/permissions';
+import { COMMENT_PRESETS } from '@/domain/comments/presets';
+import { MAX_COMMENT_LENGTH } from '@/domain/comments/schema';
+import type { Post } from '@/domain/posts/schema';
+import { screenText } from '@/domain/screening/screenText';
+import { useSafetyReminder } from '@/hooks/useSafetyReminder';
+import { useTextScreening } from '@/hooks/useTextScreening';
+
+import { useSendComment } from './useSendComment';
+
+interface CommentComposerProps {
+  post: Post;
+  /** Called when a comment is on its way. */
+  onSend: () => void;
+}
+
+function CommentForm({ post, onSend }: CommentComposerProps): ReactNode {
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const sendComment = useSendComment(post);
+  const acceptScreeningResult = useTextScreening();
+  const { runAfterReminder, reminderSheet } = useSafetyReminder('comment');
+  usePreventRemove(text.trim() !== '', ({ data }) => setExitAction(data.action));
+
+  const sendPreset = (presetText: string): void => {
+    onSend();
+    void sendComment(presetText);
+  };
+
+  const sendTypedText = async (): Promise<void> => {
+    if (!acceptScreeningResult(screenText(text))) return;
+    setText('');
+    onSend();
+    if (!(await sendComment(text.trim()))) setText((newText) => `${text} ${newText}`.trim());
+  };
+
+  return (
+    <>
+      {text === '' && (
+        <View style={styles.presets}>
+          <ChipRow>
+            {COMMENT_PRESETS.map((preset) => (
+              <Chip
+                key={preset.text}
+                label={preset.text}
+                pictureId={preset.pictureId}
+                background="yellow"
+                onPress={() => runAfterReminder(() => sendPreset(preset.text))}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <MentionSuggestions text={text} onChangeText={setText} />
+      <Composer
+        label="Say something kind"
+        value={text}
+        characterLimit={MAX_COMMENT_LENGTH}
+        onChangeText={setText}
+        onSend={() => runAfterReminder(sendTypedText)}
+      />
+      {reminderSheet}
+      <ConfirmSheet
+        isVisible={exitAction !== null}
+        title="Leave without sending?"
+        message="Your comment won’t be saved."
+        confirmLabel="Leave"
+        cancelLabel="Keep writing"
+        isDestructive
+        onConfirm={() => exitAction && navigation.dispatch(exitAction)}
+        onCancel={() => setExitAction(null)}
+      />
+    </>
+  );
+}
+
+/** The comment field and its presets, or the reason why the viewer cannot comment. */
+export function CommentComposer(props: CommentComposerProps): ReactNode {
+  const account = useAccount();
+  if (getFeatureDenial(account, 'posting') !== null) return <FeatureNotice feature="posting" />;
+  if (account.role === 'creator' && !props.post.author?.isCreator) {
+    return (
+      <Banner
+        icon="shield-checkmark"
+        tint="blue"
+        title="Creators can’t comment on kids’ posts."
+        message="A like says a lot!"
+      />
+    );
+  }
+  return <CommentForm {...props} />;
+}
+
+const styles = StyleSheet.create({
+  presets: { marginHorizontal: -SPACING.gutter },
+});

@@ -1,0 +1,17 @@
+import type { NewComment } from '@/domain/comments/schema';
+import { createComment } from '@/services/comments';
+
+import { api, createCommandQueryFn, createQueryFn } from './api';
+
+const commentsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    createComment: build.mutation({
+      queryFn: createQueryFn((comment: NewComment, { firestore, getAccount }) =>
+        createComment(firestore, getAccount().id, comment),
+      ),
+    }),
+    deleteComment: build.mutation({ queryFn: createCommandQueryFn('deleteComment') }),
+  }),
+});
+
+export const { useCreateCommentMutation, useDeleteCommentMutation } = commentsApi;
