@@ -29,10 +29,8 @@ const MAX_LISTED_CHALLENGES = 30;
 const PAST_CHALLENGE_COUNT = 10;
 const ENTRY_PAGE_SIZE = 20;
 
-export interface ChallengeWinner {
-  challenge: Challenge;
-  post: Post;
-}
+/** A closed challenge with its winning post. */
+export type WonChallenge = Challenge & { post: Post };
 
 function buildChallengeQuery(firestore: Firestore, ...constraints: QueryConstraint[]): Query {
   return query(collection(firestore, 'challenges'), ...constraints);
@@ -84,7 +82,11 @@ export function watchJudgingChallenges(firestore: Firestore): LiveQuery<Challeng
   );
 }
 
-export function watchOwnEntries(firestore: Firestore, challengeId: string, userId: string): LiveQuery<Post[]> {
+export function watchOwnEntries(
+  firestore: Firestore,
+  challengeId: string,
+  userId: string,
+): LiveQuery<Post[]> {
   return watchDocuments(postSchema, buildEntryQuery(firestore, challengeId, where('authorId', '==', userId)));
 }
 
@@ -119,7 +121,7 @@ export async function fetchWinningPost(firestore: Firestore, postId: string | nu
 }
 
 /** The winners of the latest Daily Challenges, newest first. */
-export async function fetchPastWinners(firestore: Firestore): Promise<ChallengeWinner[]> {
+export async function fetchPastWinners(firestore: Firestore): Promise<WonChallenge[]> {
   const challenges = await fetchDocuments(
     challengeSchema,
     buildChallengeQuery(
@@ -133,7 +135,7 @@ export async function fetchPastWinners(firestore: Firestore): Promise<ChallengeW
   const winners = await Promise.all(
     challenges.map(async (challenge) => {
       const post = await fetchWinningPost(firestore, challenge.winnerPostId);
-      return post ? [{ challenge, post }] : [];
+      return post ? [{ ...challenge, post }] : [];
     }),
   );
   return winners.flat();

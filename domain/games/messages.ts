@@ -30,3 +30,12 @@ export const gameToAppMessageSchema = z.discriminatedUnion('type', [
 
 export type FeedbackKind = z.infer<typeof feedbackKindSchema>;
 export type GameToAppMessage = z.infer<typeof gameToAppMessageSchema>;
+
+/** Returns the message in the text that a page sent, or null if it is not valid JSON of a known message. */
+export function parseGameMessage(data: string): GameToAppMessage | null {
+  try {
+    return gameToAppMessageSchema.parse(JSON.parse(data));
+  } catch {
+    return null;
+  }
+}

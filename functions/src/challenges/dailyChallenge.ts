@@ -20,7 +20,10 @@ import { writeAuditEntry } from '../moderation/auditLog';
 const SCHEDULE_DAY_COUNT = 14;
 
 /** Keeps every day supplied before the operator has imported the prompt catalogue. */
-const FALLBACK_PROMPT: ChallengePrompt = { prompt: 'Draw something that makes you smile', pictureId: 'palette' };
+const FALLBACK_PROMPT: ChallengePrompt = {
+  prompt: 'Draw something that makes you smile',
+  pictureId: 'palette',
+};
 
 async function loadCataloguePrompts(): Promise<ChallengePrompt[]> {
   return (await challengePrompts.find(PROMPT_CATALOGUE_ID))?.prompts ?? [];
@@ -84,7 +87,10 @@ async function setScheduledPrompt(
   await firestore.runTransaction(async (transaction) => {
     const challenge = await challenges.find(date, transaction);
     if (!window || (challenge && challenge.state !== 'scheduled')) {
-      throw new CommandError('dateNotSchedulable', `date ${date} is not in the next ${SCHEDULE_DAY_COUNT} days.`);
+      throw new CommandError(
+        'dateNotSchedulable',
+        `date ${date} is not in the next ${SCHEDULE_DAY_COUNT} days.`,
+      );
     }
     const isUnchanged = challenge?.prompt === prompt?.prompt && challenge?.pictureId === prompt?.pictureId;
     if (isUnchanged) return;

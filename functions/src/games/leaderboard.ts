@@ -1,7 +1,13 @@
 import { type Account, userSchema } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { parseDocument } from '@/domain/documents';
-import { compareScores, getScoreId, type LeaderboardRow, type Score, scoreSchema } from '@/domain/games/scores';
+import {
+  compareScores,
+  getScoreId,
+  type LeaderboardRow,
+  type Score,
+  scoreSchema,
+} from '@/domain/games/scores';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
@@ -39,7 +45,13 @@ export async function listRankedScores(account: Account, gameId: string): Promis
 }
 
 /** Omits the time of each score, which would tell friends when a child is online. */
-export function toLeaderboardRow({ userId, username, avatarId, isCreator, value }: RankedScore): LeaderboardRow {
+export function toLeaderboardRow({
+  userId,
+  username,
+  avatarId,
+  isCreator,
+  value,
+}: RankedScore): LeaderboardRow {
   return { userId, username, avatarId, isCreator, value };
 }
 

@@ -35,7 +35,8 @@ async function notifyPassedFriends(
 ): Promise<void> {
   if (userIds.length === 0) return;
   const newNotifications = userIds.map(
-    (userId) => ({ userId, type: 'scorePassed', refId: game.id, subject: game.title, actor: account }) as const,
+    (userId) =>
+      ({ userId, type: 'scorePassed', refId: game.id, subject: game.title, actor: account }) as const,
   );
   await firestore.runTransaction(async (transaction) => {
     const earlierSnapshots = await transaction.getAll(

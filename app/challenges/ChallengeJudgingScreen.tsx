@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { QueryList } from '@/components/lists/QueryList';
+import { PostTilesSkeleton } from '@/components/posts/PostTile';
+import { getPostLabel, PostVisual } from '@/components/posts/PostVisual';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Gutter } from '@/components/ui/Gutter';
+import { StackHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ScreenProps } from '@/constants/routes';
+import { SPACING } from '@/constants/theme';
+import type { Challenge } from '@/domain/challenges/challenge';
+import type { Post } from '@/domain/posts/schema';
+import type { ListSource } from '@/hooks/listSource';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { watchChallenge, watchPendingEntries } from '@/services/challenges';
+import { useListApprovedEntriesInfiniteQuery } from '@/store/challengesApi';
+
+import { ChallengeFallback } from './ChallengeFallback';
+import { VerdictSheet } from './VerdictSheet';
+
+function useApprovedEntries(challengeId: string): ListSource<Post> {
+  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } =
+    useListApprovedEntriesInfiniteQuery(challengeId);
+  return {
+    data: data?.pages.flatMap(({ items }) => items),
+    error,
+    refetch,
+    fetchNextPage: hasNextPage ? () => !isFetching && fetchNextPage() : undefined,
+  };
+}
+
+function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
+  const navigation = useNavigation();
+  const entries = useApprovedEntries(challenge.id);
+  const pendingCount = useLiveQuery(watchPendingEntries, challenge.id).data?.length ?? 0;
+  const [verdict, setVerdict] = useState<{ winner: Post | null } | null>(null);
+
+  function finishJudging(): void {
+    const title = verdict?.winner ? 'Winner picked' : 'Challenge closed';
+    setVerdict(null);
+    navigation.goBack();
+    showToast({ kind: 'success', title, message: 'Everyone who entered has been told.' });
+  }
+
+  const listHeader = (
+    <Gutter style={styles.listHeader}>
+      <AppText role="heading" variant="title">
+        {challenge.prompt}
+      </AppText>
+      {pendingCount > 0 && (
+        <Banner
+          icon="time"
+          tint="yellow"
+          title={`${pendingCount} ${pendingCount === 1 ? 'entry is' : 'entries are'} still in Review.`}
+          message="Only approved entries can win."
+        />
+      )}
+    </Gutter>
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={<StackHeader title="Pick a winner" background="surface" />}
+      footer={
+        <Button label="Close with no winner" tone="caution" onPress={() => setVerdict({ winner: null })} />
+      }
+    >
+      <QueryList
+        source={entries}
+        columnCount={2}
+        header={listHeader}
+        skeleton={<PostTilesSkeleton />}
+        empty={{ pose: 'sleep', title: 'No approved entries' }}
+        renderItem={(post) => (
+          <Touchable label={getPostLabel(post)} onPress={() => setVerdict({ winner: post })}>
+            <Card isFullBleed>
+              <PostVisual post={post} isThumbnail />
+              <AppText variant="captionStrong" numberOfLines={1} style={styles.authorName}>
+                {post.author?.username}
+              </AppText>
+            </Card>
+          </Touchable>
+        )}
+      />
+      {verdict && (
+        <VerdictSheet
+          challengeId={challenge.id}
+          winner={verdict.winner}
+          onDecided={finishJudging}
+          onClose={() => setVerdict(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ChallengeJudgingScreen({ route }: ScreenProps<'ChallengeJudging'>): ReactNode {
+  const result = useLiveQuery(watchChallenge, route.params.challengeId);
+  return result.data ? <EntryPicker challenge={result.data} /> : <ChallengeFallback {...result} />;
+}
+
+const styles = StyleSheet.create({
+  listHeader: { paddingVertical: SPACING.sm },
+  authorName: { padding: SPACING.md },
+});

@@ -1,0 +1,65 @@
+import '@/dev/backendEnvironment';
+
+import { randomUUID } from 'node:crypto';
+
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { buildAccount } from '@/functions/src/accounts/accountRecords';
+import { accounts, users } from '@/functions/src/accounts/collections';
+import { challengeEntries, challenges } from '@/functions/src/challenges/collections';
+import { firestore } from '@/functions/src/core/firebase';
+import { games } from '@/functions/src/games/collections';
+
+import { buildSampleGame } from './playSamples';
+
+/** Returns the id of a Bubble Pop of its own, whose maximum score is 1000. */
+export async function createGame(fields = {}) {
+  const { id, ...game } = buildSampleGame({ id: randomUUID(), ...fields });
+  await games.doc(id).set(game);
+  return id;
+}
+
+/** Returns the id of an open challenge. It closes after today's, so it never takes that one's place on Home. */
+export async function createChallenge(fields = {}) {
+  const id = randomUUID();
+  await challenges.doc(id).set({
+    kind: 'daily',
+    state: 'open',
+    prompt: 'Draw a hill',
+    pictureId: 'palette',
+    date: '2020-01-01',
+    opensAt: new Date(),
+    closesAt: new Date(Date.now() + 30 * millisecondsInDay),
+    ...fields,
+  });
+  return id;
+}
+
+/** Ends a challenge long ago, so that its winner sorts after the demo's past winners. */
+export function endChallenge(challengeId: string) {
+  return challenges.doc(challengeId).update({ state: 'judging', closesAt: new Date('2020-01-02') });
+}
+
+/** Writes a child's account and profile directly, for tests that need many children and no sign-in. */
+export async function createBareChild(fields = {}) {
+  const id = randomUUID();
+  const profile = { username: `Child${id.slice(0, 4)}`, avatarId: 'koala' } as const;
+  const toggles = { chat: true, posting: true, filters: true };
+  await firestore
+    .batch()
+    .set(accounts.doc(id), buildAccount({ role: 'child', ...profile, toggles, ...fields }, Date.now()))
+    .set(users.doc(id), { ...profile, isCreator: false, badges: [], postCount: 0 })
+    .commit();
+  return accounts.get(id);
+}
+
+/** Writes only the entry records of `entrantCount` users, which is all that notifying them reads. */
+export async function createBareEntries(challengeId: string, entrantCount: number) {
+  const batch = firestore.batch();
+  for (let index = 0; index < entrantCount; index++) {
+    const userId = randomUUID();
+    const entry = { challengeId, userId, postId: randomUUID(), isNotified: false };
+    batch.set(challengeEntries.doc(`${challengeId}_${userId}`), entry);
+  }
+  await batch.commit();
+}
