@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { ModeratorTabParamList } from '@/constants/routes';
+
+import { TabBar } from './TabBar';
+import { ManageChallengesScreen } from '../challenges/ManageChallengesScreen';
+import { ReviewScreen } from '../moderation/ReviewScreen';
+
+const Tabs = createBottomTabNavigator<ModeratorTabParamList>();
+
+const TAB_ICONS: Record<keyof ModeratorTabParamList, [IconName, IconName]> = {
+  Review: ['file-tray-full-outline', 'file-tray-full'],
+  Challenges: ['trophy-outline', 'trophy'],
+};
+
+export function ModeratorTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+    >
+      <Tabs.Screen name="Review" component={ReviewScreen} />
+      <Tabs.Screen name="Challenges" component={ManageChallengesScreen} />
+    </Tabs.Navigator>
+  );
+}
