@@ -48,7 +48,6 @@ export type RootStackParamList = {
   Family: undefined;
   ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
   ChallengeJudging: { challengeId: string };
-  Review: undefined;
 };
 
 declare global {

@@ -9,13 +9,17 @@ import { useAppSelector } from '@/store';
 import type { SessionState } from '@/store/sessionSlice';
 
 import { MemberTabs } from './MemberTabs';
+import { ModeratorTabs } from './ModeratorTabs';
+import { ChallengeEditorScreen } from '../challenges/ChallengeEditorScreen';
+import { ChallengeJudgingScreen } from '../challenges/ChallengeJudgingScreen';
+import { ChallengeScreen } from '../challenges/ChallengeScreen';
 import { CanvasScreen } from '../create/CanvasScreen';
 import { CreateScreen } from '../create/CreateScreen';
 import { ModerationPendingScreen } from '../create/publish/ModerationPendingScreen';
 import { PublishScreen } from '../create/publish/PublishScreen';
 import { SelfieScreen } from '../create/selfie/SelfieScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
-import { ReviewScreen } from '../moderation/ReviewScreen';
+import { GameScreen } from '../games/GameScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
 import { SignInScreen } from '../onboarding/SignInScreen';
@@ -69,6 +73,10 @@ const SCREENS = {
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />
       <Stack.Screen name="Selfie" component={SelfieScreen} />
+      {/* A swipe is a move in the game, so it must not also go back. */}
+      <Stack.Screen name="Game" component={GameScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Challenge" component={ChallengeScreen} />
+      <Stack.Screen name="ChallengeEditor" component={ChallengeEditorScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -81,7 +89,8 @@ const SCREENS = {
   ),
   moderator: (
     <>
-      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
+      <Stack.Screen name="ChallengeJudging" component={ChallengeJudgingScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </>
   ),

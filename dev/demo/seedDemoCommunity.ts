@@ -3,9 +3,11 @@ import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/importCatalogue';
 
 import { seedAccounts } from './demoAccounts';
+import { seedChallenges } from './seedChallenges';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
+import { seedScores } from './seedScores';
 
 const seedMarker = firestore.doc('development/demoCommunity');
 
@@ -25,6 +27,8 @@ export async function seedDemoCommunity(): Promise<void> {
   const accounts = await seedAccounts(now);
   await seedPosts(accounts, now);
   await seedQuizzes(accounts, now);
+  await seedChallenges(accounts, now);
+  await seedScores(accounts, now);
   await runScheduledJobs(Date.now());
   await seedPeople(accounts, now);
   await seedMarker.set({ isComplete: true });
