@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { groupIconIdSchema } from './icons';
 import { authorSchema } from '../accounts/schema';
 import { timestampSchema } from '../documents';
 import { rejectReasonSchema } from '../moderation/rejectReasons';
-import { stickerIdSchema } from '../pictures';
 
 export const GROUP_LIMITS = {
   maxOwnedGroups: 5,
@@ -27,7 +27,7 @@ export const groupContentSchema = z.object({
   name: createLineSchema(GROUP_LIMITS.maxNameLength, 'Give your Group a name.'),
   topic: createLineSchema(GROUP_LIMITS.maxTopicLength, 'Type a topic, or pick one below.'),
   description: createLineSchema(GROUP_LIMITS.maxDescriptionLength, 'Tell others what your Group is for.'),
-  iconId: stickerIdSchema,
+  iconId: groupIconIdSchema,
 });
 
 /** `groups/{id}`. */
@@ -36,7 +36,7 @@ export const groupSchema = z.object({
   name: z.string(),
   topic: z.string(),
   description: z.string(),
-  iconId: stickerIdSchema,
+  iconId: groupIconIdSchema,
   /** Who wrote the text; null once that account is banned or deleted. */
   authorId: z.string().nullable(),
   /** Null for an `archived` or `removed` Group, which has no members. */

@@ -23,15 +23,12 @@ function areInSequence(message: Message, other: Message | undefined): boolean {
 
 /** Merges the outbox into the received `messages`. `messages` and the result are newest first. */
 export function buildChatRows(messages: Message[], outbox: OutboxEntry[]): ChatRow[] {
-  // The listener also reports writes that are still local, so only screening proves that one arrived.
-  const unconfirmed = outbox.filter(
-    ({ message }) => !messages.some(({ id, isScreened }) => id === message.id && isScreened),
-  );
+  // The listener also reports writes that are still local, for which the outbox has the true status.
   const received = messages
-    .filter(({ id }) => !unconfirmed.some(({ message }) => message.id === id))
+    .filter(({ id }) => !outbox.some(({ message }) => message.id === id))
     .map((message) => ({ message, status: message.state }));
 
-  return [...unconfirmed.reverse(), ...received].map((entry, index, entries) => {
+  return [...[...outbox].reverse(), ...received].map((entry, index, entries) => {
     const older = entries[index + 1]?.message;
     return {
       ...entry,

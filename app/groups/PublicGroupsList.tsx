@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { QueryList, type QueryListProps } from '@/components/lists/QueryList';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useAccount } from '@/context/AccountContext';
+import type { Group } from '@/domain/groups/schema';
+import { useFriends } from '@/hooks/useFriends';
+import { useMyGroups } from '@/hooks/useMyGroups';
+
+import { formatCount } from './formatCount';
+import { GroupCard } from './GroupCard';
+
+/** Groups that the user can join, or has joined, without those of blocked owners. */
+export function PublicGroupsList({
+  source,
+  ...listProps
+}: Pick<QueryListProps<Group>, 'source' | 'header' | 'empty'>): ReactNode {
+  const { hiddenUserIds } = useAccount();
+  const friends = useFriends().data;
+  const myGroups = useMyGroups().data;
+
+  const formatDetail = ({ id, memberCount, ownerId, topic }: Group): string => {
+    const friend = friends?.find((user) => user.id === ownerId);
+    const isJoined = myGroups?.some((group) => group.id === id);
+    return [
+      formatCount(memberCount, 'member'),
+      friend ? `By ${friend.username}` : topic,
+      isJoined && 'Joined',
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  };
+
+  return (
+    <QueryList
+      source={{
+        ...source,
+        data: source.data?.filter(({ ownerId }) => !hiddenUserIds.includes(ownerId ?? '')),
+      }}
+      renderItem={(group) => (
+        <GroupCard group={group} summary={group.description} detail={formatDetail(group)} />
+      )}
+      skeleton={<RowsSkeleton />}
+      {...listProps}
+    />
+  );
+}

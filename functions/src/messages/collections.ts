@@ -1,0 +1,5 @@
+import { messageSchema } from '@/domain/messages/schema';
+
+import { defineCollection } from '../core/defineCollection';
+
+export const messages = defineCollection('messages', messageSchema);
