@@ -79,7 +79,7 @@ service cloud.firestore {
       match /throttles/{collection} {
         // The same values as WRITE_INTERVALS_MS in domain/writeIntervals.ts.
         function getIntervalMs() {
-          return { 'posts': 2000, 'comments': 1000, 'reports': 1000, 'likes': 250, 'follows': 250 }[collection];
+          return { 'posts': 2000, 'comments': 1000, 'messages': 1000, 'reports': 1000, 'likes': 250, 'follows': 250 }[collection];
         }
 
         allow create, update: if isCaller(userId) && isMember()
@@ -203,6 +203,43 @@ service cloud.firestore {
 
     match /friendships/{friendshipId} {
       allow read: if isMember() && (isCaller(resource.data.fromUserId) || isCaller(resource.data.toUserId));
+    }
+
+    match /groups/{groupId} {
+      allow read: if (hasRole(['child']) && (resource.data.state == 'active' || isCaller(resource.data.ownerId)))
+        || isModerator();
+    }
+
+    match /groupMembers/{membershipId} {
+      // By id, so that a non-member learns that their membership does not exist.
+      allow get: if isMember() && membershipId.split('_')[1] == request.auth.uid;
+      allow read: if isMember() && (isCaller(resource.data.userId) || isInGroup(resource.data.groupId));
+    }
+
+    match /messages/{messageId} {
+      function canChatIn(groupId) {
+        return hasRole(['child']) && getAccount().toggles.chat && isInGroup(groupId);
+      }
+
+      // Exactly one of a text, a sticker and a GIF. Screening checks an id against the catalogue.
+      function hasValidContent(message) {
+        return (message.stickerId == null && message.gifId == null && isText(message.text, 300) && message.text.trim().size() > 0)
+          || (message.text == '' && message.gifId == null && message.stickerId.matches('[a-zA-Z]{1,30}'))
+          || (message.text == '' && message.stickerId == null && message.gifId.matches('[a-zA-Z]{1,30}'));
+      }
+
+      function isValidMessage(message) {
+        return hasExactKeys(message, ['groupId', 'authorId', 'text', 'stickerId', 'gifId', 'state', 'isScreened', 'sentAt'])
+          && isAwaitingScreening(message)
+          && message.sentAt == request.time
+          && hasValidContent(message)
+          && get(getPath('groups', message.groupId)).data.state == 'active';
+      }
+
+      allow read: if canChatIn(resource.data.groupId)
+        && (resource.data.state == 'published' || isCaller(resource.data.authorId));
+      allow create: if canChatIn(request.resource.data.groupId) && getAccount().status == 'active'
+        && isUuid(messageId) && isValidMessage(request.resource.data) && isThrottled('messages', messageId);
     }
 
     match /blocks/{blockId} {

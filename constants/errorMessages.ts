@@ -1,6 +1,7 @@
 import { MAX_CONSENT_RESENDS_PER_DAY } from '@/domain/accounts/commands';
 import { type ErrorCode, getErrorCode } from '@/domain/errors';
 import { MAX_FRIENDS } from '@/domain/friends/schema';
+import { GROUP_LIMITS } from '@/domain/groups/schema';
 
 export interface ErrorMessage {
   title: string;
@@ -86,6 +87,15 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   challengeClosed: { title: 'This challenge has ended', message: 'There’s a new one to try every day.' },
   dateNotSchedulable: { title: 'That day has already started', message: 'Choose one of the coming days.' },
+
+  groupLimit: {
+    title: `You can lead up to ${GROUP_LIMITS.maxOwnedGroups} Groups`,
+    message: 'Leave one of yours to start a new one. You can still join others!',
+  },
+  groupFull: {
+    title: 'This Group is full',
+    message: `A Group can have up to ${GROUP_LIMITS.maxMembers} members. Try another one!`,
+  },
 
   usernameNotFound: {
     title: 'We can’t find that name',

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type MemberTabParamList = {
   Home: undefined;
+  Groups: undefined;
   Me: undefined;
 };
 
@@ -42,6 +43,8 @@ export type RootStackParamList = {
   Challenge: { challengeId?: string } | undefined;
   ChallengeEditor: undefined;
   Group: { groupId: string };
+  GroupDetails: { groupId: string };
+  CreateGroup: undefined;
   Notifications: undefined;
   Settings: undefined;
 

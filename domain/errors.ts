@@ -42,6 +42,9 @@ export const errorCodeSchema = z.enum([
   'alreadyEntered',
   'challengeClosed',
   'dateNotSchedulable',
+  // Groups
+  'groupLimit',
+  'groupFull',
   // Friends
   'usernameNotFound',
   'friendLimit',

@@ -19,6 +19,7 @@ export const notificationSchema = z.object({
     'challengeRejected', // the challenge
     'quizApproved', // the quiz
     'quizRejected', // the quiz
+    'groupRemoved', // the Group
     'like', // the post
     'comment', // the post
     'commentRejected', // the post

@@ -11,11 +11,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '@/services';
 
 import { api } from './api';
+import { chatSlice } from './chatSlice';
 import { draftsSlice } from './draftsSlice';
 import { likesSlice } from './likesSlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(api, draftsSlice, likesSlice, sessionSlice);
+const rootReducer = combineSlices(api, chatSlice, draftsSlice, likesSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

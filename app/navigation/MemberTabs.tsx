@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { MemberTabParamList } from '@/constants/routes';
+import { useAccount } from '@/context/AccountContext';
 
 import { TabBar } from './TabBar';
 import { usePublishQueue } from '../create/usePublishQueue';
 import { HomeScreen } from '../feed/HomeScreen';
+import { GroupsScreen } from '../groups/GroupsScreen';
 import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
 import { MeScreen } from '../profile/MeScreen';
 
@@ -15,11 +17,13 @@ const Tabs = createBottomTabNavigator<MemberTabParamList>();
 
 const TAB_ICONS: Record<keyof MemberTabParamList, [IconName, IconName]> = {
   Home: ['home-outline', 'home'],
+  Groups: ['chatbubbles-outline', 'chatbubbles'],
   Me: ['happy-outline', 'happy'],
 };
 
 export function MemberTabs(): ReactNode {
   const navigation = useNavigation();
+  const { role } = useAccount();
   usePublishQueue();
   usePushBanners();
   useRefreshOnModeration();
@@ -32,6 +36,7 @@ export function MemberTabs(): ReactNode {
       )}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      {role === 'child' && <Tabs.Screen name="Groups" component={GroupsScreen} />}
       <Tabs.Screen name="Me" component={MeScreen} />
     </Tabs.Navigator>
   );

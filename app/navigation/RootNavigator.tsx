@@ -20,6 +20,9 @@ import { PublishScreen } from '../create/publish/PublishScreen';
 import { SelfieScreen } from '../create/selfie/SelfieScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
 import { GameScreen } from '../games/GameScreen';
+import { CreateGroupScreen } from '../groups/CreateGroupScreen';
+import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
+import { GroupScreen } from '../groups/GroupScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
 import { SignInScreen } from '../onboarding/SignInScreen';
@@ -77,6 +80,9 @@ const SCREENS = {
       <Stack.Screen name="Game" component={GameScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Challenge" component={ChallengeScreen} />
       <Stack.Screen name="ChallengeEditor" component={ChallengeEditorScreen} />
+      <Stack.Screen name="Group" component={GroupScreen} />
+      <Stack.Screen name="GroupDetails" component={GroupDetailsScreen} />
+      <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

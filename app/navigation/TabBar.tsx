@@ -51,9 +51,16 @@ export function TabBar({ state, navigation, insets, icons, onCreate }: TabBarPro
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View style={styles.row}>
         <View role="tablist" style={styles.tabs}>
-          {tabs.slice(0, middleIndex)}
-          {onCreate && <View style={styles.tab} />}
-          {tabs.slice(middleIndex)}
+          {onCreate ? (
+            // Equal halves keep the gap under the button when the number of tabs is odd.
+            <>
+              <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
+              <View style={styles.tab} />
+              <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+            </>
+          ) : (
+            tabs
+          )}
         </View>
         {onCreate && (
           <View style={styles.centerRing}>
@@ -71,6 +78,7 @@ const useStyles = createStyles((colors) => ({
   bar: { backgroundColor: colors.background, boxShadow: `0 -4px 16px -6px ${colors.shadow}` },
   row: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
   tabs: { flexDirection: 'row' },
+  half: { flex: 2, flexDirection: 'row' },
   tab: { flex: 1, minHeight: CENTER_BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', gap: 2 },
   centerRing: {
     position: 'absolute',

@@ -119,6 +119,14 @@ export function describeNotification(notification: AppNotification): Notificatio
         tint: 'yellow',
         openTarget: (navigation) => navigation.navigate('MyQuizzes'),
       };
+    case 'groupRemoved':
+      return {
+        title: 'A moderator closed your Group',
+        message: rejectReason ? REJECT_REASONS[rejectReason].explanation : undefined,
+        pictureId: 'shield',
+        tint: 'yellow',
+        openTarget: (navigation) => navigation.navigate('Group', { groupId: refId }),
+      };
     case 'like':
       return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };
     case 'mention':

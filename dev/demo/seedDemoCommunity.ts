@@ -4,6 +4,7 @@ import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/
 
 import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
+import { seedGroups } from './seedGroups';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
@@ -26,6 +27,7 @@ export async function seedDemoCommunity(): Promise<void> {
   await importCatalogue(DEFAULT_CONTENT_DIRECTORY, now);
   const accounts = await seedAccounts(now);
   await seedPosts(accounts, now);
+  await seedGroups(accounts, now);
   await seedQuizzes(accounts, now);
   await seedChallenges(accounts, now);
   await seedScores(accounts, now);

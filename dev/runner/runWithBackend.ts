@@ -42,7 +42,11 @@ const SUITES: Record<string, (extraArguments: string[]) => Promise<void>> = {
 runMain(async () => {
   const commandLine = process.argv.slice(2);
   const extraArguments = commandLine.filter((argument) => !(argument in SUITES));
-  await startBackend({ host: LOOPBACK_HOST, isPersistent: false });
+  await startBackend({
+    host: LOOPBACK_HOST,
+    isPersistent: false,
+    hasBareTrigger: commandLine.includes('benchmark'),
+  });
   for (const argument of commandLine) await SUITES[argument]?.(extraArguments);
   await checkIndexes();
 });

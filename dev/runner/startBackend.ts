@@ -23,10 +23,21 @@ interface BackendOptions {
   host: string;
   /** Whether the data is saved on exit and loaded on start. */
   isPersistent: boolean;
+  /** Whether the chat benchmark's baseline trigger is loaded, as a codebase of its own. */
+  hasBareTrigger?: boolean;
 }
 
-function writeEmulatorFiles(host: string): void {
-  writeFileSync(GENERATED_CONFIG_PATH, JSON.stringify(firebaseConfig).replaceAll(LOOPBACK_HOST, host));
+function writeEmulatorFiles({ host, hasBareTrigger }: BackendOptions): void {
+  const bareTrigger = {
+    codebase: 'benchmark',
+    source: 'benchmarks/bareTrigger',
+    runtime: firebaseConfig.functions.runtime,
+  };
+  const config = {
+    ...firebaseConfig,
+    functions: [firebaseConfig.functions, ...(hasBareTrigger ? [bareTrigger] : [])],
+  };
+  writeFileSync(GENERATED_CONFIG_PATH, JSON.stringify(config).replaceAll(LOOPBACK_HOST, host));
   // Without this file the emulator asks Secret Manager.
   writeFileSync(
     'functions/.secret.local',
@@ -50,8 +61,8 @@ function getPersistenceArguments(): string[] {
   ];
 }
 
-function startEmulators({ host, isPersistent }: BackendOptions): Promise<void> {
-  writeEmulatorFiles(host);
+function startEmulators(options: BackendOptions): Promise<void> {
+  writeEmulatorFiles(options);
   const emulators = startProcess(
     'firebase',
     [
@@ -59,7 +70,7 @@ function startEmulators({ host, isPersistent }: BackendOptions): Promise<void> {
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
       `--config=${GENERATED_CONFIG_PATH}`,
-      ...(isPersistent ? getPersistenceArguments() : []),
+      ...(options.isPersistent ? getPersistenceArguments() : []),
     ],
     {
       // In its own process group it gets one SIGINT, from us; a second one would skip the export.

@@ -5,6 +5,8 @@ import { CHALLENGE_COMMANDS } from '../challenges/commands';
 import { COMMENT_COMMANDS } from '../comments/commands';
 import { FRIEND_COMMANDS } from '../friends/commands';
 import { GAME_COMMANDS } from '../games/commands';
+import { GROUP_COMMANDS } from '../groups/commands';
+import { MESSAGE_COMMANDS } from '../messages/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
 import { POST_COMMANDS } from '../posts/commands';
@@ -18,6 +20,8 @@ export const COMMANDS = {
   ...COMMENT_COMMANDS,
   ...FRIEND_COMMANDS,
   ...GAME_COMMANDS,
+  ...GROUP_COMMANDS,
+  ...MESSAGE_COMMANDS,
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,
   ...POST_COMMANDS,

@@ -13,7 +13,7 @@ export const moderationCaseSchema = z.object({
   id: z.string(),
   queue: z.enum(QUEUE_IDS),
   state: z.enum(['open', 'approved', 'rejected']),
-  targetType: z.enum(['post', 'comment', 'report', 'challenge', 'quiz']),
+  targetType: z.enum(['post', 'comment', 'message', 'group', 'report', 'challenge', 'quiz']),
   targetId: z.string(),
   authorId: z.string(),
   author: authorSchema,

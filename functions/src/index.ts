@@ -10,6 +10,7 @@ import { serveContent as contentHandler } from './content/serveContent';
 import { SECRET_NAMES } from './core/config';
 import { withErrorResponses } from './core/http';
 import * as mediaHandlers from './media/mediaEndpoints';
+import { screenNewMessage } from './messages/screenNewMessage';
 import { countLike } from './posts/countLike';
 import { screenPost } from './posts/screenPost';
 import { mergeReport } from './reports/mergeReport';
@@ -43,6 +44,10 @@ export const handlePostCreated = onDocumentCreated(
 export const handleCommentCreated = onDocumentCreated(
   { ...TRIGGER_OPTIONS, document: 'comments/{id}' },
   ({ params }) => screenComment(params.id, Date.now()),
+);
+export const handleMessageCreated = onDocumentCreated(
+  { ...TRIGGER_OPTIONS, document: 'messages/{id}' },
+  ({ data }) => data && screenNewMessage(data, Date.now()),
 );
 export const handleReportCreated = onDocumentCreated(
   { ...TRIGGER_OPTIONS, document: 'reports/{id}' },

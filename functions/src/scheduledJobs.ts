@@ -11,6 +11,8 @@ import { retryConsentRequests } from './consent/sendConsentRequest';
 import { deleteDocuments } from './core/forEachDocument';
 import { rateLimits } from './core/rateLimit';
 import { purgeUnattachedUploads } from './media/mediaEndpoints';
+import { purgeExpiredMessages } from './messages/removeMessage';
+import { screenMissedMessages } from './messages/screenNewMessage';
 import { screenMissedDocuments } from './moderation/screening';
 import { posts } from './posts/collections';
 import { screenPost } from './posts/screenPost';
@@ -28,10 +30,12 @@ const JOBS: ((now: number) => Promise<void>)[] = [
   eraseUnansweredAccounts,
   expireMutes,
   purgeExpiredDocuments,
+  purgeExpiredMessages,
   purgeUnattachedUploads,
   resumeContentRemovals,
   resumeEntrantNotifications,
   retryConsentRequests,
+  screenMissedMessages,
   (now) => screenMissedDocuments(comments.ref, screenComment, now),
   (now) => screenMissedDocuments(reports.ref, mergeReport, now),
   (now) => screenMissedDocuments(posts.ref, screenPost, now),

@@ -120,13 +120,24 @@ export function watchDocument<Item>(
     });
 }
 
-export function watchDocuments<Item>(schema: z.ZodType<Item>, source: Query): LiveQuery<Item[]> {
+export interface QueryResult<Item> {
+  items: Item[];
+  /** The server has not confirmed `items`, so they may be only a part of the result. */
+  isFromCache: boolean;
+}
+
+export function watchQuery<Item>(schema: z.ZodType<Item>, source: Query): LiveQuery<QueryResult<Item>> {
   return ({ onData, onError }) =>
     onSnapshot(source, LISTEN_OPTIONS, {
       next: ({ docs, empty, metadata }) => {
         if (empty && metadata.fromCache) onError(new CommandError('unreachable'), false);
-        else onData(parseSnapshots(schema, docs));
+        else onData({ items: parseSnapshots(schema, docs), isFromCache: metadata.fromCache });
       },
       error: (error) => onError(toCommandError(error), true),
     });
+}
+
+export function watchDocuments<Item>(schema: z.ZodType<Item>, source: Query): LiveQuery<Item[]> {
+  return ({ onData, onError }) =>
+    watchQuery(schema, source)({ onData: ({ items }) => onData(items), onError });
 }

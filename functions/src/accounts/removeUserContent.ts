@@ -6,6 +6,8 @@ import { removeCommentsByAuthor } from '../comments/removeComment';
 import { forEachDocument } from '../core/forEachDocument';
 import { removeUserRelations } from '../friends/removeUserRelations';
 import { removeScoresByUser } from '../games/submitScore';
+import { removeUserFromGroups } from '../groups/memberships';
+import { removeMessagesByAuthor } from '../messages/removeMessage';
 import { removePostsByAuthor } from '../posts/removePost';
 import { withdrawQuizzesByAuthor } from '../quizzes/moderateQuiz';
 
@@ -18,6 +20,8 @@ const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [
   removePostsByAuthor,
   withdrawQuizzesByAuthor,
   removeCommentsByAuthor,
+  removeMessagesByAuthor,
+  removeUserFromGroups,
   removeUserRelations,
   (userId) => users.doc(userId).delete(),
 ];

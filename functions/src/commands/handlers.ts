@@ -19,6 +19,9 @@ import {
 } from '../friends/friendRequests';
 import { getLeaderboard } from '../games/leaderboard';
 import { submitScore } from '../games/submitScore';
+import { createGroup } from '../groups/createGroup';
+import { joinGroup, leaveGroup } from '../groups/memberships';
+import { deleteMessage } from '../messages/removeMessage';
 import { decideCase } from '../moderation/decideCase';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
@@ -39,12 +42,16 @@ export const HANDLERS: Handlers = {
   banUser,
   blockUser,
   createChildSignInCode,
+  createGroup,
   decideCase,
   declineFriendRequest,
   deleteComment,
+  deleteMessage,
   deletePost,
   enterChallenge,
   getLeaderboard,
+  joinGroup,
+  leaveGroup,
   listChildren,
   listUpcomingChallenges,
   pickChallengeWinner,

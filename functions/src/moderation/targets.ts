@@ -4,6 +4,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { applyChallengeDecision } from '../challenges/creatorChallenges';
 import { applyCommentDecision } from '../comments/publishComment';
+import { applyGroupDecision } from '../groups/moderateGroup';
+import { applyMessageDecision } from '../messages/moderateMessage';
 import { applyPostDecision } from '../posts/publishPost';
 import { applyQuizDecision } from '../quizzes/moderateQuiz';
 import { applyReportDecision } from '../reports/applyReportDecision';
@@ -19,6 +21,8 @@ export type ModerationTarget = (
 export const MODERATION_TARGETS: Record<TargetType, ModerationTarget> = {
   challenge: applyChallengeDecision,
   comment: applyCommentDecision,
+  group: applyGroupDecision,
+  message: applyMessageDecision,
   post: applyPostDecision,
   quiz: applyQuizDecision,
   report: applyReportDecision,

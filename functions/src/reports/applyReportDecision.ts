@@ -15,7 +15,7 @@ export const applyReportDecision: ModerationTarget = async (transaction, subject
   );
 
   if (decision.outcome === 'rejected') {
-    await REPORT_TARGETS[targetType]?.removeContent(transaction, targetId, decision.reason, now);
+    await REPORT_TARGETS[targetType].removeContent(transaction, targetId, decision.reason, now);
   }
   // The moderator has not seen a report that is still to be merged, so it stays open.
   for (const { id } of openReports.filter(({ isScreened }) => isScreened)) {

@@ -15,7 +15,7 @@ export function mergeReport(reportId: string, now: number): Promise<void> {
     if (!report || report.isScreened) return;
     const caseId = getReportCaseId(report);
     const [content, previousCase] = await Promise.all([
-      REPORT_TARGETS[report.targetType]?.findContent(transaction, report.targetId),
+      REPORT_TARGETS[report.targetType].findContent(transaction, report.targetId),
       moderationCases.find(caseId, transaction),
     ]);
     const author = content && (await accounts.find(content.authorId, transaction));

@@ -5,6 +5,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { userReportTarget } from './userReportTarget';
 import { commentReportTarget } from '../comments/commentReportTarget';
+import { groupReportTarget } from '../groups/moderateGroup';
+import { messageReportTarget } from '../messages/moderateMessage';
 import { postReportTarget } from '../posts/postReportTarget';
 
 type ReportedContent = Pick<ModerationCase, 'authorId' | 'text'> &
@@ -22,8 +24,10 @@ export interface ReportTarget {
   ) => Promise<void>;
 }
 
-export const REPORT_TARGETS: Partial<Record<ReportTargetType, ReportTarget>> = {
+export const REPORT_TARGETS: Record<ReportTargetType, ReportTarget> = {
   comment: commentReportTarget,
+  group: groupReportTarget,
+  message: messageReportTarget,
   post: postReportTarget,
   user: userReportTarget,
 };
