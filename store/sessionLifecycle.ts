@@ -4,6 +4,7 @@ import { type Account, accountSchema } from '@/domain/accounts/schema';
 import type { Services } from '@/services';
 import { watchConnectivity } from '@/services/connectivity';
 import { defineStoredValue, DEVICE_SCOPE, type StoredValue } from '@/services/deviceStorage';
+import { clearCachedFeeds } from '@/services/feedCache';
 import { keepSubscribed } from '@/services/keepSubscribed';
 import { watchAccount } from '@/services/session';
 
@@ -23,11 +24,13 @@ function getAccountCache({ sessionStorage }: Services): StoredValue<Account> {
 
 /** Hides everything of the account from the next user of the device. Drafts stay, under its uid. */
 function clearAccount(reason: SessionEndReason | null): AppThunk<Promise<unknown>> {
-  return (dispatch, _getState, services) => {
+  return (dispatch, getState, services) => {
+    const { account } = getState().session;
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     return Promise.all([
       getAccountCache(services).remove(DEVICE_SCOPE),
+      account && clearCachedFeeds(account.id),
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
     ]);

@@ -23,6 +23,8 @@ import { GameScreen } from '../games/GameScreen';
 import { CreateGroupScreen } from '../groups/CreateGroupScreen';
 import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
 import { GroupScreen } from '../groups/GroupScreen';
+import { TagFeedScreen } from '../feed/TagFeedScreen';
+import { ReviewScreen } from '../moderation/ReviewScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
 import { SignInScreen } from '../onboarding/SignInScreen';
@@ -72,6 +74,7 @@ const SCREENS = {
       <Stack.Screen name="MemberTabs" component={MemberTabs} />
       {CREATE_SCREENS}
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="TagFeed" component={TagFeedScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />

@@ -5,6 +5,7 @@ import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/
 import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
 import { seedGroups } from './seedGroups';
+import { seedFeeds } from './seedFeeds';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
@@ -28,6 +29,8 @@ export async function seedDemoCommunity(): Promise<void> {
   const accounts = await seedAccounts(now);
   await seedPosts(accounts, now);
   await seedGroups(accounts, now);
+  const postIds = await seedPosts(accounts, now);
+  await seedFeeds(accounts, postIds, now);
   await seedQuizzes(accounts, now);
   await seedChallenges(accounts, now);
   await seedScores(accounts, now);
