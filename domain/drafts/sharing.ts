@@ -3,7 +3,7 @@ import { type Feature, getFeatureDenial } from '../accounts/permissions';
 import type { Account } from '../accounts/schema';
 import { parseMentionKeys } from '../posts/mentions';
 import { POST_LIMITS, type PostContent } from '../posts/schema';
-import { parseCaptionTags, parseTags } from '../posts/tags';
+import { parseCaptionTags, parseTags, removeTrailingTags } from '../posts/tags';
 
 export type CaptionProblem = 'empty' | 'tooLong' | 'tooManyMentions';
 export type TagProblem = 'tooMany' | 'tooLong';
@@ -16,10 +16,16 @@ export function canShareDraft(account: Account, draft: Pick<Draft, 'kind' | 'isS
   return draft.isShareable && getFeatureDenial(account, getSharingFeature(draft)) === null;
 }
 
-export function getPostContent({ caption, tagText, groupId, challengeId }: DraftFields): PostContent {
+export function getPostContent({
+  caption,
+  tagText,
+  textStyle,
+  groupId,
+  challengeId,
+}: DraftFields): PostContent {
   return {
-    caption: caption.trim(),
-    tags: [...new Set([...parseTags(tagText), ...parseCaptionTags(caption)])],
+    caption: textStyle ? caption.trim() : removeTrailingTags(caption),
+    tags: [...new Set([...parseCaptionTags(caption), ...parseTags(tagText)])],
     groupId: challengeId === null ? groupId : null,
   };
 }

@@ -12,6 +12,11 @@ export function parseCaptionTags(caption: string): string[] {
   return parseTags(hashtags.join(' ')).filter((tag) => /[a-z]/.test(tag));
 }
 
+/** A card lists the tags after a picture's caption, which would show the closing ones twice. */
+export function removeTrailingTags(caption: string): string {
+  return caption.replace(/(?:(?:^|\s)#[a-z][a-z0-9]*\s*?)+$/i, '').trim();
+}
+
 /** Adds `tag` to typed tags, or removes it if it is there. */
 export function toggleTag(text: string, tag: string): string {
   const tags = parseTags(text);

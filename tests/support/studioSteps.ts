@@ -1,4 +1,8 @@
+import '@/dev/backendEnvironment';
+
 import type { Page } from '@playwright/test';
+
+import { posts } from '@/functions/src/posts/collections';
 
 import { expect, getVisibleText, pressButton } from './browser';
 
@@ -22,6 +26,7 @@ export function getCanvas(page: Page) {
 }
 
 export async function drawStroke(page: Page, points = ZIGZAG) {
+  await getCanvas(page).waitFor();
   const { x, y, width, height } = await getCanvas(page).boundingBox();
   const [start, ...rest] = points.map(([left, top]) => [x + left * width, y + top * height]);
   await page.mouse.move(start[0], start[1]);
@@ -48,9 +53,7 @@ export async function submitDrawing(page: Page, caption: string) {
 }
 
 export async function expectPendingNotice(page: Page) {
-  await expect(getVisibleText(page, 'A real person checks every picture first.')).toBeVisible({
-    timeout: 30_000,
-  });
+  await expect(getVisibleText(page, 'A real person checks every picture first.')).toBeVisible();
 }
 
 /** From any tab: publishes a drawing, waits until it is pending, and returns to that tab. */
@@ -59,4 +62,8 @@ export async function publishDrawing(page: Page, caption: string) {
   await submitDrawing(page, caption);
   await expectPendingNotice(page);
   await pressButton(page, 'Done');
+}
+
+export function listPostsBy(author: { id: string }) {
+  return posts.list(posts.ref.where('authorId', '==', author.id));
 }
