@@ -1,14 +1,14 @@
 import type { QuizDefinition } from './schema';
 import { getPictureLabel, type PictureId } from '../pictures';
 
-export interface QuizTextField {
+interface QuizTextField {
   /** The field's dotted path in the definition, such as `questions.0.text`. */
   path: string;
   text: string;
 }
 
 /** The text of a finished quiz, or of one that is still being written. */
-interface QuizText {
+export interface QuizText {
   title: string;
   tags: string[];
   questions: { text: string; funFact?: string; options: { text: string }[] }[];

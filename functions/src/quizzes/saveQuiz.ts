@@ -10,6 +10,7 @@ import { hoursToMilliseconds } from 'date-fns';
 import { z } from 'zod';
 
 import { quizzes } from './collections';
+import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimitInTransaction, type RateLimit } from '../core/rateLimit';
@@ -38,6 +39,7 @@ export async function saveQuiz(
   { account, now }: CommandContext,
   { quizId, definition }: CommandRequest<'saveQuiz'>,
 ): Promise<void> {
+  if (account.role === 'creator') assertFeatureAllowed(account, 'posting');
   const screening = screenFields(listTextFields(definition).map(({ text }) => text));
   if (screening.verdict === 'block') {
     throw new CommandError('textBlocked', `definition has text of category ${screening.category}.`);

@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CatalogueCard, CatalogueCardsSkeleton } from '@/components/catalogue/CatalogueCard';
+import { QueryList } from '@/components/lists/QueryList';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Gradient } from '@/components/ui/Gradient';
+import { Gutter } from '@/components/ui/Gutter';
+import { StackHeader } from '@/components/ui/Header';
+import { Picture } from '@/components/ui/Picture';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/constants/routes';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { TOPIC_IDS, type TopicId, TOPICS } from '@/domain/topics';
+import { useAppSelector } from '@/store';
+
+import { CATALOGUE_KINDS } from './catalogueKinds';
+import { useCatalogue } from './useCatalogue';
+
+export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode {
+  const { kind } = route.params;
+  const { title, subtitle, gradient, pictureId, accentPictureId } = CATALOGUE_KINDS[kind];
+  const source = useCatalogue()[kind];
+  const isOnline = useAppSelector(({ session }) => session.isOnline);
+  const [topicId, setTopicId] = useState<TopicId | null>(null);
+
+  const topicIds = TOPIC_IDS.filter((id) => source.data?.some(({ tags }) => tags.includes(id)));
+  const entries = source.data?.filter(({ tags }) => topicId === null || tags.includes(topicId));
+
+  const header = (
+    <View style={styles.header}>
+      <Gutter>
+        <Gradient name={gradient} style={styles.hero}>
+          <AppText variant="title" style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+          <Picture pictureId={accentPictureId} size={32} style={styles.accent} />
+          <Picture pictureId={pictureId} size={76} />
+        </Gradient>
+        {!isOnline && (
+          <Banner
+            icon="cloud-offline"
+            tint="blue"
+            title="You’re offline."
+            message="You can still play quizzes that you finished."
+          />
+        )}
+      </Gutter>
+      {topicIds.length > 0 && (
+        <ChipRow>
+          <Chip label="All" isSelected={topicId === null} onPress={() => setTopicId(null)} />
+          {topicIds.map((id) => (
+            <Chip
+              key={id}
+              {...TOPICS[id]}
+              isSelected={id === topicId}
+              onPress={() => setTopicId(id === topicId ? null : id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <QueryList
+        source={{ ...source, data: entries }}
+        columnCount={2}
+        header={header}
+        renderItem={(entry) => <CatalogueCard entry={entry} />}
+        skeleton={<CatalogueCardsSkeleton rowCount={2} />}
+        empty={{
+          pose: 'sleep',
+          title: `No ${kind} yet`,
+          message: 'New ones are on the way. Come back soon!',
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  subtitle: { flex: 1 },
+  accent: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/theme';
+
+import { FieldError } from './FieldError';
+
+/** A labeled choice between chips. */
+export function ChipField({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View role="group" aria-label={label} style={styles.field}>
+      <AppText variant="secondaryStrong">{label}</AppText>
+      <FieldError message={error} />
+      <View style={styles.chips}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs + 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

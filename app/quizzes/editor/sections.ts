@@ -1,0 +1,32 @@
+import type { QuizForm, QuizFormErrors } from '@/domain/quizzes/form';
+
+import type { UpdateForm } from './useQuizDraft';
+
+/** One page of the editor: the quiz's details, its results, or the question at an index. */
+export type SectionId = 'about' | 'results' | number;
+
+export interface SectionProps {
+  form: QuizForm;
+  errors: QuizFormErrors;
+  updateForm: UpdateForm;
+  /** Asks before running `remove`, which deletes typed text. */
+  requestRemoval: (noun: string, remove: () => void) => void;
+}
+
+export function listSections({ type, questions }: QuizForm): { id: SectionId; label: string }[] {
+  return [
+    { id: 'about', label: 'About' },
+    ...(type === 'personality' ? [{ id: 'results', label: 'Results' } as const] : []),
+    ...questions.map((_question, index) => ({ id: index, label: `Question ${index + 1}` })),
+  ];
+}
+
+function getSectionId(path: string): SectionId {
+  const [field, index] = path.split('.');
+  if (field === 'questions') return Number(index ?? 0);
+  return field === 'results' ? 'results' : 'about';
+}
+
+export function hasSectionErrors(errors: QuizFormErrors, sectionId: SectionId): boolean {
+  return Object.keys(errors).some((path) => getSectionId(path) === sectionId);
+}

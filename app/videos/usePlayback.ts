@@ -1,0 +1,61 @@
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useState } from 'react';
+
+import { useAccessibility } from '@/context/AccessibilityContext';
+
+const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+
+export type PlaybackPhase = 'loading' | 'failed' | 'unstarted' | 'playing' | 'paused' | 'ended';
+
+interface Playback {
+  player: VideoPlayer;
+  phase: PlaybackPhase;
+  hasStarted: boolean;
+  currentTime: number;
+  togglePlayback: () => void;
+  seekBy: (seconds: number) => void;
+}
+
+/** Loads the video at `url`. It plays only when the user asks, and only on this screen. */
+export function usePlayback(url: string): Playback {
+  const { isSoundMuted } = useAccessibility().settings;
+  const player = useVideoPlayer(url, (newPlayer) => {
+    newPlayer.allowsExternalPlayback = false;
+    newPlayer.muted = isSoundMuted;
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const [progress, setProgress] = useState<'unstarted' | 'started' | 'ended'>('unstarted');
+  const [currentTime, setCurrentTime] = useState(0);
+  useEventListener(player, 'timeUpdate', (event) => setCurrentTime(event.currentTime));
+  // Android can also report the end of an empty player before playback starts.
+  useEventListener(player, 'playToEnd', () => setProgress((last) => (last === 'started' ? 'ended' : last)));
+
+  function getPhase(): PlaybackPhase {
+    if (status === 'error') return 'failed';
+    if (progress === 'ended') return 'ended';
+    if (status !== 'readyToPlay') return 'loading';
+    if (progress === 'unstarted') return 'unstarted';
+    return isPlaying ? 'playing' : 'paused';
+  }
+  const phase = getPhase();
+
+  return {
+    player,
+    phase,
+    hasStarted: progress !== 'unstarted',
+    currentTime,
+    togglePlayback: () => {
+      if (phase === 'playing') return player.pause();
+      if (phase === 'ended') player.replay();
+      player.play();
+      setProgress('started');
+    },
+    seekBy: (seconds) => {
+      player.seekBy(seconds);
+      setProgress('started');
+    },
+  };
+}
