@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type MemberTabParamList = {
   Home: undefined;
+  Discover: undefined;
   Groups: undefined;
   Me: undefined;
 };

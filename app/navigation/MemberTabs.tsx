@@ -8,15 +8,18 @@ import { useAccount } from '@/context/AccountContext';
 
 import { TabBar } from './TabBar';
 import { usePublishQueue } from '../create/usePublishQueue';
+import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { HomeScreen } from '../feed/HomeScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
 import { MeScreen } from '../profile/MeScreen';
+import { useAttemptSync } from '../quizzes/useAttemptSync';
 
 const Tabs = createBottomTabNavigator<MemberTabParamList>();
 
 const TAB_ICONS: Record<keyof MemberTabParamList, [IconName, IconName]> = {
   Home: ['home-outline', 'home'],
+  Discover: ['compass-outline', 'compass'],
   Groups: ['chatbubbles-outline', 'chatbubbles'],
   Me: ['happy-outline', 'happy'],
 };
@@ -25,6 +28,7 @@ export function MemberTabs(): ReactNode {
   const navigation = useNavigation();
   const { role } = useAccount();
   usePublishQueue();
+  useAttemptSync();
   usePushBanners();
   useRefreshOnModeration();
 
@@ -36,6 +40,7 @@ export function MemberTabs(): ReactNode {
       )}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Discover" component={DiscoverScreen} />
       {role === 'child' && <Tabs.Screen name="Groups" component={GroupsScreen} />}
       <Tabs.Screen name="Me" component={MeScreen} />
     </Tabs.Navigator>

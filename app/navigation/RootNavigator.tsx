@@ -18,6 +18,8 @@ import { CreateScreen } from '../create/CreateScreen';
 import { ModerationPendingScreen } from '../create/publish/ModerationPendingScreen';
 import { PublishScreen } from '../create/publish/PublishScreen';
 import { SelfieScreen } from '../create/selfie/SelfieScreen';
+import { CatalogueScreen } from '../discover/CatalogueScreen';
+import { CreatorListScreen } from '../discover/CreatorListScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
 import { GameScreen } from '../games/GameScreen';
 import { CreateGroupScreen } from '../groups/CreateGroupScreen';
@@ -33,8 +35,12 @@ import { WelcomeScreen } from '../onboarding/WelcomeScreen';
 import { FamilyScreen } from '../parent/FamilyScreen';
 import { FriendsScreen } from '../profile/FriendsScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
+import { MyQuizzesScreen } from '../quizzes/MyQuizzesScreen';
+import { QuizEditorScreen } from '../quizzes/QuizEditorScreen';
+import { QuizScreen } from '../quizzes/QuizScreen';
 import { BlockedScreen } from '../settings/BlockedScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { VideoScreen } from '../videos/VideoScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -86,6 +92,12 @@ const SCREENS = {
       <Stack.Screen name="Group" component={GroupScreen} />
       <Stack.Screen name="GroupDetails" component={GroupDetailsScreen} />
       <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+      <Stack.Screen name="Catalogue" component={CatalogueScreen} />
+      <Stack.Screen name="CreatorList" component={CreatorListScreen} />
+      <Stack.Screen name="Quiz" component={QuizScreen} />
+      <Stack.Screen name="QuizEditor" component={QuizEditorScreen} />
+      <Stack.Screen name="MyQuizzes" component={MyQuizzesScreen} />
+      <Stack.Screen name="Video" component={VideoScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
