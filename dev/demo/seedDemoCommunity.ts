@@ -4,8 +4,8 @@ import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/
 
 import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
-import { seedGroups } from './seedGroups';
 import { seedFeeds } from './seedFeeds';
+import { seedGroups } from './seedGroups';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
@@ -27,10 +27,9 @@ export async function seedDemoCommunity(): Promise<void> {
   const now = Date.now();
   await importCatalogue(DEFAULT_CONTENT_DIRECTORY, now);
   const accounts = await seedAccounts(now);
-  await seedPosts(accounts, now);
-  await seedGroups(accounts, now);
   const postIds = await seedPosts(accounts, now);
   await seedFeeds(accounts, postIds, now);
+  await seedGroups(accounts, now);
   await seedQuizzes(accounts, now);
   await seedChallenges(accounts, now);
   await seedScores(accounts, now);

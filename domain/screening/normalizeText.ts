@@ -1,5 +1,4 @@
-import { resolveConfusablesTransformer } from 'obscenity';
-
+import { resolveConfusablesTransformer } from './obscenity';
 import { COMMON_WORDS } from './vocabulary/commonWords';
 import { STANDARD_SPELLINGS } from './vocabulary/standardSpellings';
 

@@ -1,6 +1,5 @@
-import { collapseDuplicatesTransformer, DataSet, englishDataset, RegExpMatcher } from 'obscenity';
-
 import type { NormalizedText } from '../normalizeText';
+import { collapseDuplicatesTransformer, DataSet, englishDataset, RegExpMatcher } from '../obscenity';
 import { createPhraseMatcher, matchAny } from '../phrases';
 
 /** Entries of the library that children mostly use harmlessly: a color in Spanish, a bird, "shoo". */
