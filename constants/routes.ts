@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type MemberTabParamList = {
   Home: undefined;
@@ -63,5 +63,5 @@ declare global {
 }
 
 export interface ScreenProps<Name extends keyof RootStackParamList> {
-  route: { params: RootStackParamList[Name] };
+  route: RouteProp<RootStackParamList, Name>;
 }
