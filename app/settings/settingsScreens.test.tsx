@@ -1,0 +1,40 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { watchBlocks } from '@/services/friends';
+import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
+import { buildAccount, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
+
+import { BlockedScreen } from './BlockedScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+jest.mock('@/services/friends');
+
+test('Settings opens a member’s blocked list', async () => {
+  const { onNavigate } = await renderScreen(SettingsScreen);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Blocked' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Blocked', undefined);
+});
+
+test('a child who waits for consent has no blocked list', async () => {
+  await renderScreen(SettingsScreen, { account: buildAccount({ status: 'pending_consent' }) });
+
+  expect(screen.queryByRole('button', { name: 'Blocked' })).toBeNull();
+});
+
+test('a blocked user can be unblocked', async () => {
+  const block = {
+    id: 'koala_panda',
+    blockedUserId: 'panda',
+    blockedUser: SAMPLE_AUTHOR,
+    createdAt: SAMPLE_TIME,
+  };
+  watchBlocks.mockReturnValue(createLiveResult([block]));
+  const unblockUser = jest.fn();
+  await renderScreen(BlockedScreen, { commands: { unblockUser } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Unblock' }));
+
+  expect(unblockUser).toHaveBeenCalledWith({ userId: 'panda' });
+});
