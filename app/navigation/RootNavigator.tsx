@@ -111,6 +111,7 @@ const SCREENS = {
   moderator: (
     <>
       <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
+      <Stack.Screen name="QuizEditor" component={QuizEditorScreen} />
       <Stack.Screen name="ChallengeJudging" component={ChallengeJudgingScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </>
