@@ -4,11 +4,13 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { avatarIdSchema } from '@/domain/accounts/avatars';
 import { buildAccount } from '@/functions/src/accounts/accountRecords';
 import { accounts, users } from '@/functions/src/accounts/collections';
 import { challengeEntries, challenges } from '@/functions/src/challenges/collections';
 import { firestore } from '@/functions/src/core/firebase';
 import { games } from '@/functions/src/games/collections';
+import { media } from '@/functions/src/media/mediaRecords';
 
 import { buildSampleGame } from './playSamples';
 
@@ -41,9 +43,9 @@ export function endChallenge(challengeId: string) {
 }
 
 /** Writes a child's account and profile directly, for tests that need many children and no sign-in. */
-export async function createBareChild(fields = {}) {
+export async function createBareChild({ username = 'BareKoala10', avatarId = 'koala', ...fields } = {}) {
   const id = randomUUID();
-  const profile = { username: `Child${id.slice(0, 4)}`, avatarId: 'koala' } as const;
+  const profile = { username, avatarId: avatarIdSchema.parse(avatarId) };
   const toggles = { chat: true, posting: true, filters: true };
   await firestore
     .batch()
@@ -62,4 +64,18 @@ export async function createBareEntries(challengeId: string, entrantCount: numbe
     batch.set(challengeEntries.doc(`${challengeId}_${userId}`), entry);
   }
   await batch.commit();
+}
+
+/** Writes an upload's record without rendering an image, and returns the id for its post. */
+export async function createBareUpload(owner: { id: string }) {
+  const postId = randomUUID();
+  await media.doc(postId).set({
+    ownerId: owner.id,
+    kind: 'art',
+    gifs: [],
+    hasPhoto: false,
+    hasQrCode: false,
+    expiresAt: new Date(Date.now() + millisecondsInDay),
+  });
+  return postId;
 }

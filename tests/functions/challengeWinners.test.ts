@@ -1,0 +1,133 @@
+import { decidePost } from '@/dev/demo/actions';
+import { users } from '@/functions/src/accounts/collections';
+import { challenges } from '@/functions/src/challenges/collections';
+import { enterChallenge } from '@/functions/src/challenges/enterChallenge';
+import {
+  NOTIFICATION_BATCH_SIZE,
+  pickChallengeWinner,
+  resumeEntrantNotifications,
+} from '@/functions/src/challenges/pickChallengeWinner';
+import { auditLog } from '@/functions/src/moderation/auditLog';
+import { notifications } from '@/functions/src/notifications/writeNotification';
+import { posts } from '@/functions/src/posts/collections';
+import { removePost } from '@/functions/src/posts/removePost';
+import { screenPost } from '@/functions/src/posts/screenPost';
+
+import { expectRefusal } from './helpers';
+import { createModerator } from '../support/fixtures';
+import {
+  createBareChild,
+  createBareEntries,
+  createBareUpload,
+  createChallenge,
+  endChallenge,
+} from '../support/playFixtures';
+
+let moderator;
+let challengeId;
+
+beforeAll(async () => {
+  moderator = await createModerator();
+});
+
+beforeEach(async () => {
+  challengeId = await createChallenge();
+});
+
+// These entries have no image, so they are kept out of the shared feed and review queue.
+afterEach(async () => {
+  const entries = await posts.list(posts.ref.where('challengeId', '==', challengeId));
+  await Promise.all([challenges.doc(challengeId).delete(), ...entries.map(({ id }) => removePost(id))]);
+});
+
+async function createEntry({ isApproved = true } = {}) {
+  const account = await createBareChild();
+  const postId = await createBareUpload(account);
+  await enterChallenge({ account, now: Date.now() }, { postId, challengeId, caption: '', tags: [] });
+  await screenPost(postId, Date.now());
+  if (isApproved) await decidePost(moderator, postId, { outcome: 'approved' });
+  return { userId: account.id, postId };
+}
+
+function pickWinner(postId, now = Date.now()) {
+  return pickChallengeWinner({ account: moderator, now }, { challengeId, postId });
+}
+
+function listResults() {
+  return notifications.list(notifications.ref.where('refId', '==', challengeId));
+}
+
+describe('with a winner and another entrant', () => {
+  let winner;
+  let other;
+
+  beforeEach(async () => {
+    [winner, other] = await Promise.all([createEntry(), createEntry()]);
+    await endChallenge(challengeId);
+    await pickWinner(winner.postId, 1000);
+  });
+
+  test('the challenge is closed with the winning post', async () => {
+    expect(await challenges.get(challengeId)).toMatchObject({ state: 'closed', winnerPostId: winner.postId });
+  });
+
+  test('the winner gets the challengeWinner badge', async () => {
+    expect((await users.get(winner.userId)).badges).toContain('challengeWinner');
+  });
+
+  test('each entrant is told their own result', async () => {
+    const typesByUser = Object.fromEntries((await listResults()).map(({ userId, type }) => [userId, type]));
+
+    expect(typesByUser).toEqual({ [winner.userId]: 'challengeWon', [other.userId]: 'challengeEnded' });
+  });
+
+  test('repeating the pick notifies no one again', async () => {
+    await pickWinner(winner.postId, 2000);
+
+    expect(await listResults()).toMatchObject([{ createdAt: 1000 }, { createdAt: 1000 }]);
+  });
+
+  test('another winner is refused', async () => {
+    await expectRefusal(pickWinner(other.postId), 'alreadyDecided');
+  });
+
+  test('the pick is in the audit log', async () => {
+    expect(await auditLog.list(auditLog.ref.where('targetId', '==', challengeId))).toMatchObject([
+      { actorId: moderator.id, action: 'pickChallengeWinner', subjectId: winner.userId },
+    ]);
+  });
+});
+
+test('a pending entry cannot win', async () => {
+  const { postId } = await createEntry({ isApproved: false });
+  await endChallenge(challengeId);
+
+  await expectRefusal(pickWinner(postId), 'notFound');
+});
+
+test('an open challenge cannot be closed', async () => {
+  await expectRefusal(pickWinner(null), 'forbidden');
+});
+
+test('every entrant is notified, past one write batch', async () => {
+  await createBareEntries(challengeId, NOTIFICATION_BATCH_SIZE + 1);
+  await endChallenge(challengeId);
+
+  await pickWinner(null);
+
+  expect(await listResults()).toHaveLength(NOTIFICATION_BATCH_SIZE + 1);
+});
+
+test('the job notifies only the entrants whom an interrupted pick had not reached', async () => {
+  await createBareEntries(challengeId, 2);
+  await endChallenge(challengeId);
+  await pickWinner(null, 1000);
+  await createBareEntries(challengeId, 1);
+  await challenges.doc(challengeId).update({ isNotificationPending: true });
+
+  await resumeEntrantNotifications(Date.now());
+
+  const results = await listResults();
+  expect(results).toHaveLength(3);
+  expect(results.filter(({ createdAt }) => createdAt === 1000)).toHaveLength(2);
+});
