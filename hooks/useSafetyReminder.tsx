@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { SafetyReminderSheet } from '@/components/SafetyReminderSheet';
@@ -14,29 +14,32 @@ interface SafetyReminder {
 /** Shows the safety rules before a child's first post, comment or chat message on this device. */
 export function useSafetyReminder(kind: 'post' | 'comment' | 'chat'): SafetyReminder {
   const { id: userId, role } = useAccount();
-  const [pending, setPending] = useState<{ action: () => unknown; isConfirmed: boolean } | null>(null);
+  const [pending, setPending] = useState<{ action: () => unknown } | null>(null);
+  const confirmedAction = useRef<() => unknown>(undefined);
   const confirmation = defineStoredValue(`safetyReminder/${kind}`, 1, z.boolean());
 
   // The action waits for the sheet to unmount, since a toast shown inside a sheet closes with it.
   useEffect(() => {
-    if (pending?.isConfirmed) pending.action();
+    confirmedAction.current?.();
+    confirmedAction.current = undefined;
   }, [pending]);
 
   const runAfterReminder = async (action: () => unknown): Promise<void> => {
     const isConfirmed = role !== 'child' || (await confirmation.read(userId).catch(() => false));
     if (isConfirmed) action();
-    else setPending({ action, isConfirmed: false });
+    else setPending({ action });
   };
 
   const confirmReminder = (): void => {
-    setPending((last) => last && { ...last, isConfirmed: true });
+    confirmedAction.current = pending?.action;
+    setPending(null);
     // A failed write only shows the reminder again.
     confirmation.write(userId, true).catch(() => {});
   };
 
   return {
     runAfterReminder: (action) => void runAfterReminder(action),
-    reminderSheet: pending?.isConfirmed === false && (
+    reminderSheet: pending && (
       <SafetyReminderSheet onConfirm={confirmReminder} onClose={() => setPending(null)} />
     ),
   };

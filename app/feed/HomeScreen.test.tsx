@@ -1,59 +1,226 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
 import { CommandError } from '@/domain/errors';
+import { watchChallenge } from '@/services/challenges';
+import { readCachedFeed, writeCachedFeed } from '@/services/feedCache';
 import { fetchFeedPage } from '@/services/feeds';
+import { watchFollows } from '@/services/follows';
 import { watchNotifications } from '@/services/notifications';
 import { setLike } from '@/services/posts';
+import { createReport } from '@/services/reports';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, buildPost } from '@/tests/support/samples';
 
 import { HomeScreen } from './HomeScreen';
+import { TagFeedScreen } from './TagFeedScreen';
 
+jest.mock('@/components/catalogue/CreatorShelf');
+jest.mock('@/services/challenges');
 jest.mock('@/services/feeds');
+jest.mock('@/services/follows');
 jest.mock('@/services/notifications');
 jest.mock('@/services/posts');
+jest.mock('@/services/reports');
+
+const CURSOR = { seconds: 1, nanoseconds: 0, id: 'post' };
+
+function mockFeed(...items) {
+  fetchFeedPage.mockResolvedValue({ items, nextCursor: null });
+}
+
+function getRequestedFeed() {
+  return fetchFeedPage.mock.lastCall[2];
+}
+
+async function press(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
 
 beforeEach(() => {
+  watchChallenge.mockReturnValue(createLiveResult(null));
+  watchFollows.mockReturnValue(createLiveResult([{ creatorId: 'luna' }]));
   watchNotifications.mockReturnValue(createLiveResult([]));
-  fetchFeedPage.mockResolvedValue({ items: [buildPost({ likeCount: 3 })], nextCursor: null });
+  fetchFeedPage.mockReset();
+  mockFeed(buildPost({ likeCount: 3 }));
 });
 
-test('the feed shows a post with its author', async () => {
-  await renderScreen(HomeScreen);
+describe('feeds', () => {
+  test('the feed shows a post with its author', async () => {
+    await renderScreen(HomeScreen);
 
-  expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
+    expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
+  });
+
+  test('the feed hides a blocked author', async () => {
+    await renderScreen(HomeScreen, { account: buildAccount({ hiddenUserIds: ['panda'] }) });
+
+    expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  });
+
+  test('a failed load can be retried', async () => {
+    fetchFeedPage.mockRejectedValueOnce(new CommandError('unreachable'));
+    await renderScreen(HomeScreen);
+
+    await press('button', 'Try again');
+
+    expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
+  });
+
+  test('reaching the end loads the next page', async () => {
+    fetchFeedPage.mockResolvedValueOnce({ items: [buildPost()], nextCursor: CURSOR });
+    mockFeed(buildPost({ id: 'older', caption: 'An older whale', tags: [] }));
+    await renderScreen(HomeScreen);
+
+    fireEvent(await screen.findByText('JollyPanda88'), 'endReached');
+
+    expect(await screen.findByText('An older whale')).toBeOnTheScreen();
+    expect(fetchFeedPage.mock.lastCall[3]).toEqual(CURSOR);
+  });
+
+  test('a topic chip filters For You by its tag', async () => {
+    await renderScreen(HomeScreen);
+
+    await press('checkbox', 'Space');
+
+    expect(getRequestedFeed()).toEqual({ kind: 'community', tag: 'space' });
+  });
+
+  test('Friends holds the child’s own and their friends’ posts', async () => {
+    await renderScreen(HomeScreen, { account: buildAccount({ friendIds: ['panda'] }) });
+
+    await press('tab', 'Friends');
+
+    expect(getRequestedFeed()).toEqual({ kind: 'friends', authorIds: ['koala', 'panda'] });
+  });
+
+  test.each([
+    ['no posts', []],
+    ['their own posts', [buildPost({ authorId: 'koala' })]],
+  ])('a child with no friends and %s is told how to add one', async (_description, posts) => {
+    mockFeed(...posts);
+    await renderScreen(HomeScreen);
+
+    await press('tab', 'Friends');
+
+    expect(await screen.findByText('No friends yet — add one from a profile')).toBeOnTheScreen();
+  });
+
+  test('Following narrows Creators to the followed ones', async () => {
+    await renderScreen(HomeScreen);
+
+    await press('tab', 'Creators');
+    await press('checkbox', 'Following');
+
+    expect(getRequestedFeed()).toEqual({ kind: 'following', authorIds: ['luna'] });
+  });
+
+  test('a tag feed lists the posts of its tag', async () => {
+    await renderScreen(TagFeedScreen, { params: { tag: 'ocean' } });
+
+    expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
+    expect(getRequestedFeed()).toEqual({ kind: 'community', tag: 'ocean' });
+  });
 });
 
-test('the feed hides a blocked author', async () => {
-  await renderScreen(HomeScreen, { account: buildAccount({ hiddenUserIds: ['panda'] }) });
+describe('offline copy', () => {
+  const cachedPost = buildPost({ caption: 'A saved whale', tags: [] });
 
-  expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  test('the cached feed shows, marked as offline, before the server answers', async () => {
+    await writeCachedFeed('koala', 'community', [cachedPost]);
+    fetchFeedPage.mockReturnValue(new Promise(() => {}));
+
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText('A saved whale')).toBeOnTheScreen();
+    expect(screen.getByText('Offline copy · Just now')).toBeOnTheScreen();
+  });
+
+  test('the server’s page replaces the cached one', async () => {
+    await writeCachedFeed('koala', 'community', [cachedPost]);
+
+    await renderScreen(HomeScreen);
+
+    await screen.findByText(/Meet Bubbles!/);
+    expect(screen.queryByText(/Offline copy/)).not.toBeOnTheScreen();
+    expect((await readCachedFeed('koala', 'community')).posts).toMatchObject([{ caption: 'Meet Bubbles!' }]);
+  });
+
+  test('another child’s cached feed never shows', async () => {
+    await writeCachedFeed('sibling', 'community', [cachedPost]);
+    fetchFeedPage.mockRejectedValue(new CommandError('unreachable'));
+
+    await renderScreen(HomeScreen);
+
+    await screen.findByText('Can’t connect');
+    expect(screen.queryByText('A saved whale')).not.toBeOnTheScreen();
+  });
+
+  test('a cached feed expires after 7 days', async () => {
+    await writeCachedFeed('koala', 'community', [cachedPost]);
+
+    jest.setSystemTime(addDays(Date.now(), 7).getTime() + 3_600_000);
+
+    expect(await readCachedFeed('koala', 'community')).toBeNull();
+  });
 });
 
-test('a failed load can be retried', async () => {
-  fetchFeedPage.mockRejectedValueOnce(new CommandError('unreachable'));
-  await renderScreen(HomeScreen);
+describe('cards', () => {
+  test('a like counts before the server answers', async () => {
+    setLike.mockReturnValue(new Promise(() => {}));
+    await renderScreen(HomeScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await press('checkbox', 'Like, 3 so far');
 
-  expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('checkbox', { name: 'Like, 4 so far' })).toBeChecked();
+  });
 
-test('a like counts before the server answers', async () => {
-  setLike.mockReturnValue(new Promise(() => {}));
-  await renderScreen(HomeScreen);
+  test('a refused like is taken back', async () => {
+    setLike.mockRejectedValue(new CommandError('writeRefused'));
+    await renderScreen(HomeScreen);
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: 'Like, 3 so far' }));
+    await press('checkbox', 'Like, 3 so far');
 
-  expect(await screen.findByRole('checkbox', { name: 'Like, 4 so far' })).toBeChecked();
-});
+    await screen.findByText('That didn’t go through');
+    expect(screen.getByRole('checkbox', { name: 'Like, 3 so far' })).not.toBeChecked();
+  });
 
-test('a refused like is taken back', async () => {
-  setLike.mockRejectedValue(new CommandError('writeRefused'));
-  await renderScreen(HomeScreen);
+  test.each([
+    ['button', 'JollyPanda88’s profile', 'Profile', { userId: 'panda' }],
+    ['button', 'Picture by JollyPanda88: Meet Bubbles!', 'PostDetail', { postId: 'post' }],
+    ['button', 'Comments, 0 so far', 'PostDetail', { postId: 'post' }],
+    ['link', '#ocean', 'TagFeed', { tag: 'ocean' }],
+  ])('the %s "%s" opens %s', async (role, name, expectedRoute, expectedParams) => {
+    const { onNavigate } = await renderScreen(HomeScreen);
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: 'Like, 3 so far' }));
+    await press(role, name);
 
-  await screen.findByText('That didn’t go through');
-  expect(screen.getByRole('checkbox', { name: 'Like, 3 so far' })).not.toBeChecked();
+    expect(onNavigate).toHaveBeenCalledWith(expectedRoute, expectedParams);
+  });
+
+  test.each(['art', 'text'])('only a resolved mention is a link in a post of kind %s', async (kind) => {
+    const mentionedUsers = [{ id: 'frog', username: 'ZippyFrog64' }];
+    mockFeed(buildPost({ kind, caption: '@ZippyFrog64 and @CosmicOtter17', tags: [], mentionedUsers }));
+
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByRole('link')).toHaveTextContent('@ZippyFrog64');
+  });
+
+  test('a report is sent with its reason and thanked', async () => {
+    createReport.mockResolvedValue(null);
+    await renderScreen(HomeScreen);
+
+    await press('button', 'More about this post');
+    await press('button', 'Report');
+    await press('radio', 'It’s mean or unkind');
+    await press('button', 'Send report');
+
+    expect(await screen.findByText('Thank you for telling us')).toBeOnTheScreen();
+    expect(createReport).toHaveBeenCalledWith({}, 'koala', {
+      targetType: 'post',
+      targetId: 'post',
+      reason: 'unkind',
+    });
+  });
 });

@@ -17,17 +17,15 @@ export async function submitComment(
 ): Promise<string> {
   const commentId = randomUUID();
   const { groupId } = await posts.get(postId);
-  await comments
-    .doc(commentId)
-    .create({
-      authorId,
-      postId,
-      groupId,
-      text,
-      state: 'pending',
-      isScreened: false,
-      createdAt: new Date(now),
-    });
+  await comments.doc(commentId).create({
+    authorId,
+    postId,
+    groupId,
+    text,
+    state: 'pending',
+    isScreened: false,
+    createdAt: new Date(now),
+  });
   await screenComment(commentId, now);
   return commentId;
 }

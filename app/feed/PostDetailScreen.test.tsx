@@ -1,0 +1,188 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { commentSchema } from '@/domain/comments/schema';
+import { CommandError } from '@/domain/errors';
+import { useFriends } from '@/hooks/useFriends';
+import { createComment, watchComments } from '@/services/comments';
+import { fetchPost } from '@/services/posts';
+import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
+import { buildAccount, buildPost, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
+
+import { PostDetailScreen } from './PostDetailScreen';
+
+jest.mock('@/hooks/useFriends');
+jest.mock('@/services/comments');
+jest.mock('@/services/posts');
+
+function mockComment(fields = {}) {
+  const comment = commentSchema.parse({
+    id: 'comment',
+    postId: 'post',
+    authorId: 'frog',
+    author: { ...SAMPLE_AUTHOR, username: 'ZippyFrog64' },
+    groupId: null,
+    text: 'What a whale',
+    state: 'published',
+    isScreened: true,
+    createdAt: SAMPLE_TIME,
+    ...fields,
+  });
+  watchComments.mockReturnValue(createLiveResult([comment]));
+}
+
+function renderPost(accountFields = {}, commands = {}) {
+  return renderScreen(PostDetailScreen, {
+    params: { postId: 'post' },
+    account: buildAccount(accountFields),
+    commands,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function typeComment(text) {
+  fireEvent.changeText(await screen.findByLabelText('Say something kind'), text);
+}
+
+async function sendFirstComment(text) {
+  await typeComment(text);
+  await pressButton('Send');
+  await pressButton('Got it!');
+}
+
+function listSentComments() {
+  return createComment.mock.calls.map(([, , comment]) => comment);
+}
+
+beforeEach(() => {
+  fetchPost.mockResolvedValue(buildPost());
+  createComment.mockReset().mockResolvedValue(null);
+  useFriends.mockReturnValue({ data: [{ id: 'panda', ...SAMPLE_AUTHOR }] });
+  mockComment();
+});
+
+test('a post shows its comments and their count', async () => {
+  await renderPost();
+
+  expect(await screen.findByText('What a whale')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Comments · 1' })).toBeOnTheScreen();
+});
+
+test('a blocked user’s comment is hidden', async () => {
+  await renderPost({ hiddenUserIds: ['frog'] });
+
+  expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+});
+
+test('an author sees why their comment was rejected', async () => {
+  mockComment({ authorId: 'koala', state: 'rejected', rejectReason: 'unkind' });
+
+  await renderPost();
+
+  expect(await screen.findByText('It could hurt someone’s feelings.')).toBeOnTheScreen();
+});
+
+test('a deleted post says that it is gone', async () => {
+  fetchPost.mockRejectedValue(new CommandError('notFound'));
+
+  await renderPost();
+
+  expect(await screen.findByText('It’s not here anymore')).toBeOnTheScreen();
+});
+
+test('a rejected post shows its reason and takes no comments', async () => {
+  fetchPost.mockResolvedValue(buildPost({ authorId: 'koala', state: 'rejected', rejectReason: 'unkind' }));
+
+  await renderPost();
+
+  expect(await screen.findByText('It could hurt someone’s feelings.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Say something kind')).not.toBeOnTheScreen();
+});
+
+test('the safety reminder comes before the first comment only', async () => {
+  await renderPost();
+
+  await sendFirstComment(' Nice colors ');
+  await pressButton('Great job!');
+
+  await waitFor(() =>
+    expect(listSentComments()).toMatchObject([{ text: 'Nice colors' }, { text: 'Great job!' }]),
+  );
+});
+
+test('blocked text is explained, kept and not sent', async () => {
+  await renderPost();
+
+  await sendFirstComment('call me 5551234567');
+
+  expect(await screen.findByText('That looks like a phone number')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('call me 5551234567')).toBeOnTheScreen();
+  expect(createComment).not.toHaveBeenCalled();
+});
+
+test('a child at risk sees a caring note, and the comment is sent', async () => {
+  await renderPost();
+
+  await sendFirstComment('i want to hurt myself');
+
+  expect(await screen.findByText('You matter to us')).toBeOnTheScreen();
+  expect(createComment).toHaveBeenCalledTimes(1);
+});
+
+test('a failed comment returns to the field and is retried under the same id', async () => {
+  createComment.mockRejectedValueOnce(new CommandError('unreachable'));
+  await renderPost();
+  await sendFirstComment('Nice colors');
+  await screen.findByDisplayValue('Nice colors');
+
+  await pressButton('Send');
+
+  await waitFor(() => expect(createComment).toHaveBeenCalledTimes(2));
+  const [firstAttempt, secondAttempt] = listSentComments();
+  expect(secondAttempt).toEqual(firstAttempt);
+});
+
+test('a comment over 150 characters cannot be sent', async () => {
+  await renderPost();
+
+  await typeComment('a'.repeat(151));
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a suggestion completes a friend’s mention', async () => {
+  await renderPost();
+  await typeComment('Look @jol');
+
+  await pressButton('@JollyPanda88');
+
+  expect(screen.getByLabelText('Say something kind').props.value).toBe('Look @JollyPanda88 ');
+});
+
+test.each([
+  [
+    { status: 'muted', mutedUntil: new Date(2099, 0, 5, 16, 30) },
+    /sharing break until Monday, January 5 at 4:30 PM/,
+  ],
+  [{ toggles: { chat: true, posting: false, filters: true } }, /Posting is turned off by your grown-up/],
+  [{ role: 'creator' }, /Creators can’t comment on kids’ posts/],
+])('an account with %j sees a notice instead of the field', async (accountFields, expectedNotice) => {
+  await renderPost(accountFields);
+
+  expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Say something kind')).not.toBeOnTheScreen();
+});
+
+test('a child deletes their own comment after a question', async () => {
+  const deleteComment = jest.fn();
+  mockComment({ authorId: 'koala' });
+  await renderPost({}, { deleteComment });
+
+  await pressButton('More about this comment');
+  await pressButton('Delete comment');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(deleteComment).toHaveBeenCalledWith({ commentId: 'comment' }));
+});
