@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DraftsGrid } from '@/components/drafts/DraftsGrid';
 import { FeatureNotice } from '@/components/FeatureNotice';
+import { GradientTile } from '@/components/GradientTile';
 import { StatusBanners } from '@/components/StatusBanners';
 import { AppText } from '@/components/ui/AppText';
 import { Gutter } from '@/components/ui/Gutter';
@@ -13,19 +14,18 @@ import { Mascot } from '@/components/ui/Mascot';
 import { Picture } from '@/components/ui/Picture';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
+import { createStyles } from '@/context/ThemeContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
 
-import { CreateTile } from './CreateTile';
-
-const PICTURE_SIZE = 80;
+const PICTURE_SIZE = 76;
 
 function CreatorTiles(): ReactNode {
   const navigation = useNavigation();
   return (
     <>
-      <CreateTile
+      <GradientTile
         title="Write a quiz"
         subtitle="Ask your fans"
         gradient="green"
@@ -33,7 +33,7 @@ function CreatorTiles(): ReactNode {
         picture={<Picture pictureId="brain" size={PICTURE_SIZE} />}
         onPress={() => navigation.navigate('QuizEditor')}
       />
-      <CreateTile
+      <GradientTile
         title="Set a challenge"
         subtitle="Get everyone drawing"
         gradient="peach"
@@ -47,21 +47,26 @@ function CreatorTiles(): ReactNode {
 
 function CreateTiles({ groupId }: { groupId?: string }): ReactNode {
   const navigation = useNavigation();
+  const styles = useStyles();
   const account = useAccount();
   const canPost = getFeatureDenial(account, 'posting') === null;
   return (
     <View style={styles.tiles}>
-      <CreateTile
+      <GradientTile
         title="Art canvas"
         subtitle="Brushes, stickers and GIFs"
         gradient="peach"
         accentId="rainbow"
-        picture={<Mascot pose="paint" size={132} />}
+        picture={
+          <View style={styles.halo}>
+            <Mascot pose="paint" size={104} />
+          </View>
+        }
         isWide
         onPress={() => navigation.navigate('Canvas', { groupId })}
       />
       {getFeatureDenial(account, 'filters') === null && (
-        <CreateTile
+        <GradientTile
           title="Selfie"
           subtitle="Try a silly mask"
           gradient="violet"
@@ -71,9 +76,9 @@ function CreateTiles({ groupId }: { groupId?: string }): ReactNode {
         />
       )}
       {canPost && (
-        <CreateTile
+        <GradientTile
           title="Text post"
-          subtitle="A joke or an idea"
+          subtitle="Tell us a joke"
           gradient="blue"
           accentId="sparkles"
           picture={<Picture pictureId="memo" size={PICTURE_SIZE} />}
@@ -86,6 +91,7 @@ function CreateTiles({ groupId }: { groupId?: string }): ReactNode {
 }
 
 export function CreateScreen({ route }: ScreenProps<'Create'>): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Screen
@@ -111,7 +117,8 @@ export function CreateScreen({ route }: ScreenProps<'Create'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  halo: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.warm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   heading: { marginTop: SPACING.sm },
-});
+}));

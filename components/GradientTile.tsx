@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Gradient } from '@/components/ui/Gradient';
-import { Picture } from '@/components/ui/Picture';
-import { Touchable } from '@/components/ui/Touchable';
 import { type GradientName, RADIUS, SPACING } from '@/constants/theme';
 import type { PictureId } from '@/domain/pictures';
 
-export interface CreateTileProps {
+import { AppText } from './ui/AppText';
+import { Gradient } from './ui/Gradient';
+import { Picture } from './ui/Picture';
+import { Touchable } from './ui/Touchable';
+
+interface GradientTileProps {
   title: string;
   subtitle: string;
   gradient: GradientName;
@@ -19,7 +20,8 @@ export interface CreateTileProps {
   onPress: () => void;
 }
 
-export function CreateTile({
+/** An illustrated tile. In a wrapping row, two share a line. */
+export function GradientTile({
   title,
   subtitle,
   gradient,
@@ -27,9 +29,14 @@ export function CreateTile({
   picture,
   isWide,
   onPress,
-}: CreateTileProps): ReactNode {
+}: GradientTileProps): ReactNode {
   return (
-    <Touchable label={title} onPress={onPress} style={isWide ? styles.wideTile : styles.tile}>
+    <Touchable
+      label={title}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={isWide ? styles.wideTile : styles.tile}
+    >
       <Gradient name={gradient} style={[styles.content, isWide && styles.wideContent]}>
         <Picture pictureId={accentId} size={isWide ? 52 : 36} style={styles.accent} />
         <View style={styles.picture}>{picture}</View>
@@ -48,6 +55,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.card },
   wideContent: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
   wideText: { flex: 1, paddingTop: 56 },
-  accent: { position: 'absolute', top: SPACING.lg, left: SPACING.lg, transform: [{ rotate: '-10deg' }] },
+  accent: { position: 'absolute', top: SPACING.lg, left: SPACING.md, transform: [{ rotate: '-10deg' }] },
   picture: { alignSelf: 'flex-end', marginTop: -SPACING.xs, marginRight: -SPACING.xs },
 });
