@@ -33,17 +33,19 @@ function runExclusively<Result>(operation: () => Promise<Result>): Promise<Resul
   return result;
 }
 
+async function listDraftIds(ownerId: string): Promise<string[]> {
+  const names = await listStoredNames(ownerId);
+  return names.filter((name) => name.startsWith(ENTRY_PREFIX)).map((name) => name.slice(ENTRY_PREFIX.length));
+}
+
 /** An unreadable entry is left out, and left as it is. */
 export function listDrafts(ownerId: string): Promise<Draft[]> {
   return runExclusively(async () => {
-    const names = (await listStoredNames(ownerId)).filter((name) => name.startsWith(ENTRY_PREFIX));
-    const drafts = await Promise.all(
-      names.map((name) =>
-        getEntry(name.slice(ENTRY_PREFIX.length))
-          .read(ownerId)
-          .catch(() => null),
-      ),
-    );
+    const readEntry = (id: string): Promise<Draft | null> =>
+      getEntry(id)
+        .read(ownerId)
+        .catch(() => null);
+    const drafts = await Promise.all((await listDraftIds(ownerId)).map(readEntry));
     return drafts.filter((draft) => draft !== null);
   });
 }
@@ -99,4 +101,9 @@ export function removeDraft(fileStore: FileStore, key: DraftKey): Promise<void> 
     await Promise.all(FILE_NAMES.map((name) => fileStore.remove(getFilePath(key, name))));
     await getEntry(key.id).remove(key.ownerId);
   });
+}
+
+/** For an account that is erased, whose drafts no one can open again. */
+export async function removeAllDrafts(fileStore: FileStore, ownerId: string): Promise<void> {
+  for (const id of await listDraftIds(ownerId)) await removeDraft(fileStore, { id, ownerId });
 }

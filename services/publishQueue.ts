@@ -10,8 +10,8 @@ import { readDraftPicture } from './drafts';
 import { fetchDocument, type LiveQuery, watchDocument } from './firebase/reads';
 import { createPost } from './posts';
 
-/** The share of the progress bar that the upload fills; the rest is the server's rendering and the post. */
-const UPLOAD_SHARE = 0.85;
+/** The part of the progress bar that the upload fills; the rest is the server's rendering and the post. */
+const UPLOAD_PROGRESS = { start: 0.1, end: 0.85 };
 
 interface SendOptions {
   onProgress: (progress: number) => void;
@@ -30,6 +30,8 @@ export async function sendDraft(
     if (!isOwnerSignedIn()) throw new CommandError('sessionEnded');
   };
 
+  const { start, end } = UPLOAD_PROGRESS;
+  onProgress(start);
   if (kind !== 'text') {
     const picture = await readDraftPicture(fileStore, draft);
     if (!picture) throw new CommandError('artworkInvalid', `The files of draft ${draft.id} are unreadable.`);
@@ -37,12 +39,12 @@ export async function sendDraft(
     const photoBase64 = photoUri && photoUri.slice(photoUri.indexOf(',') + 1);
     assertOwnerSignedIn();
     await mediaStore.upload({ postId, kind, artwork, photoBase64 }, (progress) =>
-      onProgress(progress * UPLOAD_SHARE),
+      onProgress(start + progress * (end - start)),
     );
   }
 
   assertOwnerSignedIn();
-  onProgress(UPLOAD_SHARE);
+  onProgress(end);
   const { caption, tags, groupId } = getPostContent(draft);
   if (challengeId !== null) await sendCommand('enterChallenge', { postId, challengeId, caption, tags });
   else await createPost(firestore, ownerId, { id: postId, kind, caption, tags, groupId, textStyle });

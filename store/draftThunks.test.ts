@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { listDrafts, readDraftPicture } from '@/services/drafts';
+import { listDrafts, readDraftPicture, removeAllDrafts } from '@/services/drafts';
 import { SAMPLE_ARTWORK, storeDraft } from '@/tests/support/draftSamples';
 import { createTestServices } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
@@ -98,6 +98,15 @@ test('deleting a draft erases its photo', async () => {
   await store.dispatch(deleteDraft(draft));
 
   expect(await fileStore.read(photoPath)).toBeNull();
+});
+
+test('erasing one account’s drafts keeps a sibling’s', async () => {
+  await storeDraft(fileStore);
+  await storeDraft(fileStore, { ownerId: 'panda' });
+
+  await removeAllDrafts(fileStore, 'koala');
+
+  expect([(await listDrafts('koala')).length, (await listDrafts('panda')).length]).toEqual([0, 1]);
 });
 
 test.each([

@@ -33,7 +33,6 @@ function publishDraft(draft: Draft, failureCount: number): AppThunk<Promise<void
     const isOwnerSignedIn = (): boolean => getState().session.account?.id === draft.ownerId;
 
     try {
-      onProgress(0);
       await sendDraft(services, draft, { onProgress, isOwnerSignedIn });
     } catch (error) {
       const code = getErrorCode(error);

@@ -24,7 +24,7 @@ test.each([
   expect(getInkUsage(thumbnail.strokes).pointCount).toBeLessThan(6000);
 });
 
-test('the largest stroke survives, in its place on top', () => {
+test('the largest stroke survives, still on top', () => {
   const artwork = buildArtwork(400, 4);
   artwork.strokes[399].size = 100;
 

@@ -23,7 +23,7 @@ const WAITING_TO_SEND: StatusPillProps = { label: 'Waiting to send', icon: 'clou
 const NOTICES = {
   sending: { pose: 'paint', title: 'Sending your post…', message: 'You don’t have to wait here.' },
   offline: {
-    pose: 'sleep',
+    pose: 'paint',
     title: 'Saved for later',
     message: 'You’re offline. We’ll send your post as soon as you’re back online.',
     pill: WAITING_TO_SEND,

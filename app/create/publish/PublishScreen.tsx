@@ -32,7 +32,14 @@ function PublishForm({ draft }: { draft: Draft }): ReactNode {
   const { fields, changeFields, ...form } = usePublishForm(draft);
   const { caption, textStyle } = fields;
   useDiscardIfBlank(draft, textStyle !== null);
-  if (!canShareDraft(account, draft)) return <PrivateDraftNotice draft={{ ...draft, ...fields }} />;
+  if (!canShareDraft(account, draft)) {
+    return (
+      <>
+        <PrivateDraftNotice draft={{ ...draft, ...fields }} />
+        {form.sheets}
+      </>
+    );
+  }
 
   const changeCaption = (text: string): void => changeFields({ caption: text });
   return (
