@@ -4,6 +4,7 @@ import { type Account, accountSchema } from '@/domain/accounts/schema';
 import type { Services } from '@/services';
 import { watchConnectivity } from '@/services/connectivity';
 import { defineStoredValue, DEVICE_SCOPE, type StoredValue } from '@/services/deviceStorage';
+import { removeAllDrafts } from '@/services/drafts';
 import { clearCachedFeeds } from '@/services/feedCache';
 import { keepSubscribed } from '@/services/keepSubscribed';
 import { watchAccount } from '@/services/session';
@@ -42,11 +43,13 @@ export function signOut(reason: SessionEndReason | null = null): AppThunk<Promis
     Promise.all([dispatch(clearAccount(reason)), services.memberAuthenticator.signOut()]);
 }
 
-function applyAccount(account: Account | null): AppThunk {
+function applyAccount(userId: string, account: Account | null): AppThunk {
   return (dispatch, getState, services) => {
     if (!account || account.status === 'deleted') {
       const wasPending = getState().session.account?.status === 'pending_consent';
       void dispatch(signOut(wasPending ? 'consentRefused' : 'sessionEnded'));
+      // The files are private to the app, and no account can list them if this fails.
+      removeAllDrafts(services.fileStore, userId).catch(() => {});
     } else if (account.status === 'banned') {
       void dispatch(signOut('banned'));
     } else {
@@ -72,7 +75,7 @@ function watchMemberSession(): AppThunk<() => void> {
       if (userId === null) return;
 
       stopAccountListener = keepSubscribed(watchAccount(firestore, userId), {
-        onData: (nextAccount) => dispatch(applyAccount(nextAccount)),
+        onData: (nextAccount) => dispatch(applyAccount(userId, nextAccount)),
         onError: ({ code }) => {
           if (code === 'forbidden') void dispatch(signOut('sessionEnded'));
           else if (getState().session.isRestoring) dispatch(sessionEnded(null));
