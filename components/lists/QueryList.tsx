@@ -92,6 +92,7 @@ export function QueryList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING, paddingBottom: SPACING.xl },
   header: { marginHorizontal: -LIST_PADDING },
-  cell: { padding: CELL_PADDING },
+  // The cells of a grid row take the height of the tallest.
+  cell: { flexGrow: 1, padding: CELL_PADDING },
   spinner: { padding: SPACING.lg },
 });
