@@ -26,7 +26,7 @@ import { UserOptionsSheet } from './UserOptionsSheet';
 interface UserRowProps {
   user: User;
   detail: string;
-  onOpenOptions: (user: User) => void;
+  onOpenOptions?: (user: User) => void;
 }
 
 function UserRow({ user, detail, onOpenOptions }: UserRowProps): ReactNode {
@@ -41,11 +41,13 @@ function UserRow({ user, detail, onOpenOptions }: UserRowProps): ReactNode {
       >
         <AuthorRow author={user} detail={detail} />
       </Touchable>
-      <IconButton
-        label={`Options for ${user.username}`}
-        icon="ellipsis-horizontal"
-        onPress={() => onOpenOptions(user)}
-      />
+      {onOpenOptions && (
+        <IconButton
+          label={`Options for ${user.username}`}
+          icon="ellipsis-horizontal"
+          onPress={() => onOpenOptions(user)}
+        />
+      )}
     </View>
   );
 }
@@ -71,7 +73,7 @@ export function FriendsScreen(): ReactNode {
       {requesters.length > 0 && <SectionTitle>Requests</SectionTitle>}
       {requesters.map((user) => (
         <Card key={user.id}>
-          <UserRow user={user} detail="Wants to be friends" onOpenOptions={setSelectedUser} />
+          <UserRow user={user} detail="Wants to be friends" />
           <RequestButtons userId={user.id} />
         </Card>
       ))}

@@ -9,8 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Gutter } from '@/components/ui/Gutter';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { StatCard } from '@/components/ui/StatCard';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { toAuthor } from '@/domain/accounts/schema';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -29,17 +30,18 @@ const SEGMENTS = [
 export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean }): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
-  const { badges = [], postCount = 0 } = useLiveQuery(watchUser, account.id).data ?? {};
+  const profile = useLiveQuery(watchUser, account.id).data;
   const requestCount = useRequesterIds().data?.length ?? 0;
   const [segment, setSegment] = useState<'posts' | 'drafts'>('posts');
   const [isEditingAvatar, setIsEditingAvatar] = useState(false);
   const openFriends = (): void => navigation.navigate('Friends');
+  const unknownStatistic = <SkeletonBlock flex={1} borderRadius={RADIUS.control} />;
 
   const header = (
     <>
       <ProfileHeader
         author={toAuthor(account)}
-        badges={badges}
+        badges={profile?.badges ?? []}
         hasBackButton={hasBackButton}
         rightAction={
           <IconButton
@@ -52,11 +54,11 @@ export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean })
         onEditAvatar={() => setIsEditingAvatar(true)}
       >
         <View style={styles.statistics}>
-          <StatCard value={postCount} label="Creations" />
+          {profile ? <StatCard value={profile.postCount} label="Creations" /> : unknownStatistic}
           {account.role === 'child' && (
             <StatCard value={account.friendIds.length} label="Friends" onPress={openFriends} />
           )}
-          <StatCard value={badges.length} label="Badges" />
+          {profile ? <StatCard value={profile.badges.length} label="Badges" /> : unknownStatistic}
         </View>
         {requestCount > 0 && (
           <Button

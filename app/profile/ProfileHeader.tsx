@@ -20,12 +20,15 @@ import type { Author } from '@/domain/accounts/schema';
 const AVATAR_SIZE = 112;
 const COVER_HEIGHT = 136;
 
-/** A screen whose status bar area continues the profile's cover color. */
+/** Continues the cover's color behind the status bar, and beside the content on a tablet. */
 export function ProfileFrame({ avatarId, children }: { avatarId: AvatarId; children: ReactNode }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const backgroundColor = useColors()[AVATAR_TINTS[avatarId]];
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Screen header={<View style={{ height: top, marginTop: -top, backgroundColor }} />}>{children}</Screen>
+    <Screen background={AVATAR_TINTS[avatarId]}>
+      <View style={styles.content}>{children}</View>
+      <View style={[styles.bottomInset, { height: bottom }]} />
+    </Screen>
   );
 }
 
@@ -106,6 +109,8 @@ export function ProfileHeader({
 }
 
 const useStyles = createStyles((colors) => ({
+  content: { flex: 1, backgroundColor: colors.background },
+  bottomInset: { position: 'absolute', top: '100%', width: '100%', backgroundColor: colors.background },
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
   cover: { height: COVER_HEIGHT, justifyContent: 'space-between' },
   actions: {

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/errors';
 import { FollowButton } from '@/components/people/FollowButton';
 import { FeedList } from '@/components/posts/FeedList';
 import { PostTilesSkeleton } from '@/components/posts/PostTile';
+import { AppText } from '@/components/ui/AppText';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
@@ -88,7 +89,14 @@ function UserProfile({ user }: { user: User }): ReactNode {
         {user.isCreator && <FollowButton creatorId={user.id} size="regular" />}
         {!user.isCreator && isViewerChild && <FriendshipControl user={user} />}
       </ProfileHeader>
-      {user.isCreator && <CreatorShelf creatorIds={[user.id]} />}
+      {user.isCreator && (
+        <>
+          <CreatorShelf creatorIds={[user.id]} />
+          <AppText role="heading" variant="heading" style={styles.sectionTitle}>
+            Creations
+          </AppText>
+        </>
+      )}
     </>
   );
 
@@ -126,5 +134,6 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
 
 const styles = StyleSheet.create({
   skeleton: { alignItems: 'center', gap: SPACING.md },
+  sectionTitle: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
   statistics: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Gutter } from '@/components/ui/Gutter';
 import { StackHeader } from '@/components/ui/Header';
 import { Mascot } from '@/components/ui/Mascot';
 import { MessageState } from '@/components/ui/MessageState';
-import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { getErrorMessage } from '@/constants/errorMessages';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createStyles, useColors } from '@/context/ThemeContext';
 
 import { FilterStrip } from './FilterStrip';
+import { SelfieFrame } from './SelfieFrame';
 import { type Analysis, type ExportedSelfie, type PageFailure, useFilterPage } from './useFilterPage';
 
 interface FilterStageProps {
@@ -24,7 +24,9 @@ interface FilterStageProps {
   onFailure: (failure: PageFailure) => void;
 }
 
-function FaceCountBanner({ faceCount }: Pick<Analysis, 'faceCount'>): ReactNode {
+function AnalysisBanner({ analysis }: { analysis: Analysis | undefined }): ReactNode {
+  if (!analysis) return <Banner icon="scan" tint="blue" title="Finding your face…" />;
+  const { faceCount } = analysis;
   if (faceCount === 1)
     return <Banner icon="sparkles" tint="green" title="Found you!" message="Pick a disguise." />;
   return (
@@ -42,8 +44,7 @@ function AnalysisCover(): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
       <Mascot pose="think" size={110} />
-      <AppText variant="bodyStrong">Finding your face…</AppText>
-      <ActivityIndicator aria-label="Loading" color={useColors().primaryText} />
+      <ActivityIndicator size="large" aria-label="Loading" color={useColors().primaryText} />
     </View>
   );
 }
@@ -58,13 +59,13 @@ export function FilterStage({ onRetake, ...options }: FilterStageProps): ReactNo
 
   if (analysis?.faceCount === 2) {
     return (
-      <ScrollScreen background="warm" header={<StackHeader title="Selfie" background="warm" />}>
+      <SelfieFrame>
         <MessageState
           pose="oops"
           {...getErrorMessage({ code: 'selfieHasSeveralFaces' })}
           action={{ label: 'Retake', icon: 'camera-reverse', onPress: onRetake }}
         />
-      </ScrollScreen>
+      </SelfieFrame>
     );
   }
 
@@ -98,7 +99,9 @@ export function FilterStage({ onRetake, ...options }: FilterStageProps): ReactNo
           {!analysis && <AnalysisCover />}
         </View>
       </View>
-      <Gutter style={styles.banner}>{analysis && <FaceCountBanner faceCount={analysis.faceCount} />}</Gutter>
+      <Gutter style={styles.banner}>
+        <AnalysisBanner analysis={analysis} />
+      </Gutter>
       <FilterStrip previews={analysis?.previews ?? []} selectedId={filterId} onSelect={selectFilter} />
     </Screen>
   );

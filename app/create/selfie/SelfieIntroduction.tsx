@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FeatureNotice } from '@/components/FeatureNotice';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Mascot } from '@/components/ui/Mascot';
@@ -13,12 +14,13 @@ import { RADIUS, SPACING } from '@/constants/theme';
 export function SelfieIntroduction(): ReactNode {
   return (
     <>
+      <OfflineBanner message="Disguises need the internet." />
       <Gradient name="violet" style={styles.hero}>
         <View style={styles.disguises}>
           <Picture pictureId="crown" size={56} style={styles.leftTilt} />
           <Picture pictureId="divingMask" size={48} style={styles.rightTilt} />
         </View>
-        <Mascot pose="cheer" size={124} />
+        <Mascot pose="cheer" size={150} />
         <View style={styles.disguises}>
           <Picture pictureId="topHat" size={48} style={styles.rightTilt} />
           <Picture pictureId="unicorn" size={56} style={styles.leftTilt} />
@@ -35,13 +37,13 @@ export function SelfieIntroduction(): ReactNode {
           icon="glasses"
           tint="violet"
           title="Wear a silly disguise"
-          subtitle="Your plain photo is never saved or sent."
+          subtitle="Your plain photo is never sent."
         />
         <SettingsRow
           icon="home"
           tint="green"
           title="Check behind you"
-          subtitle="Keep names, schools and signs out of it."
+          subtitle="No names, schools or signs."
         />
       </Card>
       <FeatureNotice feature="sharingSelfies" />
@@ -52,11 +54,10 @@ export function SelfieIntroduction(): ReactNode {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    maxHeight: 320,
+    maxHeight: 260,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,
   },
   disguises: { alignItems: 'center', gap: SPACING.xl },

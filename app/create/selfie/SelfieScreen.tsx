@@ -3,9 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { showErrorToast } from '@/components/errors';
 import { Button } from '@/components/ui/Button';
-import { StackHeader } from '@/components/ui/Header';
 import { MessageState } from '@/components/ui/MessageState';
-import { ScrollScreen } from '@/components/ui/Screen';
 import { getErrorMessage } from '@/constants/errorMessages';
 import type { RootStackParamList, ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/context/AccountContext';
@@ -16,6 +14,7 @@ import { useAppDispatch } from '@/store';
 import { createDraft } from '@/store/draftThunks';
 
 import { FilterStage } from './FilterStage';
+import { SelfieFrame } from './SelfieFrame';
 import { SelfieIntroduction } from './SelfieIntroduction';
 import type { ExportedSelfie, PageFailure } from './useFilterPage';
 
@@ -26,16 +25,8 @@ const CAMERA_DENIED_MESSAGE = {
 
 const PAGE_UNREACHABLE_MESSAGE = {
   title: 'The disguises didn’t load',
-  message: 'They need the internet. Your photo is waiting, so check it and try again.',
+  message: 'Check your internet, then try again. Your photo is waiting.',
 };
-
-function SelfieFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactNode {
-  return (
-    <ScrollScreen background="warm" header={<StackHeader title="Selfie" background="warm" />} footer={footer}>
-      {children}
-    </ScrollScreen>
-  );
-}
 
 export function SelfieScreen({ route }: ScreenProps<'Selfie'>): ReactNode {
   const navigation = useNavigation();
