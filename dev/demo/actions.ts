@@ -13,6 +13,7 @@ import type { CommandContext } from '@/functions/src/commands/context';
 import { createConsentLink, isPendingChild } from '@/functions/src/consent/consentLinks';
 import { approveConsent } from '@/functions/src/consent/decideConsent';
 import { acceptFriendRequest, sendFriendRequest } from '@/functions/src/friends/friendRequests';
+import { storeUpload } from '@/functions/src/media/storeUpload';
 import { getCaseId } from '@/functions/src/moderation/cases';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
@@ -66,8 +67,6 @@ export async function submitPost(
 ): Promise<string> {
   const postId = randomUUID();
   if (artwork) {
-    // Imported here, so that a test without drawings does not load sharp and the face model.
-    const { storeUpload } = await import('@/functions/src/media/storeUpload');
     // The real time keeps a backdated upload from being purged before its post exists.
     await storeUpload(
       { account: author, now: Date.now() },
