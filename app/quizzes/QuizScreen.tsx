@@ -20,20 +20,20 @@ import { QuizPreview } from './player/QuizPreview';
 export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
   const { quizId } = route.params;
   const navigation = useNavigation();
-  const { data, error, refetch } = useGetQuizQuery(quizId);
+  const { currentData, error, refetch } = useGetQuizQuery(quizId);
   // The listed copy opens at once, and offline, unless the server says that the quiz is gone.
   const listedQuiz = useQuizzes().data?.find(({ id }) => id === quizId);
   // The first copy is kept, so that a refetch cannot change the questions in mid-quiz.
   const [openedQuiz, setOpenedQuiz] = useState<Quiz>();
-  const loadedQuiz = data ?? listedQuiz;
-  if (loadedQuiz && !openedQuiz) setOpenedQuiz(loadedQuiz);
+  const loadedQuiz = currentData ?? listedQuiz;
+  if (loadedQuiz && openedQuiz?.id !== quizId) setOpenedQuiz(loadedQuiz);
 
   const quiz = getErrorCode(error) === 'notFound' ? undefined : openedQuiz;
   const closeScreen = (): void => navigation.goBack();
 
-  if (quiz?.state === 'published') return <QuizPlayer quiz={quiz} />;
+  if (quiz?.state === 'published') return <QuizPlayer key={quiz.id} quiz={quiz} />;
   // Only its author and moderators can read a quiz in another state.
-  if (quiz) return <QuizPreview definition={quiz.definition} onClose={closeScreen} />;
+  if (quiz) return <QuizPreview key={quiz.id} definition={quiz.definition} onClose={closeScreen} />;
   return (
     <ScrollScreen background="secondary" header={<QuizHeader onClose={closeScreen} />}>
       {error ? (

@@ -6,7 +6,7 @@ import { useAccessibility } from '@/context/AccessibilityContext';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 
-export type PlaybackPhase = 'loading' | 'failed' | 'unstarted' | 'playing' | 'paused' | 'ended';
+type PlaybackPhase = 'loading' | 'failed' | 'unstarted' | 'playing' | 'paused' | 'ended';
 
 interface Playback {
   player: VideoPlayer;
@@ -30,14 +30,13 @@ export function usePlayback(url: string): Playback {
   const [progress, setProgress] = useState<'unstarted' | 'started' | 'ended'>('unstarted');
   const [currentTime, setCurrentTime] = useState(0);
   useEventListener(player, 'timeUpdate', (event) => setCurrentTime(event.currentTime));
-  // Android can also report the end of an empty player before playback starts.
   useEventListener(player, 'playToEnd', () => setProgress((last) => (last === 'started' ? 'ended' : last)));
 
   function getPhase(): PlaybackPhase {
     if (status === 'error') return 'failed';
     if (progress === 'ended') return 'ended';
-    if (status !== 'readyToPlay') return 'loading';
-    if (progress === 'unstarted') return 'unstarted';
+    if (progress === 'unstarted') return status === 'readyToPlay' ? 'unstarted' : 'loading';
+    if (status === 'loading') return 'loading';
     return isPlaying ? 'playing' : 'paused';
   }
   const phase = getPhase();

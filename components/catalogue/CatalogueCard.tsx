@@ -12,7 +12,6 @@ import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { StatusPill } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
 function Cover({ entry: { cover, gradient, isFinished } }: { entry: CatalogueEntry }): ReactNode {
@@ -38,7 +37,7 @@ function Cover({ entry: { cover, gradient, isFinished } }: { entry: CatalogueEnt
       <Picture pictureId={cover.pictureId} size={76} />
       {isFinished && (
         <View style={styles.status}>
-          <StatusPill label="Done" icon="checkmark-circle" tint="green" />
+          <Icon name="checkmark-circle" color="success" size={26} />
         </View>
       )}
     </Gradient>
@@ -98,7 +97,13 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
     opacity: 0.45,
   },
-  status: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
+  status: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
   poster: { aspectRatio: 1, alignItems: 'flex-end', justifyContent: 'flex-end', padding: SPACING.sm },
   playBadge: {
     width: 36,

@@ -19,7 +19,7 @@ interface AnswerGridProps {
 }
 
 export function AnswerGrid({ options, chosenIndex, isRevealed, onChoose }: AnswerGridProps): ReactNode {
-  const { optionPictureSize, optionHeight } = useQuizLayout();
+  const { optionPictureSize, optionHeight, optionVariant } = useQuizLayout();
 
   function getTone(optionIndex: number): TileTone {
     if (isRevealed && options[optionIndex]?.correct) return 'correct';
@@ -43,7 +43,7 @@ export function AnswerGrid({ options, chosenIndex, isRevealed, onChoose }: Answe
             contentStyle={[styles.content, { minHeight: optionHeight }]}
           >
             <Picture pictureId={pictureId} size={optionPictureSize} />
-            <AppText variant="secondaryStrong" isCentered>
+            <AppText variant={optionVariant} isCentered>
               {text}
             </AppText>
             <View style={styles.mark}>

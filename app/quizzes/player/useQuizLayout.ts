@@ -1,11 +1,23 @@
 import { useWindowDimensions } from 'react-native';
 
 const LAYOUTS = {
-  compact: { pictureSize: 56, optionPictureSize: 36, optionHeight: 84, questionVariant: 'button' },
-  regular: { pictureSize: 112, optionPictureSize: 64, optionHeight: 144, questionVariant: 'title' },
+  compact: {
+    pictureSize: 64,
+    optionPictureSize: 44,
+    optionHeight: 92,
+    questionVariant: 'button',
+    optionVariant: 'secondaryStrong',
+  },
+  regular: {
+    pictureSize: 112,
+    optionPictureSize: 72,
+    optionHeight: 150,
+    questionVariant: 'title',
+    optionVariant: 'bodyStrong',
+  },
 } as const;
 
-const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_HEIGHT = 800;
 
 /** Returns the sizes at which a question and its four answers fit on the screen together. */
 export function useQuizLayout(): (typeof LAYOUTS)[keyof typeof LAYOUTS] {
