@@ -1,17 +1,12 @@
 import { and, collection, type Firestore, limit, or, orderBy, query, where } from 'firebase/firestore';
-import { z } from 'zod';
 
 import { type Message, type MessageContent, messageSchema } from '@/domain/messages/schema';
 
-import { defineStoredValue } from './deviceStorage';
 import { combineLiveQueries } from './firebase/combineLiveQueries';
 import { type LiveQuery, type QueryResult, watchDocuments, watchQuery } from './firebase/reads';
 import { createOwnDocument } from './firebase/writes';
 
 export const MESSAGE_PAGE_SIZE = 30;
-
-/** By Group id, the `sentAt` of the newest message seen. It stays on the device: no one gets read receipts. */
-export const storedReadTimes = defineStoredValue('chatReadTimes', 1, z.record(z.string(), z.number()));
 
 /** The newest `messageCount` messages that `userId` may see, newest first. */
 export function watchMessages(

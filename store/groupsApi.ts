@@ -1,5 +1,5 @@
 import { countMembersAmong, fetchGroupsByOwners, searchGroups } from '@/services/groups';
-import { storedReadTimes } from '@/services/messages';
+import { storedReadTimes } from '@/services/chatReadTimes';
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
 

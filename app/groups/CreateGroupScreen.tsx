@@ -73,17 +73,20 @@ export function CreateGroupScreen(): ReactNode {
       header={header}
       footer={
         <>
+          {/* On a small phone, the field with the error can be out of view. */}
+          {hasFieldError && (
+            <AppText variant="secondaryStrong" color="danger" isCentered>
+              Fix the red boxes first.
+            </AppText>
+          )}
           <ErrorNote error={request.error} />
           <Button label="Create Group" isLoading={request.isLoading} onPress={submitForm} />
         </>
       }
     >
-      {/* Without the large picture, a small phone shows the field that needs a change. */}
-      {!hasFieldError && (
-        <View style={styles.preview}>
-          <GroupIcon iconId={values.iconId} size={104} />
-        </View>
-      )}
+      <View style={styles.preview}>
+        <GroupIcon iconId={values.iconId} size={104} />
+      </View>
       <View style={styles.fullWidth}>
         <GroupIconPicker selectedId={values.iconId} onSelect={(iconId) => setValue('iconId', iconId)} />
       </View>

@@ -35,7 +35,7 @@ export function GroupIconPicker({ selectedId, onSelect }: GroupIconPickerProps):
           style={[styles.ring, iconId === selectedId && styles.selectedRing]}
           onPress={() => onSelect(iconId)}
         >
-          <GroupIcon iconId={iconId} size={52} />
+          <GroupIcon iconId={iconId} size={57} />
         </Touchable>
       ))}
     </ScrollView>

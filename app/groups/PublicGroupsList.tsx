@@ -20,15 +20,10 @@ export function PublicGroupsList({
   const myGroups = useMyGroups().data;
 
   const formatDetail = ({ id, memberCount, ownerId, topic }: Group): string => {
+    const members = formatCount(memberCount, 'member');
+    if (myGroups?.some((group) => group.id === id)) return `${members} · You’re in it`;
     const friend = friends?.find((user) => user.id === ownerId);
-    const isJoined = myGroups?.some((group) => group.id === id);
-    return [
-      formatCount(memberCount, 'member'),
-      friend ? `By ${friend.username}` : topic,
-      isJoined && 'Joined',
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    return `${members} · ${friend ? `By ${friend.username}` : topic}`;
   };
 
   return (

@@ -32,6 +32,6 @@ export const EMPTY_MESSAGE_CONTENT: MessageContent = { text: '', stickerId: null
 
 /** Returns the content as one string, for a preview, a screen reader or a moderator. */
 export function formatMessageContent({ text, stickerId, gifId }: MessageContent): string {
-  if (stickerId) return `Sticker: ${getPictureLabel(stickerId)}`;
-  return gifId ? `GIF: ${getGifLabel(gifId)}` : text;
+  if (stickerId) return `${getPictureLabel(stickerId)} (sticker)`;
+  return gifId ? `${getGifLabel(gifId)} (GIF)` : text;
 }

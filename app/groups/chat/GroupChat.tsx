@@ -88,6 +88,6 @@ const useStyles = createStyles((colors) => ({
   },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  notice: { flexGrow: 1 },
+  notice: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   chat: { flex: 1, backgroundColor: colors.warm },
 }));

@@ -49,7 +49,7 @@ export function useChatMessages(groupId: string): ChatMessages {
     rows,
     error,
     refetch,
-    isComplete: data !== undefined && !hasOlderMessages,
+    isComplete: data?.isFromCache === false && !hasOlderMessages,
     loadOlderMessages: () => hasOlderMessages && setMessageCount(messageCount + MESSAGE_PAGE_SIZE),
   };
 }

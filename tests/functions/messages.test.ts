@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMinutes, subDays } from 'date-fns';
+
+import { getContext } from '@/dev/demo/actions';
+import { submitMessage } from '@/dev/demo/groupActions';
+import { messages } from '@/functions/src/messages/collections';
+import { deleteMessage, purgeExpiredMessages } from '@/functions/src/messages/removeMessage';
+import { screenMissedMessages, screenNewMessage } from '@/functions/src/messages/screenNewMessage';
+import { moderationCases } from '@/functions/src/moderation/cases';
+
+import { expectRefusal } from './helpers';
+import { callCommand } from '../support/callServer';
+import { createChild } from '../support/fixtures';
+import { waitUntil } from '../support/waitUntil';
+
+const AT_RISK_TEXT = 'I want to hurt myself';
+
+let child;
+let groupId;
+
+beforeAll(async () => {
+  child = await createChild();
+});
+
+beforeEach(() => {
+  groupId = randomUUID();
+});
+
+/** Sends the texts one second apart, and returns the last message. */
+async function sendTexts(texts: string[]) {
+  const startTime = Date.now();
+  let messageId;
+  for (const [index, text] of texts.entries()) {
+    messageId = await submitMessage(child, groupId, { text }, startTime + index * 1000);
+  }
+  return messages.get(messageId);
+}
+
+/** Stores a pending message. The trigger skips one that is created with `isScreened` true. */
+async function storeMessage({ isScreened }) {
+  const reference = messages.doc(randomUUID());
+  const content = { text: 'Hello', stickerId: null, gifId: null };
+  await reference.create({
+    groupId,
+    authorId: child.id,
+    ...content,
+    state: 'pending',
+    isScreened,
+    sentAt: new Date(),
+  });
+  return reference;
+}
+
+async function storeMissedMessage() {
+  const reference = await storeMessage({ isScreened: true });
+  await reference.update({ isScreened: false });
+  return reference;
+}
+
+test('the trigger publishes a clean message with its author’s name', async () => {
+  const { id } = await storeMessage({ isScreened: false });
+
+  await waitUntil(async () => (await messages.get(id)).isScreened);
+
+  expect(await messages.get(id)).toMatchObject({ state: 'published', author: { username: child.username } });
+});
+
+test('blocked text is rejected and erased', async () => {
+  expect(await sendTexts(['call me 5551234567'])).toMatchObject({
+    state: 'rejected',
+    text: '',
+    rejectReason: 'personalInformation',
+  });
+});
+
+test('a phone number split over consecutive messages is rejected', async () => {
+  expect(await sendTexts(['call me on 555', '123', '4567'])).toMatchObject({ state: 'rejected', text: '' });
+});
+
+test('another member’s digits do not complete a phone number', async () => {
+  await submitMessage(await createChild(), groupId, { text: '555' }, Date.now() - 1000);
+
+  expect((await sendTexts(['4829'])).state).toBe('published');
+});
+
+test('a message that needs review stays pending, in the urgent queue', async () => {
+  const { id, state } = await sendTexts([AT_RISK_TEXT]);
+
+  expect(state).toBe('pending');
+  expect(await moderationCases.get(`message_${id}`)).toMatchObject({
+    queue: 'urgent',
+    reviewCategory: 'atRisk',
+  });
+});
+
+test.each([
+  [{ stickerId: 'pancakes' }, 'published'],
+  [{ gifId: 'wow' }, 'published'],
+  [{ stickerId: 'unknown' }, 'rejected'],
+  [{ gifId: 'unknown' }, 'rejected'],
+])('a message with %j is %s', async (content, expectedState) => {
+  expect((await messages.get(await submitMessage(child, groupId, content))).state).toBe(expectedState);
+});
+
+test('the eleventh message in 30 seconds is rejected', async () => {
+  expect(await sendTexts(Array(11).fill('Hello'))).toMatchObject({ state: 'rejected', rejectReason: 'spam' });
+});
+
+test('a child at risk reaches a moderator even while flooding', async () => {
+  const { id } = await sendTexts([...Array(10).fill('Hello'), AT_RISK_TEXT]);
+
+  expect((await moderationCases.get(`message_${id}`)).state).toBe('open');
+});
+
+test('a late trigger does not publish a deleted message', async () => {
+  const snapshot = await (await storeMissedMessage()).get();
+  await deleteMessage(await getContext(child.id), { messageId: snapshot.id });
+
+  await screenNewMessage(snapshot, Date.now());
+
+  expect((await messages.get(snapshot.id)).state).toBe('removed');
+});
+
+test('the scheduled job screens a message whose trigger was missed', async () => {
+  const { id } = await storeMissedMessage();
+
+  await screenMissedMessages(addMinutes(Date.now(), 2).getTime());
+
+  expect((await messages.get(id)).state).toBe('published');
+});
+
+test('an author’s delete erases the message', async () => {
+  const { id } = await sendTexts(['Hello']);
+
+  await callCommand(child.id, 'deleteMessage', { messageId: id });
+
+  expect(await messages.get(id)).toMatchObject({ state: 'removed', text: '' });
+});
+
+test('a child cannot delete another’s message', async () => {
+  const { id } = await sendTexts(['Hello']);
+
+  await expectRefusal(callCommand((await createChild()).id, 'deleteMessage', { messageId: id }), 'notFound');
+});
+
+test('deleting a message leaves its urgent case open', async () => {
+  const { id } = await sendTexts([AT_RISK_TEXT]);
+
+  await deleteMessage(await getContext(child.id), { messageId: id });
+
+  expect(await moderationCases.get(`message_${id}`)).toMatchObject({ state: 'open', text: AT_RISK_TEXT });
+});
+
+test('messages are kept for 90 days', async () => {
+  const reference = await storeMessage({ isScreened: true });
+  await reference.update({ sentAt: subDays(Date.now(), 91) });
+  const keptId = await submitMessage(child, groupId, { text: 'Hello' }, subDays(Date.now(), 89).getTime());
+
+  await purgeExpiredMessages(Date.now());
+
+  expect(await messages.list(messages.ref.where('groupId', '==', groupId))).toMatchObject([{ id: keptId }]);
+});
