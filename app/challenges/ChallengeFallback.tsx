@@ -4,8 +4,8 @@ import { ErrorState } from '@/components/errors';
 import { PostTilesSkeleton } from '@/components/posts/PostTile';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { RADIUS } from '@/constants/theme';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS } from '@/constants/theme';
 import type { LiveQueryResult } from '@/hooks/useLiveQuery';
 
 /** The screen of a challenge that is loading, failed to load, or does not exist. */

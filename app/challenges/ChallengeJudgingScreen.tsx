@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Gutter } from '@/components/ui/Gutter';
 import { StackHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toast';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
@@ -38,17 +38,9 @@ function useApprovedEntries(challengeId: string): ListSource<Post> {
 }
 
 function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
-  const navigation = useNavigation();
   const entries = useApprovedEntries(challenge.id);
   const pendingCount = useLiveQuery(watchPendingEntries, challenge.id).data?.length ?? 0;
   const [verdict, setVerdict] = useState<{ winner: Post | null } | null>(null);
-
-  function finishJudging(): void {
-    const title = verdict?.winner ? 'Winner picked' : 'Challenge closed';
-    setVerdict(null);
-    navigation.goBack();
-    showToast({ kind: 'success', title, message: 'Everyone who entered has been told.' });
-  }
 
   const listHeader = (
     <Gutter style={styles.listHeader}>
@@ -92,20 +84,33 @@ function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
         )}
       />
       {verdict && (
-        <VerdictSheet
-          challengeId={challenge.id}
-          winner={verdict.winner}
-          onDecided={finishJudging}
-          onClose={() => setVerdict(null)}
-        />
+        <VerdictSheet challengeId={challenge.id} winner={verdict.winner} onClose={() => setVerdict(null)} />
       )}
     </Screen>
   );
 }
 
+function JudgingDone({ winnerPostId }: Pick<Challenge, 'winnerPostId'>): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScrollScreen background="surface" header={<StackHeader background="surface" />}>
+      <MessageState
+        pose="cheer"
+        title={winnerPostId === null ? 'Challenge closed' : 'Winner picked'}
+        message="Everyone who entered gets a notification."
+        action={{ label: 'Done', onPress: () => navigation.goBack() }}
+      />
+    </ScrollScreen>
+  );
+}
+
+/** It follows the live challenge, so it also ends when another moderator decides first. */
 export function ChallengeJudgingScreen({ route }: ScreenProps<'ChallengeJudging'>): ReactNode {
   const result = useLiveQuery(watchChallenge, route.params.challengeId);
-  return result.data ? <EntryPicker challenge={result.data} /> : <ChallengeFallback {...result} />;
+  const challenge = result.data;
+  if (!challenge) return <ChallengeFallback {...result} />;
+  if (challenge.state === 'closed') return <JudgingDone winnerPostId={challenge.winnerPostId} />;
+  return <EntryPicker challenge={challenge} />;
 }
 
 const styles = StyleSheet.create({

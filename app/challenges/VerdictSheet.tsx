@@ -15,16 +15,15 @@ interface VerdictSheetProps {
   challengeId: string;
   /** Null closes the challenge with no winner. */
   winner: Post | null;
-  onDecided: () => void;
   onClose: () => void;
 }
 
-export function VerdictSheet({ challengeId, winner, onDecided, onClose }: VerdictSheetProps): ReactNode {
+export function VerdictSheet({ challengeId, winner, onClose }: VerdictSheetProps): ReactNode {
   const [pickWinner, { isLoading, error }] = usePickChallengeWinnerMutation();
 
   async function confirmVerdict(): Promise<void> {
     const result = await pickWinner({ challengeId, postId: winner?.id ?? null });
-    if (!result.error) onDecided();
+    if (!result.error) onClose();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { CommandError } from '@/domain/errors';
 import {
@@ -100,7 +100,7 @@ describe('judging', () => {
     await pressButton('Close with no winner');
     await pressButton('Close the challenge');
 
-    await screen.findByText('Challenge closed');
+    await waitFor(() => expect(screen.queryByText('Close the challenge')).toBeNull());
     expect(pickWinner).toHaveBeenCalledWith({ challengeId: '2027-01-10', postId: null });
   });
 });

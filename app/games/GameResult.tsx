@@ -10,7 +10,6 @@ import { Mascot } from '@/components/ui/Mascot';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useAccount } from '@/context/AccountContext';
-import { getErrorCode, isTransientError } from '@/domain/errors';
 import type { Game } from '@/domain/games/game';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -20,22 +19,23 @@ import { GameHeader } from './GameHeader';
 import { HeroCard } from './HeroCard';
 import { HowToPlaySheet } from './HowToPlay';
 import { Leaderboard } from './Leaderboard';
-import { useScoreSubmission } from './useScoreSubmission';
+import type { ScoreSubmission } from './useScoreSubmission';
 
 interface GameResultProps {
   game: Game;
   score: number;
+  submission: ScoreSubmission;
   onPlayAgain: () => void;
 }
 
-export function GameResult({ game, score, onPlayAgain }: GameResultProps): ReactNode {
+export function GameResult({ game, score, submission, onPlayAgain }: GameResultProps): ReactNode {
   const navigation = useNavigation();
   const { id: userId } = useAccount();
-  const { result, error, sendScore } = useScoreSubmission(game.id, score);
+  const { result, error, canRetry, sendScore } = submission;
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { background, buttonTone } = GAME_COLORS[game.kind];
   const catalogueKind = game.kind === 'puzzle' ? 'puzzles' : 'games';
-  const isNewBest = result?.isNewBest ?? false;
+  const isNewBest = result?.isNewBest === true && submission.value === score;
 
   const playCelebration = useEffectEvent(useFeedback('celebrate'));
   useEffect(() => {
@@ -60,7 +60,7 @@ export function GameResult({ game, score, onPlayAgain }: GameResultProps): React
         header={<GameHeader game={game} onHelp={() => setIsHelpVisible(true)} />}
         footer={footer}
       >
-        <HeroCard renderPicture={(size) => <Mascot pose={score > 0 ? 'cheer' : 'wave'} size={size * 0.92} />}>
+        <HeroCard renderPicture={(size) => <Mascot pose={score > 0 ? 'cheer' : 'wave'} size={size * 0.86} />}>
           <View accessible aria-live="polite">
             <AppText variant="bodyStrong" color="primaryText" isCentered>
               {isNewBest ? 'New best score!' : 'Your score'}
@@ -77,8 +77,8 @@ export function GameResult({ game, score, onPlayAgain }: GameResultProps): React
           {result && <Leaderboard rows={result.leaderboard} previewRowCount={4} />}
           {!result && !error && <RowsSkeleton rowCount={3} />}
           <ErrorNote error={error} />
-          {!!error && isTransientError(getErrorCode(error)) && (
-            <Button label="Send my score again" icon="cloud-upload" onPress={sendScore} />
+          {canRetry && (
+            <Button label="Send my score again" icon="cloud-upload" onPress={() => sendScore(score)} />
           )}
         </HeroCard>
         {isHelpVisible && <HowToPlaySheet game={game} onClose={() => setIsHelpVisible(false)} />}

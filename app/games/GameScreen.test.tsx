@@ -98,6 +98,18 @@ test('a score that fails to send can be sent again', async () => {
   expect(await screen.findByLabelText('Number 1: You, 150 points')).toBeOnTheScreen();
 });
 
+test('an unsent score is sent in place of a lower one from the next round', async () => {
+  const submitScore = jest.fn(() => NEW_BEST).mockRejectedValueOnce(new CommandError('unreachable'));
+  const { sendToApp } = await startGame(submitScore);
+  await sendToApp({ type: 'finished', score: 150 });
+  await pressButton('Play again');
+  await sendToApp({ type: 'ready' });
+
+  await sendToApp({ type: 'finished', score: 40 });
+
+  expect(submitScore).toHaveBeenLastCalledWith({ gameId: 'bubble-pop', value: 150 });
+});
+
 test('the game pauses in the background', async () => {
   const { sendMessage } = await startGame();
 

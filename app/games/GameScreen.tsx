@@ -13,20 +13,27 @@ import { useGetGameQuery } from '@/store/gamesApi';
 import { GameIntro } from './GameIntro';
 import { GameResult } from './GameResult';
 import { GameRound } from './GameRound';
+import { useScoreSubmission } from './useScoreSubmission';
 
 type Phase = { name: 'intro' } | { name: 'playing' } | { name: 'finished'; score: number };
 
 function GamePlayer({ game }: { game: Game }): ReactNode {
   const [phase, setPhase] = useState<Phase>({ name: 'intro' });
+  const submission = useScoreSubmission(game.id);
+
   const startRound = (): void => setPhase({ name: 'playing' });
+  const finishRound = (score: number): void => {
+    submission.sendScore(score);
+    setPhase({ name: 'finished', score });
+  };
 
   switch (phase.name) {
     case 'intro':
       return <GameIntro game={game} onPlay={startRound} />;
     case 'playing':
-      return <GameRound game={game} onFinish={(score) => setPhase({ name: 'finished', score })} />;
+      return <GameRound game={game} onFinish={finishRound} />;
     case 'finished':
-      return <GameResult game={game} score={phase.score} onPlayAgain={startRound} />;
+      return <GameResult game={game} score={phase.score} submission={submission} onPlayAgain={startRound} />;
   }
 }
 

@@ -1,25 +1,36 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { CommandResponse } from '@/domain/commands';
+import { getErrorCode, isTransientError } from '@/domain/errors';
 import { useAppSelector } from '@/store';
 import { useSubmitScoreMutation } from '@/store/gamesApi';
 
-interface ScoreSubmission {
+export interface ScoreSubmission {
+  /** The score of the latest request. */
+  value: number | undefined;
   result: CommandResponse<'submitScore'> | undefined;
   error: unknown;
-  sendScore: () => void;
+  canRetry: boolean;
+  sendScore: (score: number) => void;
 }
 
-/** Sends the score on mount, and again when the connection returns after a failure. */
-export function useScoreSubmission(gameId: string, value: number): ScoreSubmission {
-  const [submitScore, { data: result, error, isError, isUninitialized }] = useSubmitScoreMutation();
+/** An unsent score is sent again when the connection returns, or in place of a lower one from a later round. */
+export function useScoreSubmission(gameId: string): ScoreSubmission {
+  const [submitScore, { data: result, error, originalArgs }] = useSubmitScoreMutation();
   const isOnline = useAppSelector(({ session }) => session.isOnline);
-  const sendScore = (): void => void submitScore({ gameId, value });
+  const value = originalArgs?.value;
+  const canRetry = error !== undefined && isTransientError(getErrorCode(error));
+  const unsentScore = canRetry ? value : undefined;
+
+  const sendScore = (score: number): void =>
+    void submitScore({ gameId, value: Math.max(score, unsentScore ?? 0) });
 
   const sendUnsentScore = useEffectEvent(() => {
-    if (isUninitialized || (isError && isOnline)) sendScore();
+    if (unsentScore !== undefined) sendScore(unsentScore);
   });
-  useEffect(() => sendUnsentScore(), [isOnline]);
+  useEffect(() => {
+    if (isOnline) sendUnsentScore();
+  }, [isOnline]);
 
-  return { result, error, sendScore };
+  return { value, result, error, canRetry, sendScore };
 }

@@ -1,4 +1,4 @@
-import { getChallengeWindow, getPromptIndex } from './schedule';
+import { getChallengeWindow, getPromptIndex, listUpcomingWindows } from './schedule';
 
 describe('getChallengeWindow', () => {
   // prettier-ignore
@@ -42,4 +42,10 @@ describe('getPromptIndex', () => {
   test('rejects a promptCount of 0', () => {
     expect(() => getPromptIndex('2027-01-01', 0)).toThrow('promptCount must be a positive integer');
   });
+});
+
+test('the upcoming days follow each other across a daylight-saving change', () => {
+  const windows = listUpcomingWindows(Date.parse('2027-11-06T12:00:00Z'), 'America/New_York', 3);
+
+  expect(windows.map(({ date }) => date)).toEqual(['2027-11-07', '2027-11-08', '2027-11-09']);
 });

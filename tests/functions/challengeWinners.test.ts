@@ -30,15 +30,15 @@ beforeAll(async () => {
   moderator = await createModerator();
 });
 
-beforeEach(async () => {
+async function setUpChallenge() {
   challengeId = await createChallenge();
-});
+}
 
-// These entries have no image, so they are kept out of the shared feed and review queue.
-afterEach(async () => {
+/** The entries have no image, so they are kept out of the shared feed and review queue. */
+async function removeChallenge() {
   const entries = await posts.list(posts.ref.where('challengeId', '==', challengeId));
   await Promise.all([challenges.doc(challengeId).delete(), ...entries.map(({ id }) => removePost(id))]);
-});
+}
 
 async function createEntry({ isApproved = true } = {}) {
   const account = await createBareChild();
@@ -61,11 +61,14 @@ describe('with a winner and another entrant', () => {
   let winner;
   let other;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
+    await setUpChallenge();
     [winner, other] = await Promise.all([createEntry(), createEntry()]);
     await endChallenge(challengeId);
     await pickWinner(winner.postId, 1000);
   });
+
+  afterAll(removeChallenge);
 
   test('the challenge is closed with the winning post', async () => {
     expect(await challenges.get(challengeId)).toMatchObject({ state: 'closed', winnerPostId: winner.postId });
@@ -98,36 +101,41 @@ describe('with a winner and another entrant', () => {
   });
 });
 
-test('a pending entry cannot win', async () => {
-  const { postId } = await createEntry({ isApproved: false });
-  await endChallenge(challengeId);
+describe('with no winner', () => {
+  beforeEach(setUpChallenge);
+  afterEach(removeChallenge);
 
-  await expectRefusal(pickWinner(postId), 'notFound');
-});
+  test('a pending entry cannot win', async () => {
+    const { postId } = await createEntry({ isApproved: false });
+    await endChallenge(challengeId);
 
-test('an open challenge cannot be closed', async () => {
-  await expectRefusal(pickWinner(null), 'forbidden');
-});
+    await expectRefusal(pickWinner(postId), 'notFound');
+  });
 
-test('every entrant is notified, past one write batch', async () => {
-  await createBareEntries(challengeId, NOTIFICATION_BATCH_SIZE + 1);
-  await endChallenge(challengeId);
+  test('an open challenge cannot be closed', async () => {
+    await expectRefusal(pickWinner(null), 'forbidden');
+  });
 
-  await pickWinner(null);
+  test('every entrant is notified, past one write batch', async () => {
+    await createBareEntries(challengeId, NOTIFICATION_BATCH_SIZE + 1);
+    await endChallenge(challengeId);
 
-  expect(await listResults()).toHaveLength(NOTIFICATION_BATCH_SIZE + 1);
-});
+    await pickWinner(null);
 
-test('the job notifies only the entrants whom an interrupted pick had not reached', async () => {
-  await createBareEntries(challengeId, 2);
-  await endChallenge(challengeId);
-  await pickWinner(null, 1000);
-  await createBareEntries(challengeId, 1);
-  await challenges.doc(challengeId).update({ isNotificationPending: true });
+    expect(await listResults()).toHaveLength(NOTIFICATION_BATCH_SIZE + 1);
+  });
 
-  await resumeEntrantNotifications(Date.now());
+  test('the job notifies only the entrants whom an interrupted pick had not reached', async () => {
+    await createBareEntries(challengeId, 2);
+    await endChallenge(challengeId);
+    await pickWinner(null, 1000);
+    await createBareEntries(challengeId, 1);
+    await challenges.doc(challengeId).update({ isNotificationPending: true });
 
-  const results = await listResults();
-  expect(results).toHaveLength(3);
-  expect(results.filter(({ createdAt }) => createdAt === 1000)).toHaveLength(2);
+    await resumeEntrantNotifications(Date.now());
+
+    const results = await listResults();
+    expect(results).toHaveLength(3);
+    expect(results.filter(({ createdAt }) => createdAt === 1000)).toHaveLength(2);
+  });
 });
