@@ -30,7 +30,7 @@ export function DraftsGrid({ header }: { header?: ReactNode }): ReactNode {
         header={header}
         renderItem={(draft) => <DraftTile draft={draft} onDelete={() => setDraftToDelete(draft)} />}
         skeleton={<PostTilesSkeleton />}
-        empty={{ pose: 'paint', title: 'No drafts yet', message: 'Whatever you start is saved here.' }}
+        empty={{ pose: 'think', title: 'No drafts yet', message: 'Whatever you start is saved here.' }}
       />
       <ConfirmSheet
         isVisible={draftToDelete !== null}

@@ -8,7 +8,7 @@ function buildArtwork(strokeCount, pointCount) {
   return { ...createEmptyArtwork(), strokes: Array.from({ length: strokeCount }, () => ({ ...stroke })) };
 }
 
-test('a typical drawing is its own thumbnail', () => {
+test('a drawing within the limits is its own thumbnail', () => {
   const artwork = buildArtwork(100, 40);
 
   expect(createThumbnailArtwork(artwork)).toEqual(artwork);

@@ -20,7 +20,7 @@ function thinStroke(stroke: Stroke, maxStep: number): Stroke {
   return { ...stroke, points: stroke.points.filter((_, index) => isKept(Math.floor(index / 2))) };
 }
 
-/** Bounds what a gallery tile parses and draws. A typical drawing comes back unchanged. */
+/** Bounds what a gallery tile parses and draws. A drawing within both limits is unchanged. */
 export function createThumbnailArtwork(artwork: Artwork): Artwork {
   const strokes = getLargestStrokes(artwork.strokes);
   const maxStep = Math.ceil(getInkUsage(strokes).pointCount / TARGET_POINT_COUNT);
