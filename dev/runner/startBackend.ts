@@ -30,7 +30,7 @@ interface BackendOptions {
 function writeEmulatorFiles({ host, hasBareTrigger }: BackendOptions): void {
   const bareTrigger = {
     codebase: 'benchmark',
-    source: 'benchmarks/bareTrigger',
+    source: 'functions/benchmark',
     runtime: firebaseConfig.functions.runtime,
   };
   const config = {
