@@ -33,7 +33,13 @@ function RankRow({ row, rank, isOwn }: { row: LeaderboardRow; rank: number; isOw
         </AppText>
       )}
       <Avatar avatarId={row.avatarId} size={38} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="bodyStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+        style={styles.name}
+      >
         {name}
       </AppText>
       <AppText variant="heading">{row.value}</AppText>
