@@ -14,8 +14,8 @@ jest.mock('@/hooks/useFriends');
 jest.mock('@/services/comments');
 jest.mock('@/services/posts');
 
-function mockComment(fields = {}) {
-  const comment = commentSchema.parse({
+function buildComment(fields) {
+  return commentSchema.parse({
     id: 'comment',
     postId: 'post',
     authorId: 'frog',
@@ -27,7 +27,10 @@ function mockComment(fields = {}) {
     createdAt: SAMPLE_TIME,
     ...fields,
   });
-  watchComments.mockReturnValue(createLiveResult([comment]));
+}
+
+function mockComment(fields = {}) {
+  watchComments.mockReturnValue(createLiveResult([buildComment(fields)]));
 }
 
 function renderPost(accountFields = {}, commands = {}) {
@@ -68,6 +71,16 @@ test('a post shows its comments and their count', async () => {
 
   expect(await screen.findByText('What a whale')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Comments · 1' })).toBeOnTheScreen();
+});
+
+test('reaching the end of a full page listens to more comments', async () => {
+  const page = Array.from({ length: 30 }, (_, index) => buildComment({ id: `comment${index}` }));
+  watchComments.mockReturnValue(createLiveResult(page));
+  await renderPost();
+
+  fireEvent(await screen.findByText('Meet Bubbles!'), 'endReached');
+
+  expect(watchComments).toHaveBeenLastCalledWith({}, 'koala', 'post', 60);
 });
 
 test('a blocked user’s comment is hidden', async () => {

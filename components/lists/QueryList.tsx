@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -57,6 +57,11 @@ export function QueryList<Item extends { id: string }>({
   const { data, error, refetch, fetchNextPage } = footerProps.source;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  // Filtering can empty every loaded page, and a list without rows never reaches its end.
+  useEffect(() => {
+    if (data?.length === 0 && !error) fetchNextPage?.();
+  }, [data, error, fetchNextPage]);
+
   const refreshList = async (): Promise<void> => {
     setIsRefreshing(true);
     await refetch();
@@ -82,6 +87,7 @@ export function QueryList<Item extends { id: string }>({
       onRefresh={() => void refreshList()}
       // New items belong in view at the top, not above the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { fetchFeedPage } from '@/services/feeds';
 import { setLike } from '@/services/posts';
 import { renderScreen } from '@/tests/support/renderScreen';
-import { buildPost } from '@/tests/support/samples';
+import { buildAccount, buildPost } from '@/tests/support/samples';
 
 import { FeedList } from './FeedList';
 import { LikeButton } from './LikeButton';
@@ -29,4 +29,18 @@ test('a like re-renders one card', async () => {
 
   await screen.findByRole('checkbox', { name: 'Like, 21 so far' });
   expect(LikeButton.mock.calls.map(([{ post }]) => post.id)).toEqual(['post2']);
+});
+
+test('a page that holds only a blocked author’s posts is skipped', async () => {
+  const nextCursor = { seconds: 1, nanoseconds: 0, id: 'post' };
+  fetchFeedPage
+    .mockResolvedValueOnce({ items: [buildPost({ authorId: 'blocked' })], nextCursor })
+    .mockResolvedValueOnce({
+      items: [buildPost({ id: 'older', caption: 'An older whale', tags: [] })],
+      nextCursor: null,
+    });
+
+  await renderScreen(CommunityFeed, { account: buildAccount({ hiddenUserIds: ['blocked'] }) });
+
+  expect(await screen.findByText('An older whale')).toBeOnTheScreen();
 });

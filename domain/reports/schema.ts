@@ -13,7 +13,7 @@ interface ReasonDescription {
 }
 
 export const REPORT_REASONS = {
-  unkind: { label: 'Unkind', childLabel: 'It’s mean or unkind', pictureId: 'sad', isUrgent: false },
+  unkind: { label: 'Unkind', childLabel: 'It’s mean or unkind', pictureId: 'rainCloud', isUrgent: false },
   personalInformation: {
     label: 'Personal information',
     childLabel: 'It shares something private',

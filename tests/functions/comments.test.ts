@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { addMinutes } from 'date-fns';
+
 import { getContext, makeFriends } from '@/dev/demo/actions';
 import { submitComment } from '@/dev/demo/commentActions';
 import { banUser } from '@/functions/src/accounts/banUser';
@@ -9,6 +11,7 @@ import { deleteComment } from '@/functions/src/comments/removeComment';
 import { screenComment } from '@/functions/src/comments/screenComment';
 import { moderationCases } from '@/functions/src/moderation/cases';
 import { decideCase } from '@/functions/src/moderation/decideCase';
+import { screenMissedDocuments } from '@/functions/src/moderation/screening';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 
@@ -57,6 +60,20 @@ test('the trigger rejects and erases blocked text from a client that skips the f
     rejectReason: 'personalInformation',
   });
   expect(await getCommentCount()).toBe(0);
+});
+
+test('the sweep screens a comment whose trigger was missed', async () => {
+  const commentId = await submitComment(commenter.id, postId, 'Great job!');
+  // An update fires no trigger.
+  await comments.doc(commentId).update({ state: 'pending', isScreened: false });
+
+  await screenMissedDocuments(
+    comments.ref.where('postId', '==', postId),
+    screenComment,
+    addMinutes(Date.now(), 2).getTime(),
+  );
+
+  expect(await comments.get(commentId)).toMatchObject({ state: 'published' });
 });
 
 test('a clean comment is published with its author', async () => {
@@ -109,6 +126,15 @@ test('only a friend’s mention is resolved and notified', async () => {
   ]);
   expect(await listPostNotifications(friend.id, 'mention')).toHaveLength(1);
   expect(await listPostNotifications(stranger.id, 'mention')).toEqual([]);
+});
+
+test('a friend outside the Group is not mentioned in it', async () => {
+  const [friend, groupId] = [await createChild(), randomUUID()];
+  await makeFriends(author, friend);
+
+  const groupPostId = await createTextPost(author, { groupId, caption: `Look @${friend.username}` });
+
+  expect(await posts.get(groupPostId)).toMatchObject({ state: 'published', mentionedUsers: [] });
 });
 
 test('a comment of a child at risk waits in the urgent queue', async () => {

@@ -64,6 +64,9 @@ test('offline feed', async ({ openApp }) => {
 test('writing a comment', async ({ openApp }) => {
   const page = await openApp('child');
   await openWhalePost(page);
+  await pressButton(page, '#ocean');
+  await capture(page, 'tag-feed');
+  await pressButton(page, 'Back');
   const field = page.getByRole('textbox', { name: 'Say something kind' });
   await field.fill('Look @');
   await capture(page, 'comment-mentions');
@@ -72,9 +75,6 @@ test('writing a comment', async ({ openApp }) => {
   await capture(page, 'safety-reminder');
   await pressButton(page, 'Got it!');
   await capture(page, 'comment-blocked');
-  await field.fill('');
-  await pressButton(page, '#ocean');
-  await capture(page, 'tag-feed');
 });
 
 test('reporting while muted', async ({ openApp }) => {
@@ -96,9 +96,19 @@ test('reporting while muted', async ({ openApp }) => {
 test('rejected post', async ({ openApp }) => {
   const page = await openApp('child');
   await pressButton(page, /^Notifications/);
+  await capture(page, 'notifications');
   await page
     .getByRole('button', { name: /We couldn’t share your post/ })
     .first()
     .click();
   await capture(page, 'post-rejected');
+});
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp('child');
+  await selectTab(page, 'Me');
+  await pressButton(page, 'Settings');
+  await capture(page, 'settings');
+  await pressButton(page, 'Sign out');
+  await capture(page, 'settings-sign-out');
 });
