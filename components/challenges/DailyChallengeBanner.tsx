@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -16,31 +16,35 @@ import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 
 const BANNER_HEIGHT = 104;
+/** Below this width the mascot shrinks to fit under the label, which then takes the full width. */
+const COMPACT_WIDTH = 330;
 
 function ChallengeBanner({ challenge }: { challenge: Challenge }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const timeLeft = useTimeLeft(challenge.closesAt);
+  const [isCompact, setIsCompact] = useState(false);
+  const mascotSize = isCompact ? 72 : 96;
+  const besideMascot = { marginRight: mascotSize };
   return (
     <Touchable
       label={`Daily Challenge: ${challenge.prompt}, ${timeLeft}`}
       onPress={() => navigation.navigate('Challenge')}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < COMPACT_WIDTH)}
       style={styles.banner}
     >
       <View style={styles.blob} />
-      <View style={styles.text}>
-        <View style={styles.labelRow}>
-          <Icon name="trophy" size={14} color="yellow" />
-          <AppText variant="captionStrong" color="yellow" style={styles.label}>
-            Daily Challenge · {timeLeft}
-          </AppText>
-        </View>
-        <AppText variant="heading" color="textInverse">
-          {challenge.prompt}
+      <View style={[styles.labelRow, !isCompact && besideMascot]}>
+        <Icon name="trophy" size={14} color="yellow" />
+        <AppText variant="captionStrong" color="yellow" style={styles.label}>
+          Daily Challenge · {timeLeft}
         </AppText>
       </View>
+      <AppText variant="heading" color="textInverse" style={besideMascot}>
+        {challenge.prompt}
+      </AppText>
       <View style={styles.mascot}>
-        <Mascot pose="paint" size={BANNER_HEIGHT - SPACING.sm} />
+        <Mascot pose="paint" size={mascotSize} />
       </View>
     </Touchable>
   );
@@ -61,8 +65,9 @@ export function DailyChallengeBanner(): ReactNode {
 const useStyles = createStyles((colors) => ({
   banner: {
     minHeight: BANNER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.card,
@@ -78,8 +83,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.secondaryShade,
   },
-  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
-  mascot: { alignSelf: 'flex-end' },
+  mascot: { position: 'absolute', right: SPACING.xs, bottom: 0 },
 }));
