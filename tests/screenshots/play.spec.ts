@@ -45,6 +45,7 @@ for (const [suffix, options] of Object.entries(SIZES)) {
 
   test(`challenge${suffix}`, async ({ openApp }) => {
     const page = await openApp('child', options);
+    await getVisibleText(page, /^Daily Challenge ·/).waitFor();
     await capture(page, `challenge-banner${suffix}`);
     await openDailyChallenge(page);
     await capture(page, `challenge${suffix}`);
