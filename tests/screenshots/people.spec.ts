@@ -75,3 +75,23 @@ test('no friends, and a block', async ({ openApp }) => {
   await pressButton(page, 'Blocked');
   await capture(page, 'blocked');
 });
+
+test('notifications and drafts', async ({ openApp }) => {
+  const page = await openApp('child');
+  await selectTab(page, 'Me');
+  await selectTab(page, 'Drafts');
+  await capture(page, 'profile-drafts');
+  await selectTab(page, 'Home');
+  // Last, because leaving the screen marks the demo's notifications as read.
+  await pressButton(page, /^Notifications/);
+  await capture(page, 'notifications');
+});
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp('child');
+  await selectTab(page, 'Me');
+  await pressButton(page, 'Settings');
+  await capture(page, 'settings');
+  await pressButton(page, 'Sign out');
+  await capture(page, 'settings-sign-out');
+});
