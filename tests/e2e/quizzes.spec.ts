@@ -1,13 +1,14 @@
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
 import { createPublishedQuiz, listAttempts } from '../support/quizFixtures';
-import { chooseAnswers, goOfflineWithSounds, searchDiscover } from '../support/quizSteps';
+import { chooseAnswers, searchDiscover, serveSoundsFromDisk } from '../support/quizSteps';
 
 const INVENTOR_ANSWERS = ['A robot', 'Gadgets', 'A tulip'];
 
 async function openQuiz(openApp) {
   const [child, { quizId, tag }] = await Promise.all([createChild(), createPublishedQuiz()]);
   const page = await openApp(child);
+  await serveSoundsFromDisk(page);
   await searchDiscover(page, ` #${tag.toUpperCase()} `);
   await pressButton(page, /^What’s your doodle style/);
   return { page, child, quizId };
@@ -40,7 +41,7 @@ test('e2e quiz: a shared result becomes a post that opens the quiz', async ({ op
 
 test('e2e quiz: an attempt finished offline is saved once the connection returns', async ({ openApp }) => {
   const { page, child } = await openQuiz(openApp);
-  await goOfflineWithSounds(page);
+  await page.context().setOffline(true);
   await chooseAnswers(page, INVENTOR_ANSWERS);
   await expect(getVisibleText(page, 'Saved on this device')).toBeVisible();
 

@@ -4,8 +4,8 @@ import { createChild } from '../support/fixtures';
 import {
   chooseAnswers,
   fillIllustratedField,
-  goOfflineWithSounds,
   searchDiscover,
+  serveSoundsFromDisk,
 } from '../support/quizSteps';
 
 const DEVICES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
@@ -30,8 +30,8 @@ for (const [suffix, device] of Object.entries(DEVICES)) {
 
   test(`quiz${suffix}`, async ({ openApp }) => {
     const page = await openApp(await createChild(), device);
-    await searchDiscover(page, 'awake');
-    await pressButton(page, /^Who’s awake at night/);
+    await searchDiscover(page, 'owls');
+    await pressButton(page, 'Who’s awake at night?, By Dr. Hoot');
     await capture(page, `quiz-question${suffix}`);
     await chooseAnswers(page, ['Owl']);
     await capture(page, `quiz-correct${suffix}`);
@@ -70,13 +70,14 @@ test('discover lists and search', async ({ openApp }) => {
 
 test('personality quiz', async ({ openApp }) => {
   const page = await openApp(await createChild({ toggles: { posting: false } }));
+  await serveSoundsFromDisk(page);
   await searchDiscover(page, 'doodles');
   await pressButton(page, /^What’s your doodle style\?, By Luna Inks/);
   await chooseAnswers(page, ['A unicorn', 'Daydreams']);
   await pressButton(page, 'Close');
   await capture(page, 'quiz-leave');
   await pressButton(page, 'Keep playing');
-  await goOfflineWithSounds(page);
+  await page.context().setOffline(true);
   await chooseAnswers(page, ['A rainbow']);
   await getVisibleText(page, 'Saved on this device').waitFor();
   await page.screenshot({ path: 'screenshots/quiz-result-offline.png' });

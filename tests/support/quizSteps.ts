@@ -5,6 +5,8 @@ import { pressButton, selectTab } from './browser';
 export async function searchDiscover(page: Page, text: string) {
   await selectTab(page, 'Discover');
   await page.getByRole('textbox', { name: 'Search' }).fill(text);
+  // The overview stays on screen until typing has paused.
+  await page.getByRole('button', { name: 'Puzzles', exact: true }).waitFor({ state: 'hidden' });
 }
 
 export async function chooseAnswers(page: Page, answers: string[]) {
@@ -18,8 +20,7 @@ export async function fillIllustratedField(page: Page, label: string, text: stri
   await pressButton(page, pictureName);
 }
 
-/** A phone has its sounds in the app's bundle, while the preview would fetch them. */
-export async function goOfflineWithSounds(page: Page) {
+/** A phone has its sounds in the app's bundle, while the preview cannot fetch them offline. */
+export async function serveSoundsFromDisk(page: Page) {
   await page.route(/\.m4a/, (route) => route.fulfill({ path: 'assets/sfx/pop.m4a' }));
-  await page.context().setOffline(true);
 }
