@@ -15,11 +15,21 @@ const LAYOUTS = {
     questionVariant: 'title',
     optionVariant: 'bodyStrong',
   },
+  large: {
+    pictureSize: 160,
+    optionPictureSize: 120,
+    optionHeight: 230,
+    questionVariant: 'display',
+    optionVariant: 'heading',
+  },
 } as const;
 
 const MIN_REGULAR_HEIGHT = 800;
+const MIN_LARGE_HEIGHT = 1100;
 
 /** Returns the sizes at which a question and its four answers fit on the screen together. */
 export function useQuizLayout(): (typeof LAYOUTS)[keyof typeof LAYOUTS] {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT ? LAYOUTS.compact : LAYOUTS.regular;
+  const { height } = useWindowDimensions();
+  if (height >= MIN_LARGE_HEIGHT) return LAYOUTS.large;
+  return height < MIN_REGULAR_HEIGHT ? LAYOUTS.compact : LAYOUTS.regular;
 }
