@@ -1,5 +1,5 @@
-import { countMembersAmong, fetchGroupsByOwners, searchGroups } from '@/services/groups';
 import { storedReadTimes } from '@/services/chatReadTimes';
+import { countMembersAmong, fetchGroupsByOwners, searchGroups } from '@/services/groups';
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { makeFriends } from '@/dev/demo/actions';
 import { submitMessage } from '@/dev/demo/groupActions';
 import { moderationCases } from '@/functions/src/moderation/cases';
 
-import { makeFriends } from '@/dev/demo/actions';
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
