@@ -31,3 +31,10 @@ export async function createSessionToken(userId: string): Promise<string> {
 export function deleteAuthUser(userId: string): Promise<void> {
   return auth.deleteUser(userId).catch(ignoreAuthError('user-not-found'));
 }
+
+/** Returns when the user last signed in or refreshed a token, as the open app does hourly, or null. */
+export async function findLastSessionTime(userId: string): Promise<number | null> {
+  const [user] = (await auth.getUsers([{ uid: userId }])).users;
+  const time = user?.metadata.lastRefreshTime ?? user?.metadata.lastSignInTime;
+  return time ? Date.parse(time) : null;
+}
