@@ -32,10 +32,18 @@ export function defineStoredValue<Value>(
   };
 }
 
+async function listScopeKeys(scope: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getScopePrefix(scope)));
+}
+
+export async function removeStoredValues(scope: string): Promise<void> {
+  for (const key of await listScopeKeys(scope)) await AsyncStorage.removeItem(key);
+}
+
 /** Returns the distinct names of the values in `scope`, of any version. */
 export async function listStoredNames(scope: string): Promise<string[]> {
   const prefix = getScopePrefix(scope);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys = await listScopeKeys(scope);
   return [...new Set(keys.map((key) => key.slice(prefix.length, key.lastIndexOf('/'))))];
 }
 

@@ -3,7 +3,12 @@ import { Image } from 'expo-image';
 import { type Account, accountSchema } from '@/domain/accounts/schema';
 import type { Services } from '@/services';
 import { watchConnectivity } from '@/services/connectivity';
-import { defineStoredValue, DEVICE_SCOPE, type StoredValue } from '@/services/deviceStorage';
+import {
+  defineStoredValue,
+  DEVICE_SCOPE,
+  removeStoredValues,
+  type StoredValue,
+} from '@/services/deviceStorage';
 import { removeAllDrafts } from '@/services/drafts';
 import { clearCachedFeeds } from '@/services/feedCache';
 import { keepSubscribed } from '@/services/keepSubscribed';
@@ -43,13 +48,28 @@ export function signOut(reason: SessionEndReason | null = null): AppThunk<Promis
     Promise.all([dispatch(clearAccount(reason)), services.memberAuthenticator.signOut()]);
 }
 
+async function eraseDeviceCopy({ fileStore }: Services, userId: string): Promise<void> {
+  await removeAllDrafts(fileStore, userId);
+  await removeStoredValues(userId);
+}
+
+/** A device that was offline during a deletion cannot refresh its token, so it never reads the account. */
+function eraseDeviceCopyIfDeleted(userId: string): AppThunk {
+  return (_dispatch, _getState, services) => {
+    services
+      .sendCommand('isAccountDeleted', { userId })
+      .then((isDeleted) => (isDeleted ? eraseDeviceCopy(services, userId) : undefined))
+      .catch(() => {});
+  };
+}
+
 function applyAccount(userId: string, account: Account | null): AppThunk {
   return (dispatch, getState, services) => {
     if (!account || account.status === 'deleted') {
       const wasPending = getState().session.account?.status === 'pending_consent';
       void dispatch(signOut(wasPending ? 'consentRefused' : 'sessionEnded'));
       // The files are private to the app, and no account can list them if this fails.
-      removeAllDrafts(services.fileStore, userId).catch(() => {});
+      eraseDeviceCopy(services, userId).catch(() => {});
     } else if (account.status === 'banned') {
       void dispatch(signOut('banned'));
     } else {
@@ -69,9 +89,10 @@ function watchMemberSession(): AppThunk<() => void> {
     const stopAuthListener = memberAuthenticator.watchUserId((userId) => {
       stopAccountListener?.();
       const { account, isRestoring } = getState().session;
-      if (account && account.id !== userId)
+      if (account && account.id !== userId) {
         void dispatch(clearAccount(userId === null ? 'sessionEnded' : null));
-      else if (isRestoring && userId === null) dispatch(sessionEnded(null));
+        dispatch(eraseDeviceCopyIfDeleted(account.id));
+      } else if (isRestoring && userId === null) dispatch(sessionEnded(null));
       if (userId === null) return;
 
       stopAccountListener = keepSubscribed(watchAccount(firestore, userId), {

@@ -10,6 +10,7 @@ import { MESSAGE_COMMANDS } from '../messages/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
 import { POST_COMMANDS } from '../posts/commands';
+import { PRIVACY_COMMANDS } from '../privacy/commands';
 import { PROFILE_COMMANDS } from '../profiles/commands';
 import { QUIZ_COMMANDS } from '../quizzes/commands';
 
@@ -25,6 +26,7 @@ export const COMMANDS = {
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,
   ...POST_COMMANDS,
+  ...PRIVACY_COMMANDS,
   ...PROFILE_COMMANDS,
   ...QUIZ_COMMANDS,
 };

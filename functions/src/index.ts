@@ -1,5 +1,5 @@
 import type { CallableName } from '@/domain/commands/defineCommand';
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { type CallableFunction, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -13,11 +13,14 @@ import * as mediaHandlers from './media/mediaEndpoints';
 import { screenNewMessage } from './messages/screenNewMessage';
 import { countLike } from './posts/countLike';
 import { screenPost } from './posts/screenPost';
+import { runAccountDeletion } from './privacy/deleteChildAccount';
+import { downloadExport as exportHandler } from './privacy/exportChildData';
 import { mergeReport } from './reports/mergeReport';
 import { runScheduledJobs } from './scheduledJobs';
 
 const OPTIONS = { secrets: SECRET_NAMES };
 const TRIGGER_OPTIONS = { ...OPTIONS, retry: true };
+const LONG_RUN_OPTIONS = { ...OPTIONS, timeoutSeconds: 540 };
 
 function createCallable(name: CallableName): CallableFunction<unknown, Promise<unknown>> {
   return onCall(OPTIONS, (call) => dispatchCommand(name, call));
@@ -29,6 +32,7 @@ export const handleParentCommand = createCallable('handleParentCommand');
 export const handleStaffCommand = createCallable('handleStaffCommand');
 
 export const handleConsentRequest = onRequest(OPTIONS, consentHandler);
+export const downloadExport = onRequest(LONG_RUN_OPTIONS, exportHandler);
 export const serveContent = onRequest(withErrorResponses(contentHandler));
 export const serveMedia = onRequest(withErrorResponses(mediaHandlers.serveMedia));
 export const deleteMedia = onRequest(withErrorResponses(mediaHandlers.deleteMedia));
@@ -60,7 +64,11 @@ export const handleLikeWritten = onDocumentWritten(
     return like && countLike(like.postId, like.userId, Date.now());
   },
 );
+export const handleDeletionUpdated = onDocumentUpdated(
+  { ...LONG_RUN_OPTIONS, document: 'accountDeletions/{id}' },
+  ({ params }) => runAccountDeletion(params.id, Date.now()),
+);
 
-export const handleSchedule = onSchedule({ ...OPTIONS, schedule: 'every 1 minutes' }, () =>
+export const handleSchedule = onSchedule({ ...LONG_RUN_OPTIONS, schedule: 'every 1 minutes' }, () =>
   runScheduledJobs(Date.now()),
 );

@@ -16,22 +16,29 @@ import { screenMissedMessages } from './messages/screenNewMessage';
 import { screenMissedDocuments } from './moderation/screening';
 import { posts } from './posts/collections';
 import { screenPost } from './posts/screenPost';
+import { exportLinks } from './privacy/collections';
+import { resumeAccountDeletions } from './privacy/deleteChildAccount';
+import { deleteInactiveAccounts } from './privacy/deleteInactiveAccounts';
+import { purgeRejectedContent } from './privacy/purgeRejectedContent';
 import { reports } from './reports/collections';
 import { mergeReport } from './reports/mergeReport';
 
 async function purgeExpiredDocuments(now: number): Promise<void> {
-  for (const { ref } of [consentLinks, rateLimits, signInCodes]) {
+  for (const { ref } of [consentLinks, exportLinks, rateLimits, signInCodes]) {
     await deleteDocuments(ref.where('expiresAt', '<=', new Date(now)));
   }
 }
 
 const JOBS: ((now: number) => Promise<void>)[] = [
   advanceChallenges,
+  deleteInactiveAccounts,
   eraseUnansweredAccounts,
   expireMutes,
   purgeExpiredDocuments,
   purgeExpiredMessages,
+  purgeRejectedContent,
   purgeUnattachedUploads,
+  resumeAccountDeletions,
   resumeContentRemovals,
   resumeEntrantNotifications,
   retryConsentRequests,

@@ -25,6 +25,9 @@ import { deleteMessage } from '../messages/removeMessage';
 import { decideCase } from '../moderation/decideCase';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
+import { requestConfirmationCode } from '../privacy/confirmationCode';
+import { deleteChildAccount, isAccountDeleted } from '../privacy/deleteChildAccount';
+import { exportChildData } from '../privacy/exportChildData';
 import { setAvatar } from '../profiles/setAvatar';
 import { shareQuizResult, submitQuizAttempt } from '../quizzes/attempts';
 import { withdrawQuiz } from '../quizzes/moderateQuiz';
@@ -45,17 +48,21 @@ export const HANDLERS: Handlers = {
   createGroup,
   decideCase,
   declineFriendRequest,
+  deleteChildAccount,
   deleteComment,
   deleteMessage,
   deletePost,
   enterChallenge,
+  exportChildData,
   getLeaderboard,
+  isAccountDeleted,
   joinGroup,
   leaveGroup,
   listChildren,
   listUpcomingChallenges,
   pickChallengeWinner,
   removeFriend,
+  requestConfirmationCode,
   requestSignInCode,
   resendConsentRequest,
   saveQuiz,

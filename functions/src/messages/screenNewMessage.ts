@@ -68,9 +68,11 @@ export async function screenNewMessage(snapshot: DocumentSnapshot, now: number):
   if (snapshot.get('isScreened') !== false) return;
   const message = parseDocument(messageSchema, snapshot);
   const [author, previousMessages] = await Promise.all([
-    accounts.get(message.authorId),
+    accounts.find(message.authorId),
     listPreviousMessages(message),
   ]);
+  // The message is erased with its author's account, and a failure here would be retried for days.
+  if (!author) return;
 
   const previousTexts = previousMessages.map(({ text }) => text);
   const screening = screenMessage(message.text, previousTexts);

@@ -14,7 +14,7 @@ const likeSchema = z.object({ postId: z.string(), userId: z.string() });
 export const likes = defineCollection('likes', likeSchema.extend({ createdAt: timestampSchema }));
 
 /** Whether `likeCount` includes the like of the same id. It outlives the like, so liking again notifies no one. */
-const likeCounts = defineCollection('likeCounts', likeSchema.extend({ isCounted: z.boolean() }));
+export const likeCounts = defineCollection('likeCounts', likeSchema.extend({ isCounted: z.boolean() }));
 
 /** Brings `likeCount` in line with the like's current state, however often and late it is called. */
 export async function countLike(postId: string, userId: string, now: number): Promise<void> {
