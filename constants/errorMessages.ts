@@ -79,6 +79,12 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     message: 'It can’t be changed while it’s being checked or played.',
   },
   alreadyDecided: { title: 'Already decided', message: 'Another moderator got to this one first.' },
+  cannotUndo: { title: 'That can’t be undone', message: 'It was changed or deleted after the decision.' },
+  cannotAppeal: { title: 'We can’t look at this one again', message: 'You can always make something new!' },
+  hasOtherRole: {
+    title: 'That address has another role',
+    message: 'Revoke its access first, then invite it again.',
+  },
 
   scoreInvalid: { title: 'We can’t count that score', message: 'Play again to get on the leaderboard.' },
   alreadyEntered: {

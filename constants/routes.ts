@@ -52,6 +52,9 @@ export type RootStackParamList = {
   Family: undefined;
   ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
   ChallengeJudging: { challengeId: string };
+  UserRecord: { userId: string };
+  InviteStaff: undefined;
+  AuditLog: undefined;
 };
 
 declare global {

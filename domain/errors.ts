@@ -36,6 +36,9 @@ export const errorCodeSchema = z.enum([
   'backgroundHasFace',
   'selfieHasSeveralFaces',
   'alreadyDecided',
+  'cannotUndo',
+  'cannotAppeal',
+  'hasOtherRole',
   'quizLocked',
   // Games and challenges
   'scoreInvalid',

@@ -20,6 +20,8 @@ export const notificationSchema = z.object({
     'quizApproved', // the quiz
     'quizRejected', // the quiz
     'groupRemoved', // the Group
+    'moderatorNote', // the case
+    'reportReviewed', // the report
     'like', // the post
     'comment', // the post
     'commentRejected', // the post

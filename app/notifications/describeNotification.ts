@@ -127,6 +127,22 @@ export function describeNotification(notification: AppNotification): Notificatio
         tint: 'yellow',
         openTarget: (navigation) => navigation.navigate('Group', { groupId: refId }),
       };
+    case 'moderatorNote':
+      return {
+        title: 'A note from the moderator',
+        message: subject,
+        pictureId: 'memo',
+        tint: 'violet',
+        openTarget: (navigation) => navigation.navigate('MemberTabs', { screen: 'Me' }, { pop: true }),
+      };
+    case 'reportReviewed':
+      return {
+        title: 'Thank you for your report',
+        message: 'A moderator looked at it. You help keep Doodlecove kind.',
+        pictureId: 'shield',
+        tint: 'green',
+        openTarget: (navigation) => navigation.navigate('MemberTabs', { screen: 'Home' }, { pop: true }),
+      };
     case 'like':
       return { title: `${actors} liked your post`, pictureId: 'heart', tint: 'pink', openTarget: openPost };
     case 'mention':

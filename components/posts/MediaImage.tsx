@@ -14,12 +14,15 @@ import { GifOverlay } from '../artwork/GifOverlay';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
+const BLUR_RADIUS = 40;
+
 interface MediaImageProps {
   /** Null while the server has not attached the upload. */
   mediaUrl: string | null;
   gifs: GifPlacement[];
   label: string;
   rendition?: Rendition;
+  isBlurred?: boolean;
   onLoad?: () => void;
 }
 
@@ -29,6 +32,7 @@ export function MediaImage({
   gifs,
   label,
   rendition = 'feed',
+  isBlurred,
   onLoad,
 }: MediaImageProps): ReactNode {
   const styles = useStyles();
@@ -65,6 +69,7 @@ export function MediaImage({
             recyclingKey={mediaUrl}
             cachePolicy="memory-disk"
             transition={120}
+            blurRadius={isBlurred ? BLUR_RADIUS : 0}
             onLoad={onLoad}
             onError={() => setResult({ mediaUrl, source: null })}
             style={StyleSheet.absoluteFill}

@@ -21,6 +21,8 @@ const BACKDROP_COLORS: Partial<Record<ColorName, ColorName>> = {
 interface ScreenProps {
   /** `primary` and `secondary` also get corner blobs. */
   background?: ColorName;
+  /** Uses a tablet's whole width, for two columns. */
+  isWide?: boolean;
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -36,6 +38,7 @@ function useBottomInset(): number {
 
 function ScreenFrame({
   background = 'background',
+  isWide,
   header,
   children,
 }: Omit<ScreenProps, 'footer'>): ReactNode {
@@ -48,7 +51,7 @@ function ScreenFrame({
   return (
     <View style={[styles.fill, frameStyle]}>
       {backdropColor && <Backdrop color={backdropColor} />}
-      <View style={styles.column}>
+      <View style={isWide ? styles.fill : styles.column}>
         {header}
         {children}
       </View>

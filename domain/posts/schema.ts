@@ -57,6 +57,7 @@ export const postSchema = z.object({
   mentions: z.array(z.string()).default([]),
   mentionedUsers: z.array(mentionedUserSchema).default([]),
   rejectReason: rejectReasonSchema.nullable().default(null),
+  isAppealed: z.boolean().default(false),
   likeCount: z.number().default(0),
   commentCount: z.number().default(0),
   publishedAt: timestampSchema.nullable().default(null),

@@ -118,7 +118,7 @@ test('e2e group: a long-pressed message is reported to the moderators', async ({
 
   await expect
     .poll(() => moderationCases.find(`report_message_${messageId}`))
-    .toMatchObject({ queue: 'reports', text: 'My kite is better' });
+    .toMatchObject({ queue: 'text', text: 'My kite is better' });
 });
 
 test('e2e group: when the owner leaves, the other child becomes the leader', async ({ openApp }) => {

@@ -22,6 +22,14 @@ async function signInBeforeChange(fields) {
   return idToken;
 }
 
+/** Returns a moderator's ID token from before they were revoked. */
+async function signInBeforeRevocation() {
+  const { id } = await createModerator();
+  const idToken = await getIdToken(id);
+  await callCommand((await createModerator()).id, 'revokeStaff', { userId: id, reason: 'Left the team' });
+  return idToken;
+}
+
 const CALLERS = [
   { name: 'a signed-out client', createToken: () => null, code: 'sessionEnded' },
   {
@@ -31,6 +39,7 @@ const CALLERS = [
   },
   { name: 'a banned child', createToken: () => signInBeforeChange({ status: 'banned' }), code: 'banned' },
   { name: 'a deleted child', createToken: () => signInBeforeChange({ status: 'deleted' }) },
+  { name: 'a revoked moderator', createToken: signInBeforeRevocation },
   { name: 'a pending child', createToken: () => signIn(createPendingChild()), audiences: ['pendingChild'] },
   { name: 'a child', createToken: () => signIn(createChild()), audiences: ['child', 'member'] },
   {

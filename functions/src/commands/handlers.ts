@@ -1,7 +1,7 @@
 import type { CommandName, CommandRequest, CommandResponse, COMMANDS } from '@/domain/commands';
 
 import type { AnonymousContext, CommandContext } from './context';
-import { banUser } from '../accounts/banUser';
+import { banUser, unbanUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
 import { submitCreatorChallenge } from '../challenges/creatorChallenges';
@@ -22,7 +22,10 @@ import { submitScore } from '../games/submitScore';
 import { createGroup } from '../groups/createGroup';
 import { joinGroup, leaveGroup } from '../groups/memberships';
 import { deleteMessage } from '../messages/removeMessage';
+import { appealPost } from '../moderation/appealPost';
+import { claimCases, listQueueSummaries } from '../moderation/claimCases';
 import { decideCase } from '../moderation/decideCase';
+import { undoDecision } from '../moderation/undoDecision';
 import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
 import { deletePost } from '../posts/removePost';
 import { requestConfirmationCode } from '../privacy/confirmationCode';
@@ -32,6 +35,10 @@ import { setAvatar } from '../profiles/setAvatar';
 import { shareQuizResult, submitQuizAttempt } from '../quizzes/attempts';
 import { withdrawQuiz } from '../quizzes/moderateQuiz';
 import { saveQuiz } from '../quizzes/saveQuiz';
+import { muteUser, unmuteUser } from '../staff/muteUser';
+import { inviteStaff, revokeStaff } from '../staff/staffMembers';
+import { listUserContent, removeContent } from '../staff/userContent';
+import { findUsers, getUserRecord, listAuditEntries } from '../staff/userRecords';
 
 type Handlers = {
   [Name in CommandName]: (
@@ -42,8 +49,10 @@ type Handlers = {
 
 export const HANDLERS: Handlers = {
   acceptFriendRequest,
+  appealPost,
   banUser,
   blockUser,
+  claimCases,
   createChildSignInCode,
   createGroup,
   decideCase,
@@ -56,15 +65,25 @@ export const HANDLERS: Handlers = {
   exportChildData,
   getLeaderboard,
   isAccountDeleted,
+  findUsers,
+  getLeaderboard,
+  getUserRecord,
+  inviteStaff,
   joinGroup,
   leaveGroup,
+  listAuditEntries,
   listChildren,
+  listQueueSummaries,
   listUpcomingChallenges,
+  listUserContent,
+  muteUser,
   pickChallengeWinner,
+  removeContent,
   removeFriend,
   requestConfirmationCode,
   requestSignInCode,
   resendConsentRequest,
+  revokeStaff,
   saveQuiz,
   scheduleChallenge,
   sendFriendRequest,
@@ -75,7 +94,10 @@ export const HANDLERS: Handlers = {
   submitCreatorChallenge,
   submitQuizAttempt,
   submitScore,
+  unbanUser,
   unblockUser,
+  undoDecision,
+  unmuteUser,
   unscheduleChallenge,
   verifySignInCode,
   withdrawQuiz,

@@ -2,6 +2,7 @@ import { reports } from './collections';
 import { parseSubjectKey } from './reportCases';
 import { REPORT_TARGETS } from './reportTargets';
 import type { ModerationTarget } from '../moderation/targets';
+import { writeNotification } from '../notifications/writeNotification';
 
 /** The outcome is about the reported content: `rejected` removes it, and `approved` keeps it. */
 export const applyReportDecision: ModerationTarget = async (transaction, subjectKey, decision, now) => {
@@ -18,9 +19,10 @@ export const applyReportDecision: ModerationTarget = async (transaction, subject
     await REPORT_TARGETS[targetType].removeContent(transaction, targetId, decision.reason, now);
   }
   // The moderator has not seen a report that is still to be merged, so it stays open.
-  for (const { id } of openReports.filter(({ isScreened }) => isScreened)) {
+  for (const { id, reporterId } of openReports.filter(({ isScreened }) => isScreened)) {
     transaction.update(reports.doc(id), {
       state: decision.outcome === 'rejected' ? 'actioned' : 'dismissed',
     });
+    writeNotification(transaction, { userId: reporterId, type: 'reportReviewed', refId: id }, now);
   }
 };

@@ -1,5 +1,6 @@
 import { toAuthor } from '@/domain/accounts/schema';
-import { REPORT_REASONS } from '@/domain/reports/schema';
+import type { QueueId } from '@/domain/moderation/schema';
+import { REPORT_REASONS, type ReportTargetType } from '@/domain/reports/schema';
 
 import { reports } from './collections';
 import { formatSubjectKey, getReportCaseId } from './reportCases';
@@ -7,6 +8,14 @@ import { REPORT_TARGETS } from './reportTargets';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { moderationCases } from '../moderation/cases';
+
+const REPORT_QUEUES: Record<ReportTargetType, QueueId> = {
+  comment: 'text',
+  group: 'groups',
+  message: 'text',
+  post: 'reports',
+  user: 'reports',
+};
 
 /** Adds a report to its target's open case, or opens the case. Idempotent. */
 export function mergeReport(reportId: string, now: number): Promise<void> {
@@ -26,11 +35,12 @@ export function mergeReport(reportId: string, now: number): Promise<void> {
 
     const openCase = previousCase?.state === 'open' ? previousCase : null;
     const reportReasons = [...(openCase?.reportReasons ?? []), report.reason];
+    const isUrgent = reportReasons.some((reason) => REPORT_REASONS[reason].isUrgent);
     transaction.set(moderationCases.doc(caseId), {
       tags: [],
       image: null,
       ...content,
-      queue: reportReasons.some((reason) => REPORT_REASONS[reason].isUrgent) ? 'urgent' : 'reports',
+      queue: isUrgent ? 'urgent' : REPORT_QUEUES[report.targetType],
       state: 'open',
       targetType: 'report',
       targetId: formatSubjectKey(report),
@@ -38,7 +48,9 @@ export function mergeReport(reportId: string, now: number): Promise<void> {
       title: `Reported ${report.targetType}`,
       reviewCategory: null,
       reportReasons,
-      // A further report keeps the case's position in the queue.
+      // A further report keeps the case's lease and its position in the queue.
+      leaseHolderId: openCase?.leaseHolderId ?? null,
+      leaseExpiresAt: openCase?.leaseExpiresAt ? new Date(openCase.leaseExpiresAt) : null,
       createdAt: new Date(openCase?.createdAt ?? now),
     });
     transaction.update(reports.doc(reportId), { isScreened: true });

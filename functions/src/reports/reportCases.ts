@@ -30,7 +30,7 @@ export async function withdrawCases(
   const caseIds = [getCaseId(targetType, targetId), getReportCaseId({ targetType, targetId })];
   const cases = await Promise.all(caseIds.map((id) => moderationCases.find(id, transaction)));
   for (const { id, state, queue } of cases.filter((moderationCase) => moderationCase !== null)) {
-    if (state === 'open' && queue !== 'pictures')
+    if (state === 'open' && queue !== 'pictures' && queue !== 'appeals')
       transaction.update(moderationCases.doc(id), { image: null });
     else transaction.delete(moderationCases.doc(id));
   }
