@@ -19,6 +19,20 @@ async function getEntryUrl(user: User) {
   return `/?${role === 'parent' ? 'parentToken' : 'memberToken'}=${await createSessionToken(userId)}`;
 }
 
+/** Returns the URL that ends the Firestore channel that `requestUrl` belongs to, or null for any other request. */
+function getTerminateUrl(requestUrl: string) {
+  const { origin, pathname, searchParams } = new URL(requestUrl);
+  if (!pathname.endsWith('/channel') || !searchParams.has('SID')) return null;
+  const query = {
+    VER: '8',
+    database: searchParams.get('database'),
+    SID: searchParams.get('SID'),
+    RID: '0',
+    TYPE: 'terminate',
+  };
+  return `${origin}${pathname}?${new URLSearchParams(query)}`;
+}
+
 export const test = base.extend<{
   /** Opens the app on a device of its own, signed in as `user`. An uncaught error fails the test. */
   openApp: (user?: User, options?: BrowserContextOptions) => Promise<Page>;
@@ -26,9 +40,11 @@ export const test = base.extend<{
   openApp: async ({ browser }, provide) => {
     const contexts = [];
     const pageErrors = [];
+    const terminateUrls = new Set();
     await provide(async (user = null, options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      context.on('request', (request) => terminateUrls.add(getTerminateUrl(request.url())));
       // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.
       await context.routeWebSocket(/\/(hot|message)\b/, () => {});
       const page = await context.newPage();
@@ -37,6 +53,8 @@ export const test = base.extend<{
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    // The emulator keeps serving a closed browser's listeners, and enough of them stall its writes.
+    await Promise.all([...terminateUrls].filter(Boolean).map((url) => fetch(url)));
     expect(pageErrors).toEqual([]);
   },
 });

@@ -40,10 +40,10 @@ const MASKED_SWEARING = [
   /🖕/,
 ];
 
-let matcher: RegExpMatcher | undefined;
+let matcher: InstanceType<typeof RegExpMatcher> | undefined;
 
 /** Omits the library's leetspeak transformer, which reads "level 455" as a swear word. */
-function createMatcher(): RegExpMatcher {
+function createMatcher(): InstanceType<typeof RegExpMatcher> {
   const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{ originalWord: string }>()
     .addAll(englishDataset)
     .removePhrasesIf(({ metadata }) => EXCLUDED_LIBRARY_WORDS.includes(metadata?.originalWord ?? ''))
