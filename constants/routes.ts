@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+import type { GameKind } from '@/domain/games/engines';
+import type { GameDefinition } from '@/domain/games/schema';
+
 export type MemberTabParamList = {
   Home: undefined;
   Discover: undefined;
@@ -52,6 +55,10 @@ export type RootStackParamList = {
   Family: undefined;
   ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
   ChallengeJudging: { challengeId: string };
+  /** Without `definition`, a new game of `kind`. */
+  GameEditor: { kind: GameKind; definition?: GameDefinition };
+  GamePreview: { definition: GameDefinition };
+  VideoReview: { videoId: string };
   UserRecord: { userId: string };
   InviteStaff: undefined;
   AuditLog: undefined;

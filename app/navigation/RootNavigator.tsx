@@ -21,6 +21,7 @@ import { SelfieScreen } from '../create/selfie/SelfieScreen';
 import { CatalogueScreen } from '../discover/CatalogueScreen';
 import { CreatorListScreen } from '../discover/CreatorListScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
+import { GamePreviewScreen } from '../games/GamePreviewScreen';
 import { GameScreen } from '../games/GameScreen';
 import { CreateGroupScreen } from '../groups/CreateGroupScreen';
 import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
@@ -40,6 +41,8 @@ import { QuizEditorScreen } from '../quizzes/QuizEditorScreen';
 import { QuizScreen } from '../quizzes/QuizScreen';
 import { BlockedScreen } from '../settings/BlockedScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { GameEditorScreen } from '../staffContent/GameEditorScreen';
+import { VideoReviewScreen } from '../videos/VideoReviewScreen';
 import { VideoScreen } from '../videos/VideoScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -112,6 +115,10 @@ const SCREENS = {
     <>
       <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
       <Stack.Screen name="QuizEditor" component={QuizEditorScreen} />
+      <Stack.Screen name="Quiz" component={QuizScreen} />
+      <Stack.Screen name="GameEditor" component={GameEditorScreen} />
+      <Stack.Screen name="GamePreview" component={GamePreviewScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="VideoReview" component={VideoReviewScreen} />
       <Stack.Screen name="ChallengeJudging" component={ChallengeJudgingScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </>

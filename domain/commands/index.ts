@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_COMMANDS } from '../accounts/commands';
+import { CATALOGUE_COMMANDS } from '../catalogue/commands';
 import { CHALLENGE_COMMANDS } from '../challenges/commands';
 import { COMMENT_COMMANDS } from '../comments/commands';
 import { FRIEND_COMMANDS } from '../friends/commands';
@@ -17,6 +18,7 @@ import { QUIZ_COMMANDS } from '../quizzes/commands';
 /** Every command's contract. The app and the server both validate against it. */
 export const COMMANDS = {
   ...ACCOUNT_COMMANDS,
+  ...CATALOGUE_COMMANDS,
   ...CHALLENGE_COMMANDS,
   ...COMMENT_COMMANDS,
   ...FRIEND_COMMANDS,

@@ -9,6 +9,8 @@ export const gameSchema = gameDefinitionSchema.extend({
   /** The engine's page, relative to the functions' origin. */
   bundleUrl: z.string().regex(/^serveContent\/\w+\.html$/),
   state: z.enum(['published', 'withdrawn']),
+  /** Set when a moderator saves the game, after which a catalogue import skips it. */
+  isStaffEdited: z.boolean().optional(),
 });
 
 export type Game = z.infer<typeof gameSchema>;

@@ -4,7 +4,29 @@ import { createTextSchema, pictureFieldSchema, tagListSchema, topicFieldSchema }
 import type { PictureId } from '../pictures';
 import { WORD_GRID_SIZE } from './engines';
 
-function createIntegerSchema(min: number, max: number): z.ZodNumber {
+export const GAME_LIMITS = {
+  titleLength: 30,
+  descriptionLength: 80,
+  maxScore: { min: 100, max: 10_000 },
+  durationSeconds: { puzzle: { min: 60, max: 600 }, arcade: { min: 20, max: 120 } },
+  wordCount: { min: 6, max: 20 },
+  pictureCount: {
+    pictureTiles: { min: 9, max: 16 },
+    memoryPairs: { min: 10, max: 16 },
+    bubblePop: { min: 3, max: 8 },
+    fallingCatch: { min: 3, max: 8 },
+    towerStack: { min: 3, max: 8 },
+  },
+} as const;
+
+const { durationSeconds, pictureCount, wordCount } = GAME_LIMITS;
+
+interface Range {
+  min: number;
+  max: number;
+}
+
+function createIntegerSchema({ min, max }: Range): z.ZodNumber {
   const message = `Use a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 }
@@ -13,7 +35,7 @@ function hasNoDuplicates(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-function createPictureListSchema(min: number, max: number): z.ZodType<PictureId[], PictureId[]> {
+function createPictureListSchema({ min, max }: Range): z.ZodType<PictureId[], PictureId[]> {
   const message = `Choose ${min} to ${max} pictures.`;
   return z
     .array(pictureFieldSchema, message)
@@ -31,13 +53,16 @@ const wordSchema = z
     `Each word needs 3 to ${WORD_GRID_SIZE} letters from A to Z, with no spaces.`,
   );
 
-const WORD_COUNT_MESSAGE = 'Write 6 to 20 words.';
+const WORD_COUNT_MESSAGE = `Write ${wordCount.min} to ${wordCount.max} words.`;
 
 export const gameDifficultySchema = z.enum(['easy', 'hard'], 'Choose easy or hard.');
 export const gameSceneSchema = z.enum(['ocean', 'meadow', 'sunset', 'space'], 'Choose a scene.');
 
-const puzzleFields = { durationSeconds: createIntegerSchema(60, 600), difficulty: gameDifficultySchema };
-const arcadeFields = { durationSeconds: createIntegerSchema(20, 120), scene: gameSceneSchema };
+const puzzleFields = {
+  durationSeconds: createIntegerSchema(durationSeconds.puzzle),
+  difficulty: gameDifficultySchema,
+};
+const arcadeFields = { durationSeconds: createIntegerSchema(durationSeconds.arcade), scene: gameSceneSchema };
 
 const gameSettingsSchema = z.discriminatedUnion(
   'engine',
@@ -45,32 +70,32 @@ const gameSettingsSchema = z.discriminatedUnion(
     z.object({
       engine: z.literal('pictureTiles'),
       ...puzzleFields,
-      pictureIds: createPictureListSchema(9, 16),
+      pictureIds: createPictureListSchema(pictureCount.pictureTiles),
     }),
     z.object({
       engine: z.literal('memoryPairs'),
       ...puzzleFields,
-      pictureIds: createPictureListSchema(10, 16),
+      pictureIds: createPictureListSchema(pictureCount.memoryPairs),
     }),
     z.object({
       engine: z.literal('wordSearch'),
       ...puzzleFields,
       words: z
         .array(wordSchema, WORD_COUNT_MESSAGE)
-        .min(6, WORD_COUNT_MESSAGE)
-        .max(20, WORD_COUNT_MESSAGE)
+        .min(wordCount.min, WORD_COUNT_MESSAGE)
+        .max(wordCount.max, WORD_COUNT_MESSAGE)
         .refine(hasNoDuplicates, 'Write each word only once.'),
     }),
     z.object({
       engine: z.literal('bubblePop'),
       ...arcadeFields,
-      pictureIds: createPictureListSchema(3, 8),
+      pictureIds: createPictureListSchema(pictureCount.bubblePop),
     }),
     z
       .object({
         engine: z.literal('fallingCatch'),
         ...arcadeFields,
-        pictureIds: createPictureListSchema(3, 8),
+        pictureIds: createPictureListSchema(pictureCount.fallingCatch),
         catcherPictureId: pictureFieldSchema,
         hazardPictureId: pictureFieldSchema,
       })
@@ -81,7 +106,7 @@ const gameSettingsSchema = z.discriminatedUnion(
     z.object({
       engine: z.literal('towerStack'),
       ...arcadeFields,
-      pictureIds: createPictureListSchema(3, 8),
+      pictureIds: createPictureListSchema(pictureCount.towerStack),
     }),
   ],
   'Choose a type of game.',
@@ -92,12 +117,12 @@ export const gameDefinitionSchema = z.object({
     .string('Write an id.')
     .max(60, 'Keep the id to 60 characters.')
     .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use lowercase letters, digits and hyphens, like bubble-pop.'),
-  title: createTextSchema(30),
-  description: createTextSchema(80),
+  title: createTextSchema(GAME_LIMITS.titleLength),
+  description: createTextSchema(GAME_LIMITS.descriptionLength),
   topicId: topicFieldSchema,
   tags: tagListSchema,
   pictureId: pictureFieldSchema,
-  maxScore: createIntegerSchema(100, 10_000).multipleOf(10, 'Use a multiple of 10.'),
+  maxScore: createIntegerSchema(GAME_LIMITS.maxScore).multipleOf(10, 'Use a multiple of 10.'),
   settings: gameSettingsSchema,
 });
 

@@ -13,9 +13,10 @@ export const videoSchema = z.object({
 
 export type Video = z.infer<typeof videoSchema>;
 
-/** Returns the address of a video's file or poster. */
-export function getVideoFileUrl(functionsUrl: string, fileName: string): string {
-  return `${functionsUrl}/serveContent/videos/${fileName}`;
+/** Returns the address of a video's file or poster. Only with `previewToken` is an unapproved one served. */
+export function getVideoFileUrl(functionsUrl: string, fileName: string, previewToken?: string): string {
+  const url = `${functionsUrl}/serveContent/videos/${fileName}`;
+  return previewToken ? `${url}?previewToken=${previewToken}` : url;
 }
 
 /** Formats seconds as a player shows them: 65 becomes `1:05`. */

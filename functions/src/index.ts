@@ -33,7 +33,7 @@ export const handleStaffCommand = createCallable('handleStaffCommand');
 
 export const handleConsentRequest = onRequest(OPTIONS, consentHandler);
 export const downloadExport = onRequest(LONG_RUN_OPTIONS, exportHandler);
-export const serveContent = onRequest(withErrorResponses(contentHandler));
+export const serveContent = onRequest(OPTIONS, withErrorResponses(contentHandler));
 export const serveMedia = onRequest(withErrorResponses(mediaHandlers.serveMedia));
 export const deleteMedia = onRequest(withErrorResponses(mediaHandlers.deleteMedia));
 export const uploadMedia = onRequest(

@@ -4,6 +4,9 @@ import type { AnonymousContext, CommandContext } from './context';
 import { banUser, unbanUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
+import { saveGame, setGameState } from '../catalogue/manageGames';
+import { getVideoPreviewToken, setVideoApproval } from '../catalogue/manageVideos';
+import { republishQuiz } from '../catalogue/republishQuiz';
 import { submitCreatorChallenge } from '../challenges/creatorChallenges';
 import { listUpcomingChallenges, scheduleChallenge, unscheduleChallenge } from '../challenges/dailyChallenge';
 import { enterChallenge } from '../challenges/enterChallenge';
@@ -69,6 +72,7 @@ export const HANDLERS: Handlers = {
   getLeaderboard,
   getUserRecord,
   inviteStaff,
+  getVideoPreviewToken,
   joinGroup,
   leaveGroup,
   listAuditEntries,
@@ -81,14 +85,18 @@ export const HANDLERS: Handlers = {
   removeContent,
   removeFriend,
   requestConfirmationCode,
+  republishQuiz,
   requestSignInCode,
   resendConsentRequest,
   revokeStaff,
+  saveGame,
   saveQuiz,
   scheduleChallenge,
   sendFriendRequest,
   setAvatar,
   setChildToggles,
+  setGameState,
+  setVideoApproval,
   shareQuizResult,
   signUp,
   submitCreatorChallenge,

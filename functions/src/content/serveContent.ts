@@ -3,7 +3,7 @@ import path from 'node:path';
 import { CommandError } from '@/domain/errors';
 
 import type { HttpRequest, HttpResponse } from '../core/http';
-import { isApprovedVideoFile } from '../videos/isApprovedVideoFile';
+import { canServeVideoFile } from '../videos/videoAccess';
 
 /** `scripts/buildFunctions.ts` writes this directory beside the bundle. */
 const CONTENT_DIRECTORY = path.join(__dirname, 'content');
@@ -21,7 +21,7 @@ const CONTENT_HEADERS = {
 export async function serveContent(request: HttpRequest, response: HttpResponse): Promise<void> {
   const isVideo = VIDEO_PATH_PATTERN.test(request.path);
   const isServed = isVideo
-    ? await isApprovedVideoFile(path.basename(request.path))
+    ? await canServeVideoFile(path.basename(request.path), request.query.previewToken, Date.now())
     : FILE_PATH_PATTERN.test(request.path);
   if (!isServed) throw new CommandError('notFound');
 
