@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../documents';
 import { avatarIdSchema } from './avatars';
 import { badgeIdSchema } from './badges';
+import { quietHoursSchema, quietWindowSchema } from './quietHours';
 
 export const togglesSchema = z.object({ chat: z.boolean(), posting: z.boolean(), filters: z.boolean() });
 
@@ -20,7 +21,23 @@ export const accountSchema = z.object({
   consent: z.object({ method: z.string(), noticeVersion: z.number(), grantedAt: timestampSchema }).nullable(),
   /** The state of the latest consent e-mail: `delayed` is retried, `bounced` needs another address. */
   consentEmailState: z.enum(['sending', 'sent', 'delayed', 'bounced']).nullable(),
+  /** When the e-mail that confirms the consent is due; null once it is sent. */
+  confirmationDueAt: timestampSchema.nullable().default(null),
+  /** A teenager's unanswered request for a parent. `parentId` stays null until the approval. */
+  parentInvitation: z.object({ parentId: z.string(), expiresAt: timestampSchema }).nullable().default(null),
   hasSelfieConsent: z.boolean(),
+  /** The latest signed form. `isEmailDue` is true until the parent is told the moderator's decision. */
+  selfieForm: z
+    .object({
+      state: z.enum(['pending', 'approved', 'rejected']),
+      updatedAt: timestampSchema,
+      isEmailDue: z.boolean(),
+    })
+    .nullable()
+    .default(null),
+  quietHours: quietHoursSchema.nullable().default(null),
+  /** The current or next occurrence of `quietHours`. A scheduled job advances it. */
+  quietWindow: quietWindowSchema.nullable().default(null),
   friendIds: z.array(z.string()),
   /** Users whom this user blocked, and users who blocked this user. */
   hiddenUserIds: z.array(z.string()),

@@ -4,6 +4,7 @@ import { CommandError } from '@/domain/errors';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { accounts } from './collections';
+import { renewParentSession } from '../parents/parentSessions';
 
 export interface AllowedCallers {
   roles: Role[];
@@ -14,6 +15,7 @@ export interface AllowedCallers {
 export async function authorizeCaller(
   token: DecodedIdToken | undefined,
   { roles, statuses }: AllowedCallers,
+  now = Date.now(),
 ): Promise<Account> {
   const account = token && (await accounts.find(token.uid));
   if (!account || account.sessionVersion !== token.sessionVersion) {
@@ -23,10 +25,11 @@ export async function authorizeCaller(
   if (!roles.includes(account.role) || !statuses.includes(account.status)) {
     throw new CommandError('forbidden', `Role ${account.role} with status ${account.status} is not allowed.`);
   }
+  if (account.role === 'parent') await renewParentSession(token, now);
   return account;
 }
 
-export function assertFeatureAllowed(account: Account, feature: Feature): void {
-  const denial = getFeatureDenial(account, feature);
+export function assertFeatureAllowed(account: Account, feature: Feature, now = Date.now()): void {
+  const denial = getFeatureDenial(account, feature, now);
   if (denial) throw new CommandError(denial, `Account ${account.id} may not use ${feature}.`);
 }

@@ -1,8 +1,8 @@
 import type { Account } from '@/domain/accounts/schema';
+import { NOTICE_SECTIONS } from '@/domain/legal/consentNotice';
 import { TOGGLE_LABELS } from '@/domain/parents/toggleLabels';
 import Handlebars from 'handlebars';
 
-import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from './notice';
 import { renderParentPage } from '../core/renderParentPage';
 
 const renderDecisionForm = Handlebars.compile(`
@@ -22,31 +22,48 @@ const renderDecisionForm = Handlebars.compile(`
   </section>
   <p class="notice centered">By approving, you confirm that you are this child’s parent or legal guardian.</p>
   <button name="decision" value="approve">Approve</button>
-  <button name="decision" value="decline" class="caution">Decline and erase</button>
+  <button name="decision" value="decline" class="caution">{{declineLabel}}</button>
 </form>`);
 
-export function renderDecisionPage({ username }: Account): string {
-  // Chat and selfies stay off unless the parent chooses them.
-  const toggles = TOGGLE_LABELS.map((toggle) => ({ ...toggle, isOn: toggle.name === 'posting' }));
+const renderRevokeForm = Handlebars.compile(`
+<section class="card">
+  <h2>What happens</h2>
+  <p class="notice">{{username}} is signed out everywhere. Their posts, comments, messages, friends and scores are erased, and so is your e-mail address unless another child of yours uses Doodlecove. This cannot be undone.</p>
+  <h2>Want a copy first, or only a pause?</h2>
+  <p class="notice">Choose “For grown-ups” in the app to export their data or switch features off.</p>
+</section>
+<form method="post">
+  <button name="decision" value="revoke" class="caution">Withdraw consent and erase</button>
+</form>`);
+
+export function renderDecisionPage({ username, toggles: currentToggles, parentInvitation }: Account): string {
+  // A new child's chat and selfies stay off unless the parent chooses them.
+  const toggles = TOGGLE_LABELS.map((toggle) => ({
+    ...toggle,
+    isOn: toggle.name === 'posting' || currentToggles[toggle.name],
+  }));
+  const declineLabel = parentInvitation ? 'Decline' : 'Decline and erase';
   return renderParentPage({
     pose: 'wave',
-    title: `May ${username} join?`,
+    title: parentInvitation ? `Link to ${username}?` : `May ${username} join?`,
     message:
       'That’s the made-up name your child picked. Doodlecove is a moderated place to draw, play and share.',
-    bodyHtml: renderDecisionForm({ username, sections: NOTICE_SECTIONS, toggles }),
+    bodyHtml: renderDecisionForm({ username, sections: NOTICE_SECTIONS, toggles, declineLabel }),
   });
 }
 
-export function renderApprovedPage({ username }: Account): string {
+export function renderApprovedPage({ username, parentInvitation }: Account): string {
+  const outcome = parentInvitation
+    ? 'From now on, their sign-in codes come to you.'
+    : 'Doodlecove opens on their device by itself.';
   return renderParentPage({
     pose: 'cheer',
-    title: `${username} is in!`,
-    message:
-      'Doodlecove opens on their device by itself. To change what they can do, choose “For grown-ups” in the app and sign in with this e-mail address.',
+    title: parentInvitation ? `You’re linked to ${username}` : `${username} is in!`,
+    message: `${outcome} To change what they can do, choose “For grown-ups” in the app and sign in with this e-mail address.`,
   });
 }
 
-export function renderDeclinedPage(): string {
+function renderErasedPage(): string {
   return renderParentPage({
     pose: 'sleep',
     title: 'The account is erased',
@@ -55,10 +72,37 @@ export function renderDeclinedPage(): string {
   });
 }
 
+export function renderDeclinedPage({ username, parentInvitation }: Account): string {
+  if (!parentInvitation) return renderErasedPage();
+  return renderParentPage({
+    pose: 'wave',
+    title: 'You’re not linked',
+    message: `We erased your e-mail address, unless another child of yours uses Doodlecove. ${username} keeps their account, without Group chat or selfie sharing.`,
+  });
+}
+
+export function renderRevokePage({ username }: Account): string {
+  return renderParentPage({
+    pose: 'think',
+    title: `Withdraw consent for ${username}?`,
+    message: 'If you’re happy for them to stay, just close this page.',
+    bodyHtml: renderRevokeForm({ username }),
+  });
+}
+
+export function renderRevokedPage(): string {
+  return renderParentPage({
+    pose: 'sleep',
+    title: 'Your consent is withdrawn',
+    message: 'The account is closed, and we are erasing it and everything in it now.',
+  });
+}
+
 export function renderInvalidLinkPage(): string {
   return renderParentPage({
     pose: 'think',
     title: 'This link no longer works',
-    message: `It was already answered, is incomplete, or is more than ${CONSENT_LINK_LIFETIME_DAYS} days old. If your child is still waiting, ask them to tap “Send it again” in the app.`,
+    message:
+      'It was already answered, is incomplete, or has expired. If your child is still waiting, ask them to send it again from the app. For anything else, choose “For grown-ups” there.',
   });
 }

@@ -1,18 +1,24 @@
 import type { Toggles } from '@/domain/accounts/schema';
+import { NOTICE_VERSION, UNANSWERED_ACCOUNT_LIFETIME_DAYS } from '@/domain/legal/consentNotice';
 import { toAlphanumericKey } from '@/domain/typedInput';
-import { subDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { deleteConsentLinks, findChildByToken, isPendingChild, type PendingChild } from './consentLinks';
-import { NOTICE_VERSION, UNANSWERED_ACCOUNT_LIFETIME_DAYS } from './notice';
+import {
+  deleteConsentLinks,
+  findChildByToken,
+  isPendingChild,
+  type PendingChild,
+  toPendingChild,
+} from './consentLinks';
 import { buildAccount, createProfile } from '../accounts/accountRecords';
 import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
-import { accounts, parents, usernames } from '../accounts/collections';
+import { accounts, parents, recoveryCodes, usernames } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { unlinkChildFromParent } from '../parents/parentRecords';
 
-/** Activates the child whom `token` names. Returns null when the link is not valid. */
+/** Activates the child whom `token` names, or links the teenager. Returns null when the link is not valid. */
 export async function approveConsent(
   token: string,
   toggles: Toggles,
@@ -26,12 +32,16 @@ export async function approveConsent(
       transaction.create(accounts.doc(child.parentId), buildAccount({ role: 'parent' }, now));
     }
     transaction.update(accounts.doc(child.id), {
-      status: 'active',
+      status: child.parentInvitation ? child.status : 'active',
+      parentId: child.parentId,
+      parentInvitation: null,
+      confirmationDueAt: addDays(now, 1),
       toggles,
       consent: { method: 'email', noticeVersion: NOTICE_VERSION, grantedAt: new Date(now) },
       consentEmailState: null,
     });
-    createProfile(transaction, child);
+    if (child.parentInvitation) transaction.delete(recoveryCodes.doc(child.id));
+    else createProfile(transaction, child);
     return child;
   });
   if (approvedChild)
@@ -39,26 +49,37 @@ export async function approveConsent(
   return approvedChild;
 }
 
-/** Erases the child that `findChild` returns, with the parent's address unless a sibling needs it. */
-async function erasePendingChild(
+/**
+ * Ends the request of the child that `findChild` returns, and erases the parent's address unless a
+ * sibling needs it. A new child's account is erased; a teenager's stays as it was.
+ */
+async function cancelConsentRequest(
   findChild: (transaction: Transaction) => Promise<PendingChild | null>,
 ): Promise<PendingChild | null> {
-  const erasedChild = await firestore.runTransaction(async (transaction) => {
+  const canceledChild = await firestore.runTransaction(async (transaction) => {
     const child = await findChild(transaction);
     if (!child) return null;
 
-    unlinkChildFromParent(transaction, child.id, await parents.get(child.parentId, transaction));
-    transaction.delete(accounts.doc(child.id));
-    transaction.delete(usernames.doc(toAlphanumericKey(child.username)));
+    const parent = await parents.find(child.parentId, transaction);
+    if (parent) unlinkChildFromParent(transaction, child.id, parent);
+    if (child.parentInvitation) {
+      transaction.update(accounts.doc(child.id), { parentInvitation: null, consentEmailState: null });
+    } else {
+      transaction.delete(accounts.doc(child.id));
+      transaction.delete(usernames.doc(toAlphanumericKey(child.username)));
+    }
     return child;
   });
-  if (erasedChild) await Promise.all([deleteAuthUser(erasedChild.id), deleteConsentLinks(erasedChild.id)]);
-  return erasedChild;
+  if (!canceledChild) return null;
+
+  if (!canceledChild.parentInvitation) await deleteAuthUser(canceledChild.id);
+  await deleteConsentLinks(canceledChild.id);
+  return canceledChild;
 }
 
-/** Erases the child whom `token` names. Returns null when the link is not valid. */
+/** Returns null when the link is not valid. */
 export function declineConsent(token: string, now: number): Promise<PendingChild | null> {
-  return erasePendingChild((transaction) => findChildByToken(token, now, transaction));
+  return cancelConsentRequest((transaction) => findChildByToken(token, now, transaction));
 }
 
 export function eraseUnansweredAccounts(now: number): Promise<void> {
@@ -66,9 +87,19 @@ export function eraseUnansweredAccounts(now: number): Promise<void> {
     .where('status', '==', 'pending_consent')
     .where('createdAt', '<=', subDays(now, UNANSWERED_ACCOUNT_LIFETIME_DAYS));
   return forEachDocument(unansweredAccounts, ({ id }) =>
-    erasePendingChild(async (transaction) => {
+    cancelConsentRequest(async (transaction) => {
       const account = await accounts.find(id, transaction);
       return isPendingChild(account) ? account : null;
+    }),
+  );
+}
+
+export function expireParentInvitations(now: number): Promise<void> {
+  return forEachDocument(accounts.ref.where('parentInvitation.expiresAt', '<=', new Date(now)), ({ id }) =>
+    cancelConsentRequest(async (transaction) => {
+      const account = await accounts.find(id, transaction);
+      const isExpired = account?.parentInvitation && account.parentInvitation.expiresAt <= now;
+      return isExpired ? toPendingChild(account) : null;
     }),
   );
 }

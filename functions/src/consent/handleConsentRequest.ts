@@ -1,14 +1,18 @@
 import { z } from 'zod';
 
-import { findChildByToken } from './consentLinks';
+import { resolveConsentLink } from './consentLinks';
 import {
   renderApprovedPage,
   renderDecisionPage,
   renderDeclinedPage,
   renderInvalidLinkPage,
+  renderRevokedPage,
+  renderRevokePage,
 } from './consentPages';
 import { approveConsent, declineConsent } from './decideConsent';
+import { renderSelfieFormPage } from './selfieFormPage';
 import type { HttpRequest, HttpResponse } from '../core/http';
+import { startAccountDeletion } from '../privacy/deleteChildAccount';
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-store',
@@ -20,23 +24,36 @@ const PAGE_HEADERS = {
 
 const checkboxSchema = z.literal('on').optional().transform(Boolean);
 const formSchema = z.object({
-  decision: z.enum(['approve', 'decline']),
+  decision: z.enum(['approve', 'decline', 'revoke']),
   chat: checkboxSchema,
   posting: checkboxSchema,
   filters: checkboxSchema,
 });
 
+const PAGE_RENDERERS = {
+  request: renderDecisionPage,
+  revoke: renderRevokePage,
+  selfieForm: renderSelfieFormPage,
+};
+
 /** Returns null when the link is not valid. Only a submitted form changes anything: mail scanners open links. */
 async function renderPage(request: HttpRequest, now: number): Promise<string | null> {
   const token = z.string().catch('').parse(request.query.token);
   const form = request.method === 'POST' ? formSchema.safeParse(request.body).data : undefined;
-  if (!form) {
-    const child = await findChildByToken(token, now);
-    return child && renderDecisionPage(child);
-  }
+  const link = await resolveConsentLink(token, now);
+  if (!link) return null;
+  if (!form) return PAGE_RENDERERS[link.purpose](link.child);
 
   const { decision, ...toggles } = form;
-  if (decision === 'decline') return (await declineConsent(token, now)) && renderDeclinedPage();
+  if (decision === 'revoke') {
+    if (link.purpose !== 'revoke') return null;
+    await startAccountDeletion(link.child.id, now);
+    return renderRevokedPage();
+  }
+  if (decision === 'decline') {
+    const child = await declineConsent(token, now);
+    return child && renderDeclinedPage(child);
+  }
   const child = await approveConsent(token, toggles, now);
   return child && renderApprovedPage(child);
 }

@@ -12,7 +12,7 @@ import { consumeRateLimit, consumeRateLimitInTransaction, type RateLimit } from 
 import { verifyEmailConnection } from '../email/sendEmail';
 import { findParentId, linkChildToParent, unlinkChildFromParent } from '../parents/parentRecords';
 
-const RESEND_LIMIT: RateLimit = {
+export const RESEND_LIMIT: RateLimit = {
   name: 'consentResend',
   maxCount: MAX_CONSENT_RESENDS_PER_DAY,
   windowMs: millisecondsInDay,

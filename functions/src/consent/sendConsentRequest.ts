@@ -1,9 +1,9 @@
 import { accountSchema } from '@/domain/accounts/schema';
 import { parseDocument } from '@/domain/documents';
+import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from '@/domain/legal/consentNotice';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { createConsentLink, isPendingChild } from './consentLinks';
-import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from './notice';
+import { createConsentLink, toPendingChild } from './consentLinks';
 import { accounts, parents } from '../accounts/collections';
 import { forEachDocument } from '../core/forEachDocument';
 import { sendEmail, verifyEmailConnection } from '../email/sendEmail';
@@ -20,15 +20,18 @@ const SIGN_UP_TIMEOUT_MS = millisecondsInMinute;
 
 /** E-mails the notice and a new link, records the delivery state, and returns whether it was sent. */
 export async function sendConsentRequest(childId: string, now: number): Promise<boolean> {
-  const child = await accounts.get(childId);
-  if (!isPendingChild(child)) return false;
+  const child = toPendingChild(await accounts.get(childId));
+  if (!child) return false;
 
   const [parent, url] = await Promise.all([parents.get(child.parentId), createConsentLink(child, now)]);
+  const request = child.parentInvitation
+    ? `Your teenager uses it as ${child.username}, and asks you to link to their account. That lets you see and manage it, and allow Group chat.`
+    : `Your child picked the name ${child.username} and needs your permission to start.`;
   const consentEmailState = await sendEmail(parent.email, {
-    subject: 'Your child would like to join Doodlecove',
-    paragraphs: [
-      `Doodlecove is a moderated app where children draw, play and share. Your child picked the name ${child.username} and needs your permission to start.`,
-    ],
+    subject: child.parentInvitation
+      ? 'Your child would like to link you on Doodlecove'
+      : 'Your child would like to join Doodlecove',
+    paragraphs: [`Doodlecove is a moderated app where children draw, play and share. ${request}`],
     button: { label: 'Review and decide', url },
     sections: NOTICE_SECTIONS,
     footnote: `The link works for ${CONSENT_LINK_LIFETIME_DAYS} days, and opening it changes nothing. If this is not your child, ignore this e-mail.`,

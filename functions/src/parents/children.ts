@@ -1,15 +1,26 @@
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
+import { childSummarySchema } from '@/domain/parents/commands';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { accounts } from '../accounts/collections';
+import { accounts, signInCodes } from '../accounts/collections';
 import { issueSignInCode } from '../accounts/signInCodes';
 import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+
+export function isConsentedChildOf(child: Account, parentId: string): boolean {
+  return child.parentId === parentId && child.consent !== null && child.status !== 'deleted';
+}
 
 /** Returns the consented child `childId` of `parent`. Another family's child looks like no child. */
-export async function getOwnChild(parent: Account, childId: string): Promise<Account> {
-  const child = await accounts.find(childId);
-  if (child?.parentId !== parent.id || child.consent === null) {
+export async function getOwnChild(
+  parent: Account,
+  childId: string,
+  transaction?: Transaction,
+): Promise<Account> {
+  const child = await accounts.find(childId, transaction);
+  if (!child || !isConsentedChildOf(child, parent.id)) {
     throw new CommandError('notFound', `Parent ${parent.id} has no consented child ${childId}.`);
   }
   return child;
@@ -18,9 +29,9 @@ export async function getOwnChild(parent: Account, childId: string): Promise<Acc
 export async function listChildren({ account }: CommandContext): Promise<CommandResponse<'listChildren'>> {
   const children = await accounts.list(accounts.ref.where('parentId', '==', account.id));
   return children
-    .filter(({ consent }) => consent !== null)
+    .filter((child) => isConsentedChildOf(child, account.id))
     .sort((a, b) => a.createdAt - b.createdAt)
-    .map(({ id, username, avatarId, status, toggles }) => ({ id, username, avatarId, status, toggles }));
+    .map((child) => childSummarySchema.parse(child));
 }
 
 export async function setChildToggles(
@@ -38,4 +49,17 @@ export async function createChildSignInCode(
 ): Promise<CommandResponse<'createChildSignInCode'>> {
   await getOwnChild(account, childId);
   return { code: await issueSignInCode(childId, now) };
+}
+
+/** Invalidates every session of the child, and any unused sign-in code. */
+export async function signOutChildEverywhere(
+  { account }: CommandContext,
+  { childId }: CommandRequest<'signOutChildEverywhere'>,
+): Promise<void> {
+  await getOwnChild(account, childId);
+  await firestore
+    .batch()
+    .update(accounts.doc(childId), { sessionVersion: FieldValue.increment(1) })
+    .delete(signInCodes.doc(childId))
+    .commit();
 }
