@@ -31,8 +31,14 @@ service cloud.firestore {
       return hasRole(['moderator']);
     }
 
+    // The server keeps `quietWindow` at the current or next occurrence of the child's quiet hours.
+    function isQuietTime() {
+      let window = getAccount().get('quietWindow', null);
+      return window != null && window.startsAt <= request.time && request.time < window.endsAt;
+    }
+
     function canPost() {
-      return isMember() && getAccount().status == 'active' && getAccount().toggles.posting;
+      return isMember() && getAccount().status == 'active' && getAccount().toggles.posting && !isQuietTime();
     }
 
     function isInGroup(groupId) {
@@ -238,7 +244,7 @@ service cloud.firestore {
 
       allow read: if canChatIn(resource.data.groupId)
         && (resource.data.state == 'published' || isCaller(resource.data.authorId));
-      allow create: if canChatIn(request.resource.data.groupId) && getAccount().status == 'active'
+      allow create: if canChatIn(request.resource.data.groupId) && getAccount().status == 'active' && !isQuietTime()
         && isUuid(messageId) && isValidMessage(request.resource.data) && isThrottled('messages', messageId);
     }
 

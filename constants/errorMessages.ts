@@ -36,6 +36,7 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   postingOff: { title: 'Posting is turned off by your grown-up', message: ASK_GROWN_UP },
   chatOff: { title: 'Chat is turned off by your grown-up', message: ASK_GROWN_UP },
   filtersOff: { title: 'Selfies are turned off by your grown-up', message: ASK_GROWN_UP },
+  quietHours: { title: 'It’s quiet time', message: 'You can share and chat again when it’s over.' },
   selfieFormMissing: {
     title: 'This selfie is just for you',
     message: 'To share selfies, your grown-up needs to sign a form first.',

@@ -18,6 +18,7 @@ export const errorCodeSchema = z.enum([
   'postingOff',
   'chatOff',
   'filtersOff',
+  'quietHours',
   'selfieFormMissing',
   // Sign-up and sign-in
   'birthDateInvalid',

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { getFeatureDenial } from '@/domain/accounts/permissions';
+import { isInQuietWindow } from '@/domain/accounts/quietHours';
 import type { Draft } from '@/domain/drafts/schema';
 import { getSharingFeature } from '@/domain/drafts/sharing';
 import { type ErrorCode, getErrorCode, isTransientError } from '@/domain/errors';
@@ -19,6 +20,7 @@ const MAX_FAILURE_COUNTS: Partial<Record<ErrorCode, number>> = {
   // The rules also refuse a post that follows another within the write interval.
   writeRefused: 2,
   sessionEnded: Infinity,
+  quietHours: Infinity,
 };
 
 function shouldRetry(code: ErrorCode, failureCount: number): boolean {
@@ -71,6 +73,8 @@ export function startPublishQueue({ dispatch, getState, subscribe }: AppStore): 
 
   async function sendNextDraft(): Promise<void> {
     if (isStopped || isSending || !getState().session.isOnline) return;
+    // The queue resumes when the server advances the window, because that changes the store.
+    if (isInQuietWindow(getState().session.account?.quietWindow ?? null, Date.now())) return;
     const draft = selectQueuedDrafts(getState()).find(({ postId }) => !retryTimers.has(postId));
     if (!draft) return;
 

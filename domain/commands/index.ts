@@ -7,6 +7,7 @@ import { COMMENT_COMMANDS } from '../comments/commands';
 import { FRIEND_COMMANDS } from '../friends/commands';
 import { GAME_COMMANDS } from '../games/commands';
 import { GROUP_COMMANDS } from '../groups/commands';
+import { LEGAL_COMMANDS } from '../legal/commands';
 import { MESSAGE_COMMANDS } from '../messages/commands';
 import { MODERATION_COMMANDS } from '../moderation/commands';
 import { PARENT_COMMANDS } from '../parents/commands';
@@ -24,6 +25,7 @@ export const COMMANDS = {
   ...FRIEND_COMMANDS,
   ...GAME_COMMANDS,
   ...GROUP_COMMANDS,
+  ...LEGAL_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...MODERATION_COMMANDS,
   ...PARENT_COMMANDS,

@@ -2,18 +2,29 @@ import { z } from 'zod';
 
 import { authorSchema } from '../accounts/schema';
 import { gifPlacementSchema } from '../artwork/schema';
+import { rejectReasonSchema } from './rejectReasons';
 import { timestampSchema } from '../documents';
 import { reportReasonSchema } from '../reports/schema';
 import { REVIEW_CATEGORIES } from '../screening/categories';
 
-export const QUEUE_IDS = ['urgent', 'pictures', 'reports', 'creatorContent'] as const;
+/** In the order of priority. */
+export const QUEUE_IDS = [
+  'urgent',
+  'pictures',
+  'text',
+  'groups',
+  'reports',
+  'appeals',
+  'creatorContent',
+  'consentForms',
+] as const;
 
-/** `moderationCases/{id}`. It carries a copy of the content, so the console reads nothing else. */
+/** `moderationCases/{id}`. It carries a copy of the content, which an author cannot change or delete. */
 export const moderationCaseSchema = z.object({
   id: z.string(),
   queue: z.enum(QUEUE_IDS),
   state: z.enum(['open', 'approved', 'rejected']),
-  targetType: z.enum(['post', 'comment', 'message', 'group', 'report', 'challenge', 'quiz']),
+  targetType: z.enum(['post', 'comment', 'message', 'group', 'report', 'challenge', 'quiz', 'consentForm']),
   targetId: z.string(),
   authorId: z.string(),
   author: authorSchema,
@@ -32,6 +43,15 @@ export const moderationCaseSchema = z.object({
   reviewCategory: z.enum(REVIEW_CATEGORIES).nullable(),
   /** One entry per report in the case. */
   reportReasons: z.array(reportReasonSchema).default([]),
+  /** The rejection that the author appeals. `moderatorId` is null for an automatic one. */
+  appeal: z
+    .object({ moderatorId: z.string().nullable(), reason: rejectReasonSchema })
+    .nullable()
+    .default(null),
+  /** The moderator who was handed the open case. The lease ends by itself at `leaseExpiresAt`. */
+  leaseHolderId: z.string().nullable().default(null),
+  leaseExpiresAt: timestampSchema.nullable().default(null),
+  decidedById: z.string().nullable().default(null),
   createdAt: timestampSchema,
 });
 

@@ -6,7 +6,9 @@ import { resumeEntrantNotifications } from './challenges/pickChallengeWinner';
 import { comments } from './comments/collections';
 import { screenComment } from './comments/screenComment';
 import { consentLinks } from './consent/consentLinks';
-import { eraseUnansweredAccounts } from './consent/decideConsent';
+import { eraseUnansweredAccounts, expireParentInvitations } from './consent/decideConsent';
+import { sendSelfieFormOutcomes } from './consent/selfieFormDecisions';
+import { sendConsentConfirmations } from './consent/sendConsentConfirmations';
 import { retryConsentRequests } from './consent/sendConsentRequest';
 import { deleteDocuments } from './core/forEachDocument';
 import { rateLimits } from './core/rateLimit';
@@ -14,6 +16,8 @@ import { purgeUnattachedUploads } from './media/mediaEndpoints';
 import { purgeExpiredMessages } from './messages/removeMessage';
 import { screenMissedMessages } from './messages/screenNewMessage';
 import { screenMissedDocuments } from './moderation/screening';
+import { parentSessions } from './parents/parentSessions';
+import { advanceQuietWindows } from './parents/quietHours';
 import { posts } from './posts/collections';
 import { screenPost } from './posts/screenPost';
 import { exportLinks } from './privacy/collections';
@@ -24,16 +28,18 @@ import { reports } from './reports/collections';
 import { mergeReport } from './reports/mergeReport';
 
 async function purgeExpiredDocuments(now: number): Promise<void> {
-  for (const { ref } of [consentLinks, exportLinks, rateLimits, signInCodes]) {
+  for (const { ref } of [consentLinks, exportLinks, parentSessions, rateLimits, signInCodes]) {
     await deleteDocuments(ref.where('expiresAt', '<=', new Date(now)));
   }
 }
 
 const JOBS: ((now: number) => Promise<void>)[] = [
   advanceChallenges,
+  advanceQuietWindows,
   deleteInactiveAccounts,
   eraseUnansweredAccounts,
   expireMutes,
+  expireParentInvitations,
   purgeExpiredDocuments,
   purgeExpiredMessages,
   purgeRejectedContent,
@@ -43,6 +49,8 @@ const JOBS: ((now: number) => Promise<void>)[] = [
   resumeEntrantNotifications,
   retryConsentRequests,
   screenMissedMessages,
+  sendConsentConfirmations,
+  sendSelfieFormOutcomes,
   (now) => screenMissedDocuments(comments.ref, screenComment, now),
   (now) => screenMissedDocuments(reports.ref, mergeReport, now),
   (now) => screenMissedDocuments(posts.ref, screenPost, now),

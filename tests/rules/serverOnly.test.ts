@@ -6,6 +6,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'challengeEntries',
   'challengePrompts',
   'consentLinks',
+  'parentSessions',
   'likeCounts',
   'media',
   'mediaRenditions',

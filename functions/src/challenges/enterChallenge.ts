@@ -27,7 +27,7 @@ export function enterChallenge(
     // Checked first, so that a retry after `closesAt` does not report a stored entry as refused.
     if (existingPost?.authorId === account.id && existingPost.challengeId === challengeId) return;
 
-    assertFeatureAllowed(account, 'posting');
+    assertFeatureAllowed(account, 'posting', now);
     if (challenge?.state !== 'open' || now >= challenge.closesAt) {
       throw new CommandError('challengeClosed', `Challenge ${challengeId} is not open.`);
     }

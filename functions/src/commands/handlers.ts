@@ -12,7 +12,10 @@ import { listUpcomingChallenges, scheduleChallenge, unscheduleChallenge } from '
 import { enterChallenge } from '../challenges/enterChallenge';
 import { pickChallengeWinner } from '../challenges/pickChallengeWinner';
 import { deleteComment } from '../comments/removeComment';
+import { getOperator } from '../consent/getOperator';
+import { inviteParent } from '../consent/inviteParent';
 import { resendConsentRequest } from '../consent/resendConsentRequest';
+import { emailSelfieForm, submitSelfieForm, withdrawSelfieConsent } from '../consent/selfieForms';
 import { blockUser, unblockUser } from '../friends/blockUser';
 import {
   acceptFriendRequest,
@@ -29,7 +32,16 @@ import { appealPost } from '../moderation/appealPost';
 import { claimCases, listQueueSummaries } from '../moderation/claimCases';
 import { decideCase } from '../moderation/decideCase';
 import { undoDecision } from '../moderation/undoDecision';
-import { createChildSignInCode, listChildren, setChildToggles } from '../parents/children';
+import { listChildActivity, removeChildFriend, removeChildPost } from '../parents/childActivity';
+import {
+  createChildSignInCode,
+  listChildren,
+  setChildToggles,
+  signOutChildEverywhere,
+} from '../parents/children';
+import { getChildWeek } from '../parents/getChildWeek';
+import { extendParentSession } from '../parents/parentSessions';
+import { setQuietHours } from '../parents/quietHours';
 import { deletePost } from '../posts/removePost';
 import { requestConfirmationCode } from '../privacy/confirmationCode';
 import { deleteChildAccount, isAccountDeleted } from '../privacy/deleteChildAccount';
@@ -64,24 +76,32 @@ export const HANDLERS: Handlers = {
   deleteComment,
   deleteMessage,
   deletePost,
+  emailSelfieForm,
   enterChallenge,
   exportChildData,
-  getLeaderboard,
-  isAccountDeleted,
+  extendParentSession,
   findUsers,
+  getChildWeek,
   getLeaderboard,
+  getLeaderboard,
+  getOperator,
   getUserRecord,
+  inviteParent,
   inviteStaff,
   getVideoPreviewToken,
+  isAccountDeleted,
   joinGroup,
   leaveGroup,
   listAuditEntries,
+  listChildActivity,
   listChildren,
   listQueueSummaries,
   listUpcomingChallenges,
   listUserContent,
   muteUser,
   pickChallengeWinner,
+  removeChildFriend,
+  removeChildPost,
   removeContent,
   removeFriend,
   requestConfirmationCode,
@@ -97,11 +117,14 @@ export const HANDLERS: Handlers = {
   setChildToggles,
   setGameState,
   setVideoApproval,
+  setQuietHours,
   shareQuizResult,
+  signOutChildEverywhere,
   signUp,
   submitCreatorChallenge,
   submitQuizAttempt,
   submitScore,
+  submitSelfieForm,
   unbanUser,
   unblockUser,
   undoDecision,
@@ -109,4 +132,5 @@ export const HANDLERS: Handlers = {
   unscheduleChallenge,
   verifySignInCode,
   withdrawQuiz,
+  withdrawSelfieConsent,
 };

@@ -21,7 +21,7 @@ export async function createGroup(
   { account, now }: CommandContext,
   { groupId, ...content }: CommandRequest<'createGroup'>,
 ): Promise<void> {
-  assertFeatureAllowed(account, 'posting');
+  assertFeatureAllowed(account, 'posting', now);
   const screening = screenGroupText(content);
   if (screening.verdict === 'block') {
     throw new CommandError('textBlocked', `The Group's text is blocked as ${screening.category}.`);

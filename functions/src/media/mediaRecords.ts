@@ -11,7 +11,7 @@ export const media = defineCollection(
   'media',
   z.object({
     ownerId: z.string(),
-    kind: z.enum(['art', 'selfie']),
+    kind: z.enum(['art', 'selfie', 'consentForm']),
     gifs: z.array(gifPlacementSchema),
     hasPhoto: z.boolean(),
     hasQrCode: z.boolean(),

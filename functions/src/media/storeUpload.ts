@@ -39,7 +39,7 @@ export async function storeUpload({ account, now }: CommandContext, upload: Medi
   const { postId, kind, artwork } = upload;
   if ((await media.find(postId))?.ownerId === account.id) return getMediaUrl(postId);
 
-  assertFeatureAllowed(account, kind === 'selfie' ? 'sharingSelfies' : 'posting');
+  assertFeatureAllowed(account, kind === 'selfie' ? 'sharingSelfies' : 'posting', now);
   await consumeRateLimit(UPLOAD_LIMIT, account.id, now);
   const images = await renderArtwork(artwork, await getCheckedPhoto(upload));
   const record = {

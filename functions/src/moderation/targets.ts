@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { applyChallengeDecision } from '../challenges/creatorChallenges';
 import { applyCommentDecision } from '../comments/publishComment';
+import { applySelfieFormDecision } from '../consent/selfieFormDecisions';
 import { applyGroupDecision } from '../groups/moderateGroup';
 import { applyMessageDecision } from '../messages/moderateMessage';
 import { applyPostDecision } from '../posts/publishPost';
@@ -21,6 +22,7 @@ export type ModerationTarget = (
 export const MODERATION_TARGETS: Record<TargetType, ModerationTarget> = {
   challenge: applyChallengeDecision,
   comment: applyCommentDecision,
+  consentForm: applySelfieFormDecision,
   group: applyGroupDecision,
   message: applyMessageDecision,
   post: applyPostDecision,

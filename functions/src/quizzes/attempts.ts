@@ -58,7 +58,7 @@ export async function shareQuizResult(
   { account, now }: CommandContext,
   { attemptId }: CommandRequest<'shareQuizResult'>,
 ): Promise<CommandResponse<'shareQuizResult'>> {
-  assertFeatureAllowed(account, 'posting');
+  assertFeatureAllowed(account, 'posting', now);
   // A post that a client creates has a bare uuid as its id, so the two cannot collide.
   const postId = `quiz-${attemptId}`;
 
