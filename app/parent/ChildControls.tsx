@@ -1,15 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { CodeDisplay } from '@/components/CodeDisplay';
 import { showErrorToast } from '@/components/errors';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SettingsRow, SwitchRow } from '@/components/ui/SettingsRow';
-import { Sheet } from '@/components/ui/Sheet';
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
+import { formatQuietHours } from '@/domain/accounts/quietHours';
 import type { ChildSummary } from '@/domain/parents/commands';
 import { TOGGLE_LABELS } from '@/domain/parents/toggleLabels';
-import { useCreateChildSignInCodeMutation, useSetChildTogglesMutation } from '@/store/parentApi';
+import { useSetChildTogglesMutation } from '@/store/parentApi';
+
+import { QuietHoursSheet } from './QuietHoursSheet';
 
 const TOGGLE_ICONS = {
   chat: { icon: 'chatbubbles', tint: 'blue' },
@@ -19,8 +18,7 @@ const TOGGLE_ICONS = {
 
 export function ChildControls({ child }: { child: ChildSummary }): ReactNode {
   const [setToggles] = useSetChildTogglesMutation();
-  const [createCode, { data: signInCode, reset: hideCode }] = useCreateChildSignInCodeMutation();
-  const childId = child.id;
+  const [isEditingQuietHours, setIsEditingQuietHours] = useState(false);
 
   return (
     <>
@@ -33,31 +31,21 @@ export function ChildControls({ child }: { child: ChildSummary }): ReactNode {
             subtitle={description}
             isOn={child.toggles[name]}
             onChange={(isOn) =>
-              void setToggles({ childId, toggles: { [name]: isOn } })
+              void setToggles({ childId: child.id, toggles: { [name]: isOn } })
                 .unwrap()
                 .catch(showErrorToast)
             }
           />
         ))}
-      </Card>
-      <Card>
         <SettingsRow
-          icon="key"
-          tint="yellow"
-          title="Sign-in code"
-          subtitle="Sign your child in on another device"
-          onPress={() => void createCode({ childId }).unwrap().catch(showErrorToast)}
+          icon="moon"
+          tint="violet"
+          title="Quiet hours"
+          subtitle={child.quietHours ? formatQuietHours(child.quietHours) : 'Off'}
+          onPress={() => setIsEditingQuietHours(true)}
         />
       </Card>
-      {signInCode && (
-        <Sheet isVisible title="Sign-in code" onClose={hideCode}>
-          <CodeDisplay caption={child.username} code={signInCode.code} />
-          <AppText color="textSecondary">
-            On the other device, choose “I have an account”, then “I already have a code”. It works once, for{' '}
-            {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
-          </AppText>
-        </Sheet>
-      )}
+      {isEditingQuietHours && <QuietHoursSheet child={child} onClose={() => setIsEditingQuietHours(false)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/errors';
@@ -12,7 +12,12 @@ import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useListChildrenQuery } from '@/store/parentApi';
 
+import { AccessCard } from './AccessCard';
 import { ChildControls } from './ChildControls';
+import { ConsentCard } from './ConsentCard';
+import { DataControls } from './privacy/DataControls';
+import { SanctionBanner } from './SanctionBanner';
+import { WeekCard } from './WeekCard';
 
 export function FamilyScreen(): ReactNode {
   const { parentAuthenticator } = useServices();
@@ -55,7 +60,16 @@ export function FamilyScreen(): ReactNode {
           message="A child appears here once you approve their request."
         />
       )}
-      {child && <ChildControls key={child.id} child={child} />}
+      {child && (
+        <Fragment key={child.id}>
+          <SanctionBanner child={child} />
+          <WeekCard child={child} />
+          <ChildControls child={child} />
+          <AccessCard child={child} />
+          <ConsentCard child={child} />
+          <DataControls child={child} />
+        </Fragment>
+      )}
     </ScrollScreen>
   );
 }

@@ -14,6 +14,8 @@ import type { Account } from '@/domain/accounts/schema';
 import { useAppDispatch } from '@/store';
 import { signOut } from '@/store/sessionLifecycle';
 
+import { GrownUpCard } from './GrownUpCard';
+
 function getSignOutMessage({ role, parentId, username }: Account): string {
   if (role !== 'child') return 'To come back, you’ll need a code from your e-mail.';
   const code = parentId === null ? 'your recovery code' : 'a code from your grown-up';
@@ -69,6 +71,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <ScrollScreen background="surface" header={<StackHeader title="Settings" background="surface" />}>
       <AccessibilityCard />
+      <GrownUpCard />
       <Card>
         {isMember && (
           <SettingsRow
@@ -79,15 +82,13 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Blocked')}
           />
         )}
-        {account.consent !== null && (
-          <SettingsRow
-            icon="people"
-            tint="green"
-            title="For grown-ups"
-            subtitle="Your grown-up can turn chat, posting and selfies on or off"
-            onPress={() => navigation.navigate('SignIn', { kind: 'parent' })}
-          />
-        )}
+        <SettingsRow
+          icon="shield-checkmark"
+          tint="green"
+          title="Privacy and rules"
+          subtitle="How we keep Doodlecove safe"
+          onPress={() => navigation.navigate('Legal', { page: 'childNotice' })}
+        />
         <SettingsRow
           icon="log-out"
           tint="pink"

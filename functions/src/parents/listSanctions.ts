@@ -9,14 +9,19 @@ const MAX_SANCTION_COUNT = 100;
 /** The audit actions that a parent is shown. */
 const SANCTION_TITLES: Record<string, string> = {
   rejected: 'A moderator turned something down',
+  undoRejection: 'A moderator took a rejection back',
+  removeContent: 'A moderator removed something',
   mute: 'Given a break from sharing',
   unmute: 'Break from sharing lifted',
   ban: 'Account closed',
 };
 
+/** `detail` is free text, or a reject reason's id with an optional `: note`. */
 function formatDetail(detail: string): string {
-  const reason = rejectReasonSchema.safeParse(detail).data;
-  return reason ? REJECT_REASONS[reason].label : detail;
+  return detail.replace(/^\w+(?=:|$)/, (prefix) => {
+    const reason = rejectReasonSchema.safeParse(prefix).data;
+    return reason ? REJECT_REASONS[reason].label : prefix;
+  });
 }
 
 /** Returns the newest staff actions against `childId`, without the moderator's identity. */
@@ -30,8 +35,8 @@ export async function listSanctions(childId: string): Promise<ItemFields[]> {
   );
   return entries
     .filter(({ targetId }) => targetId !== getCaseId('consentForm', childId))
-    .map(({ action, detail, createdAt }, index) => ({
-      id: String(index),
+    .map(({ id, action, detail, createdAt }) => ({
+      id,
       title: SANCTION_TITLES[action] ?? action,
       text: formatDetail(detail),
       time: createdAt,
