@@ -51,8 +51,13 @@ export type RootStackParamList = {
   CreateGroup: undefined;
   Notifications: undefined;
   Settings: undefined;
+  QuietHours: undefined;
+  /** `page` opens first; the screen also has the other notice, the rules and the contact details. */
+  Legal: { page: 'childNotice' | 'parentNotice' };
 
   Family: undefined;
+  ChildActivity: { childId: string; username: string };
+  SelfieConsent: { childId: string };
   ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
   ChallengeJudging: { challengeId: string };
   /** Without `definition`, a new game of `kind`. */

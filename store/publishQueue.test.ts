@@ -112,6 +112,18 @@ test('a failure to record the sent post still makes one post', async () => {
   await expectOnePost();
 });
 
+test('a queued draft waits for the end of quiet hours', async () => {
+  await storeQueuedDraft();
+  const quietWindow = { startsAt: Date.now(), endsAt: Date.now() + 3_600_000 };
+  const { store } = await launchApp({ account: buildAccount({ quietWindow }) });
+  expect(upload).not.toHaveBeenCalled();
+
+  store.dispatch(accountReceived(buildAccount()));
+  await advanceTime();
+
+  await expectOnePost();
+});
+
 test('a double tap makes one post', async () => {
   const draft = await storeDraft(services.fileStore);
   const { store } = await launchApp();

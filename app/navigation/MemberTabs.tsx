@@ -13,6 +13,7 @@ import { HomeScreen } from '../feed/HomeScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
 import { MeScreen } from '../profile/MeScreen';
+import { useQuietHoursScreen } from '../quietHours/useQuietHoursScreen';
 import { useAttemptSync } from '../quizzes/useAttemptSync';
 
 const Tabs = createBottomTabNavigator<MemberTabParamList>();
@@ -29,6 +30,7 @@ export function MemberTabs(): ReactNode {
   const { role } = useAccount();
   usePublishQueue();
   useAttemptSync();
+  useQuietHoursScreen();
   usePushBanners();
   useRefreshOnModeration();
 

@@ -28,14 +28,19 @@ import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
 import { GroupScreen } from '../groups/GroupScreen';
 import { TagFeedScreen } from '../feed/TagFeedScreen';
 import { ReviewScreen } from '../moderation/ReviewScreen';
+import { LegalScreen } from '../legal/LegalScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
 import { SignInScreen } from '../onboarding/SignInScreen';
 import { SignUpScreen } from '../onboarding/SignUpScreen';
 import { WelcomeScreen } from '../onboarding/WelcomeScreen';
+import { ChildActivityScreen } from '../parent/activity/ChildActivityScreen';
 import { FamilyScreen } from '../parent/FamilyScreen';
+import { IdleTimeout } from '../parent/IdleTimeout';
+import { SelfieConsentScreen } from '../parent/SelfieConsentScreen';
 import { FriendsScreen } from '../profile/FriendsScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
+import { QuietHoursScreen } from '../quietHours/QuietHoursScreen';
 import { MyQuizzesScreen } from '../quizzes/MyQuizzesScreen';
 import { QuizEditorScreen } from '../quizzes/QuizEditorScreen';
 import { QuizScreen } from '../quizzes/QuizScreen';
@@ -102,6 +107,11 @@ const SCREENS = {
       <Stack.Screen name="MyQuizzes" component={MyQuizzesScreen} />
       <Stack.Screen name="Video" component={VideoScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen
+        name="QuietHours"
+        component={QuietHoursScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </>
@@ -109,6 +119,8 @@ const SCREENS = {
   parent: (
     <>
       <Stack.Screen name="Family" component={FamilyScreen} />
+      <Stack.Screen name="ChildActivity" component={ChildActivityScreen} />
+      <Stack.Screen name="SelfieConsent" component={SelfieConsentScreen} />
     </>
   ),
   moderator: (
@@ -135,6 +147,12 @@ function getSessionKind({ account, isParentSignedIn }: SessionState): keyof type
 export function RootNavigator(): ReactNode {
   const account = useAppSelector(({ session }) => session.account);
   const sessionKind = useAppSelector(({ session }) => getSessionKind(session));
+  const navigator = (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {SCREENS[sessionKind]}
+      <Stack.Screen name="Legal" component={LegalScreen} />
+    </Stack.Navigator>
+  );
   return (
     <AccountContext value={account}>
       {/* The key discards every screen, and its state, when the user changes. */}
@@ -143,7 +161,7 @@ export function RootNavigator(): ReactNode {
         theme={NAVIGATION_THEME}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[sessionKind]}</Stack.Navigator>
+        {sessionKind === 'parent' ? <IdleTimeout>{navigator}</IdleTimeout> : navigator}
       </NavigationContainer>
     </AccountContext>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { ErrorNote } from '@/components/errors';
@@ -27,6 +28,7 @@ interface LoginStepProps {
 }
 
 export function LoginStep({ login, onChange, onContinue }: LoginStepProps): ReactNode {
+  const navigation = useNavigation();
   const [requestCode, { isLoading, error }] = useRequestSignInCodeMutation();
   const [isNameMissing, setIsNameMissing] = useState(false);
   // Staff use the member's sign-in, so they cannot sign in beside a child.
@@ -102,6 +104,11 @@ export function LoginStep({ login, onChange, onContinue }: LoginStepProps): Reac
         onSubmit={() => void sendCode()}
       />
       {!isEmailError(error) && <ErrorNote error={error} />}
+      <TextButton
+        label="Privacy and rules"
+        icon="shield-checkmark"
+        onPress={() => navigation.navigate('Legal', { page: 'parentNotice' })}
+      />
     </FormPage>
   );
 }
