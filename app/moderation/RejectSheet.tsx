@@ -5,7 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { RaisedTile } from '@/components/ui/RaisedTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/theme';
-import { REJECT_REASON_IDS, REJECT_REASONS, type RejectReason } from '@/domain/moderation/rejectReasons';
+import {
+  CONTENT_REJECT_REASON_IDS,
+  REJECT_REASONS,
+  type RejectReason,
+} from '@/domain/moderation/rejectReasons';
 
 interface RejectSheetProps {
   onReject: (reason: RejectReason) => void;
@@ -20,7 +24,7 @@ export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode 
   };
   return (
     <Sheet isVisible title="Why is it rejected?" onClose={onClose}>
-      {REJECT_REASON_IDS.map((reason) => (
+      {CONTENT_REJECT_REASON_IDS.map((reason) => (
         <RaisedTile
           key={reason}
           label={REJECT_REASONS[reason].label}

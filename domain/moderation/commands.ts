@@ -1,16 +1,31 @@
 import { z } from 'zod';
 
+import { claimedCaseSchema, queueSummarySchema } from './cases';
+import { rejectReasonSchema } from './rejectReasons';
+import { QUEUE_IDS } from './schema';
+import { USER_COMMANDS } from './userCommands';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
-import { rejectReasonSchema } from './rejectReasons';
+
+export const MAX_NOTE_LENGTH = 200;
 
 const decisionSchema = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.literal('approved') }),
-  z.object({ outcome: z.literal('rejected'), reason: rejectReasonSchema }),
+  z.object({
+    outcome: z.literal('rejected'),
+    reason: rejectReasonSchema,
+    /** The moderator's own words to the author. */
+    note: z.string().trim().max(MAX_NOTE_LENGTH).optional(),
+  }),
 ]);
 
 export type Decision = z.infer<typeof decisionSchema>;
 
 export const MODERATION_COMMANDS = {
+  ...USER_COMMANDS,
+  listQueueSummaries: defineCommand('moderator', z.null(), z.array(queueSummarySchema)),
+  claimCases: defineCommand('moderator', z.object({ queue: z.enum(QUEUE_IDS) }), z.array(claimedCaseSchema)),
   decideCase: defineCommand('moderator', z.object({ caseId: idSchema, decision: decisionSchema }), z.null()),
+  undoDecision: defineCommand('moderator', z.object({ caseId: idSchema }), z.null()),
+  appealPost: defineCommand('member', z.object({ postId: idSchema }), z.null()),
 };

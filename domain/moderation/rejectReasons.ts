@@ -15,10 +15,21 @@ export const REJECT_REASONS = {
     label: 'Spam or copied',
     explanation: 'It looks copied or repeated. We’d love to see your own idea!',
   },
+  formUnreadable: {
+    label: 'Can’t be read',
+    explanation: 'The photo is too blurry, dark or cropped to read.',
+  },
+  formIncomplete: { label: 'Not signed or dated', explanation: 'The form needs a signature and a date.' },
 } as const;
 
 export type RejectReason = keyof typeof REJECT_REASONS;
 
-export const REJECT_REASON_IDS = Object.keys(REJECT_REASONS) as RejectReason[];
+const REJECT_REASON_IDS = Object.keys(REJECT_REASONS) as RejectReason[];
+
+export const FORM_REJECT_REASON_IDS: RejectReason[] = ['formUnreadable', 'formIncomplete'];
+
+export const CONTENT_REJECT_REASON_IDS = REJECT_REASON_IDS.filter(
+  (id) => !FORM_REJECT_REASON_IDS.includes(id),
+);
 
 export const rejectReasonSchema = z.enum(REJECT_REASON_IDS);

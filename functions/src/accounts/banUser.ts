@@ -1,47 +1,69 @@
-import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
-import { accounts, parents } from './collections';
+import { createProfile } from './accountRecords';
+import { syncAuthUser } from './authUsers';
+import { accounts } from './collections';
 import { removeUserContent } from './removeUserContent';
 import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
-import { sendEmail } from '../email/sendEmail';
-import { writeAuditEntry } from '../moderation/auditLog';
-
-async function emailParentAboutBan({ parentId, username }: Account, reason: string): Promise<void> {
-  if (parentId === null) return;
-  await sendEmail((await parents.get(parentId)).email, {
-    subject: `${username}’s Doodlecove account is closed`,
-    paragraphs: [
-      `A moderator closed the account ${username} and removed what it had shared.`,
-      `The reason: ${reason}`,
-    ],
-    footnote: 'If you think this is a mistake, contact us at the address below.',
-  });
-}
+import { changeMemberStatus } from '../staff/changeMemberStatus';
+import { emailAccountContact } from '../staff/emailAccountContact';
 
 export async function banUser(
-  { account: moderator, now }: CommandContext,
+  context: CommandContext,
   { userId, reason }: CommandRequest<'banUser'>,
 ): Promise<void> {
-  const newlyBannedAccount = await firestore.runTransaction(async (transaction) => {
-    const account = await accounts.get(userId, transaction);
-    if (account.role !== 'child' && account.role !== 'creator') {
-      throw new CommandError('forbidden', `An account with role ${account.role} cannot be banned.`);
-    }
-    if (account.status === 'banned' || account.status === 'deleted') return null;
-
-    transaction.update(accounts.doc(userId), { status: 'banned', isContentRemovalPending: true });
-    writeAuditEntry(
-      transaction,
-      { actorId: moderator.id, action: 'ban', subjectId: userId, targetId: userId, detail: reason },
-      now,
-    );
-    return account;
+  const account = await changeMemberStatus(context, {
+    userId,
+    action: 'ban',
+    detail: reason,
+    fromStatuses: ['pending_consent', 'active', 'muted'],
+    writeChange: (transaction) =>
+      transaction.update(accounts.doc(userId), {
+        status: 'banned',
+        mutedUntil: null,
+        isContentRemovalPending: true,
+      }),
   });
-  if (!newlyBannedAccount) return;
+  if (!account) return;
 
-  await emailParentAboutBan(newlyBannedAccount, reason);
+  await emailAccountContact(account, {
+    subject: `${account.username}’s Doodlecove account is closed`,
+    paragraphs: [
+      `A moderator closed the account ${account.username} and removed what it had shared.`,
+      `The reason: ${reason}`,
+    ],
+  });
   await removeUserContent(userId);
+}
+
+/** Reopens the account with an empty profile. A child without a parent's consent waits for it again. */
+export async function unbanUser(
+  context: CommandContext,
+  { userId, reason }: CommandRequest<'unbanUser'>,
+): Promise<void> {
+  const account = await changeMemberStatus(context, {
+    userId,
+    action: 'unban',
+    detail: reason,
+    fromStatuses: ['banned'],
+    writeChange: (transaction, bannedAccount) => {
+      if (bannedAccount.isContentRemovalPending) {
+        throw new CommandError('writeRefused', `The content of account ${userId} is still being removed.`);
+      }
+      const needsConsent = bannedAccount.parentId !== null && bannedAccount.consent === null;
+      transaction.update(accounts.doc(userId), { status: needsConsent ? 'pending_consent' : 'active' });
+      if (!needsConsent) createProfile(transaction, bannedAccount);
+    },
+  });
+  await syncAuthUser(userId);
+  if (!account) return;
+
+  await emailAccountContact(account, {
+    subject: `${account.username}’s Doodlecove account is open again`,
+    paragraphs: [
+      `A moderator reopened the account ${account.username}, which can sign in again. What it had shared stays removed.`,
+      `The reason: ${reason}`,
+    ],
+  });
 }

@@ -14,6 +14,7 @@ interface NewCase extends Pick<ModerationCase, 'targetType' | 'targetId' | 'titl
   queue?: ModerationCase['queue'];
   tags?: string[];
   image?: ModerationCase['image'];
+  appeal?: ModerationCase['appeal'];
 }
 
 export function getCaseId(targetType: TargetType, targetId: string): string {

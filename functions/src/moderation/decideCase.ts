@@ -1,25 +1,47 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
+import { screenText } from '@/domain/screening/screenText';
 
 import { writeAuditEntry } from './auditLog';
 import { moderationCases } from './cases';
+import { isRecused, NO_LEASE } from './leases';
 import { MODERATION_TARGETS } from './targets';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
+import { writeNotification } from '../notifications/writeNotification';
 
 /** Decides a case once. Repeating the same outcome changes nothing; the opposite one is refused. */
-export function decideCase(
+export async function decideCase(
   { account, now }: CommandContext,
   { caseId, decision }: CommandRequest<'decideCase'>,
 ): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const { state, targetType, targetId, authorId } = await moderationCases.get(caseId, transaction);
+  const { reason = '', note = '' } = decision.outcome === 'rejected' ? decision : {};
+  if (screenText(note).verdict === 'block')
+    throw new CommandError('textBlocked', 'decision.note is blocked.');
+
+  await firestore.runTransaction(async (transaction) => {
+    const moderationCase = await moderationCases.get(caseId, transaction);
+    const { state, targetType, targetId, authorId } = moderationCase;
     if (state === decision.outcome) return;
     if (state !== 'open') throw new CommandError('alreadyDecided', `Case ${caseId} is already ${state}.`);
+    if (await isRecused(moderationCase, account.id)) {
+      throw new CommandError('forbidden', `Case ${caseId} appeals the caller's own decision.`);
+    }
 
     await MODERATION_TARGETS[targetType](transaction, targetId, decision, now);
-    transaction.update(moderationCases.doc(caseId), { state: decision.outcome });
-    const detail = decision.outcome === 'rejected' ? decision.reason : '';
+    transaction.update(moderationCases.doc(caseId), {
+      state: decision.outcome,
+      decidedById: account.id,
+      ...NO_LEASE,
+    });
+    if (note !== '') {
+      writeNotification(
+        transaction,
+        { userId: authorId, type: 'moderatorNote', refId: caseId, subject: note },
+        now,
+      );
+    }
+    const detail = note === '' ? reason : `${reason}: ${note}`;
     writeAuditEntry(
       transaction,
       { actorId: account.id, action: decision.outcome, subjectId: authorId, targetId: caseId, detail },
