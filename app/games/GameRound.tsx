@@ -25,18 +25,22 @@ const PAUSE_TITLES: Record<Pause['reason'], string> = {
 
 interface GameRoundProps {
   game: Game;
+  /** A preview has no score to lose, so leaving it needs no confirmation. */
+  isPreview?: boolean;
   onFinish: (score: number) => void;
 }
 
 /** One round. It pauses in the background, for help and before leaving, and resumes only on request. */
-export function GameRound({ game, onFinish }: GameRoundProps): ReactNode {
+export function GameRound({ game, isPreview = false, onFinish }: GameRoundProps): ReactNode {
   const navigation = useNavigation();
   const [pause, setPause] = useState<Pause | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { background } = GAME_COLORS[game.kind];
   const resumeGame = (): void => setPause(null);
 
-  usePreventRemove(!hasFailed, ({ data }) => setPause({ reason: 'leaving', action: data.action }));
+  usePreventRemove(!hasFailed && !isPreview, ({ data }) =>
+    setPause({ reason: 'leaving', action: data.action }),
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') setPause((current) => current ?? { reason: 'background' });

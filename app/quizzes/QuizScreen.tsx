@@ -9,6 +9,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { ScreenProps } from '@/constants/routes';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
 import { getErrorCode } from '@/domain/errors';
 import type { Quiz } from '@/domain/quizzes/quiz';
 import { useGetQuizQuery } from '@/store/quizzesApi';
@@ -20,6 +21,7 @@ import { QuizPreview } from './player/QuizPreview';
 export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
   const { quizId } = route.params;
   const navigation = useNavigation();
+  const isModerator = useAccount().role === 'moderator';
   const { currentData, error, refetch } = useGetQuizQuery(quizId);
   // The listed copy opens at once, and offline, unless the server says that the quiz is gone.
   const listedQuiz = useQuizzes().data?.find(({ id }) => id === quizId);
@@ -31,8 +33,8 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
   const quiz = getErrorCode(error) === 'notFound' ? undefined : openedQuiz;
   const closeScreen = (): void => navigation.goBack();
 
-  if (quiz?.state === 'published') return <QuizPlayer key={quiz.id} quiz={quiz} />;
-  // Only its author and moderators can read a quiz in another state.
+  if (quiz?.state === 'published' && !isModerator) return <QuizPlayer key={quiz.id} quiz={quiz} />;
+  // Only its author and moderators can read a quiz in another state, and a moderator saves no attempt.
   if (quiz) return <QuizPreview key={quiz.id} definition={quiz.definition} onClose={closeScreen} />;
   return (
     <ScrollScreen background="secondary" header={<QuizHeader onClose={closeScreen} />}>

@@ -29,14 +29,21 @@ const PLAY_BUTTONS = {
   ended: { label: 'Replay', icon: 'refresh' },
 } as const;
 
+interface VideoPlayerProps {
+  video: Video;
+  /** Lets a moderator play a video that is not approved. */
+  previewToken?: string;
+  onRetry: () => void;
+}
+
 /** The controls are the app's own, because the system's offer casting, sharing and text lookup. */
-export function VideoPlayer({ video, onRetry }: { video: Video; onRetry: () => void }): ReactNode {
+export function VideoPlayer({ video, previewToken, onRetry }: VideoPlayerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { functionsUrl } = useServices();
   const maxWidth = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const { player, phase, hasStarted, currentTime, togglePlayback, seekBy } = usePlayback(
-    getVideoFileUrl(functionsUrl, video.fileName),
+    getVideoFileUrl(functionsUrl, video.fileName, previewToken),
   );
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -73,7 +80,7 @@ export function VideoPlayer({ video, onRetry }: { video: Video; onRetry: () => v
         />
         {!hasStarted && (
           <Image
-            source={getVideoFileUrl(functionsUrl, video.posterFileName)}
+            source={getVideoFileUrl(functionsUrl, video.posterFileName, previewToken)}
             accessibilityLabel={video.title}
             style={StyleSheet.absoluteFill}
           />

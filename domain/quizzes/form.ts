@@ -4,8 +4,7 @@ import { listTextFields, type QuizText } from './quizText';
 import { QUIZ_LIMITS, type QuizDefinition, quizDefinitionSchema } from './schema';
 import { pictureIdSchema } from '../pictures';
 import { parseTags } from '../posts/tags';
-import { BLOCK_MESSAGES } from '../screening/messages';
-import { screenText } from '../screening/screenText';
+import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
 import { topicIdSchema } from '../topics';
 
 const pictureId = pictureIdSchema.nullable();
@@ -39,9 +38,6 @@ export type QuizForm = z.infer<typeof quizFormSchema>;
 export type OptionForm = z.infer<typeof optionFormSchema>;
 export type QuestionForm = z.infer<typeof questionFormSchema>;
 export type ResultForm = z.infer<typeof resultFormSchema>;
-
-/** Maps a field's dotted path, such as `questions.0.text`, to its message. */
-export type QuizFormErrors = Partial<Record<string, string>>;
 
 export function createOptionForm(): OptionForm {
   return { text: '', pictureId: null, correct: false, resultKey: null };
@@ -110,17 +106,10 @@ function selectFields({ tagText, questions, results, ...fields }: QuizForm): Qui
 /** Applies the quiz schema and text screening. `definition` is null when there is any error. */
 export function validateQuizForm(form: QuizForm): {
   definition: QuizDefinition | null;
-  errors: QuizFormErrors;
+  errors: FormErrors;
 } {
   const fields = selectFields(form);
-  const errors: QuizFormErrors = {};
-  for (const { path, text } of listTextFields(fields)) {
-    const screening = screenText(text);
-    if (screening.verdict !== 'block') continue;
-    const { title, hint } = BLOCK_MESSAGES[screening.category];
-    errors[path] ??= `${title}. ${hint}`;
-  }
-
+  const errors = getScreeningErrors(listTextFields(fields));
   const { data, error } = quizDefinitionSchema.safeParse(fields);
   for (const { path, message } of error?.issues ?? []) {
     // One field holds all the tags.

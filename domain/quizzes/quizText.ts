@@ -1,11 +1,6 @@
 import type { QuizDefinition } from './schema';
+import type { TextField } from '../catalogue/formErrors';
 import { getPictureLabel, type PictureId } from '../pictures';
-
-interface QuizTextField {
-  /** The field's dotted path in the definition, such as `questions.0.text`. */
-  path: string;
-  text: string;
-}
 
 /** The text of a finished quiz, or of one that is still being written. */
 export interface QuizText {
@@ -16,7 +11,7 @@ export interface QuizText {
 }
 
 /** Returns every text that a player can read. Tags are listed singly and as one text, as on a post. */
-export function listTextFields({ title, tags, questions, results = [] }: QuizText): QuizTextField[] {
+export function listTextFields({ title, tags, questions, results = [] }: QuizText): TextField[] {
   return [
     { path: 'title', text: title },
     ...[...tags, tags.join(' ')].map((text) => ({ path: 'tags', text })),

@@ -11,7 +11,8 @@ export const DEFAULT_CONTENT_DIRECTORY = 'content';
 
 /**
  * Validates the catalogue and writes it in one transaction, so an error imports nothing. An item that
- * exists gets the file's content but keeps its state, so a rerun does not undo a withdrawal.
+ * exists gets the file's content but keeps its state, so a rerun does not undo a withdrawal. An item
+ * that staff have edited is skipped.
  */
 export async function importCatalogue(contentDirectory: string, now: number): Promise<Catalogue> {
   const catalogue = loadCatalogue(contentDirectory);
@@ -26,9 +27,16 @@ export async function importCatalogue(contentDirectory: string, now: number): Pr
     // Snapshots are not parsed, so that an import can repair a document that no longer validates.
     const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
     const storedPaths = new Set(snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path));
+    // Saving a catalogue quiz makes the moderator its author.
+    const editedPaths = new Set(
+      snapshots
+        .filter((snapshot) => snapshot.get('authorId') || snapshot.get('isStaffEdited'))
+        .map(({ ref }) => ref.path),
+    );
 
     for (const { id, ...definition } of catalogue.quizzes) {
       const reference = quizzes.doc(id);
+      if (editedPaths.has(reference.path)) continue;
       const initialFields = {
         authorId: null,
         author: null,
@@ -41,6 +49,7 @@ export async function importCatalogue(contentDirectory: string, now: number): Pr
     }
     for (const { id, state, ...content } of catalogue.games.map(buildGame)) {
       const reference = games.doc(id);
+      if (editedPaths.has(reference.path)) continue;
       if (storedPaths.has(reference.path)) transaction.update(reference, content);
       else transaction.create(reference, { ...content, state });
     }

@@ -12,7 +12,8 @@ import { quizzes } from '@/functions/src/quizzes/collections';
 import { videos } from '@/functions/src/videos/collections';
 import { importCatalogue } from '@/scripts/catalogue/importCatalogue';
 
-import { FUNCTIONS_URL } from '../support/callServer';
+import { callCommand, FUNCTIONS_URL } from '../support/callServer';
+import { createModerator } from '../support/fixtures';
 
 function readLaunchFile(fileName) {
   return JSON.parse(readFileSync(`content/${fileName}`, 'utf8'));
@@ -90,6 +91,20 @@ describe('importCatalogue', () => {
     ]);
   });
 
+  test('a rerun keeps what a moderator edited', async () => {
+    await importCatalogue(directory, Date.now());
+    const moderator = await createModerator();
+    await callCommand(moderator.id, 'saveQuiz', {
+      quizId: id,
+      definition: { ...DOODLE_STYLE_QUIZ, title: 'Edited' },
+    });
+    await callCommand(moderator.id, 'saveGame', { ...(await games.get(id)), title: 'Edited' });
+
+    await importCatalogue(directory, Date.now());
+
+    expect(await findItems()).toMatchObject([{ definition: { title: 'Edited' } }, { title: 'Edited' }, {}]);
+  });
+
   test('one invalid file imports nothing', async () => {
     writeJson('challengePrompts.json', [{ prompt: 'Draw a cat', pictureId: 'missing' }]);
 
@@ -117,6 +132,18 @@ describe('serving videos', () => {
 
   test('an approved video is served by range', async () => {
     expect(await fetchRange('musical-penguin.mp4')).toEqual({ status: 206, text: 'ftyp' });
+  });
+
+  test('an unapproved video is served with a moderator’s preview token', async () => {
+    await videos.doc(VIDEO_ID).update({ approved: false });
+    const token = await callCommand((await createModerator()).id, 'getVideoPreviewToken', {
+      videoId: VIDEO_ID,
+    });
+
+    expect(await fetchRange(`musical-penguin.mp4?previewToken=${token}`)).toEqual({
+      status: 206,
+      text: 'ftyp',
+    });
   });
 
   test.each(['musical-penguin.mp4', 'musical-penguin.webp'])(

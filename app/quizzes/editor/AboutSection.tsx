@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextField } from '@/components/ui/TextField';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
-import { TOPIC_IDS, TOPICS } from '@/domain/topics';
 
-import { ChipField } from './ChipField';
-import { IllustratedField } from './IllustratedField';
+import { TopicCard } from '@/components/editor/TopicCard';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 import type { SectionProps } from './sections';
 
 const TYPE_SEGMENTS = [
@@ -50,27 +47,12 @@ export function AboutSection({ form, errors, updateForm }: SectionProps): ReactN
           onChangePicture={(pictureId) => updateForm((next) => (next.pictureId = pictureId))}
         />
       </Card>
-      <Card>
-        <ChipField label="Topic" error={errors.topicId}>
-          {TOPIC_IDS.map((id) => (
-            <Chip
-              key={id}
-              {...TOPICS[id]}
-              isSelected={id === form.topicId}
-              onPress={() => updateForm((next) => (next.topicId = id))}
-            />
-          ))}
-        </ChipField>
-        <TextField
-          label="Tags (optional)"
-          placeholder="#birds #night"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={form.tagText}
-          error={errors.tags}
-          onChangeText={(tagText) => updateForm((next) => (next.tagText = tagText))}
-        />
-      </Card>
+      <TopicCard
+        topicId={form.topicId}
+        tagText={form.tagText}
+        errors={errors}
+        onChange={(fields) => updateForm((next) => Object.assign(next, fields))}
+      />
     </>
   );
 }

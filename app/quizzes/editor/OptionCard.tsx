@@ -5,11 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
-import type { OptionForm, QuizForm, QuizFormErrors } from '@/domain/quizzes/form';
+import type { FormErrors } from '@/domain/catalogue/formErrors';
+import type { OptionForm, QuizForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
-import { ChipField } from './ChipField';
-import { IllustratedField } from './IllustratedField';
+import { ChipField } from '@/components/editor/ChipField';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 
 interface OptionCardProps {
   label: string;
@@ -17,7 +18,7 @@ interface OptionCardProps {
   form: QuizForm;
   /** The option's dotted path, which prefixes the keys of its errors. */
   path: string;
-  errors: QuizFormErrors;
+  errors: FormErrors;
   onChange: (fields: Partial<OptionForm>) => void;
   onMarkCorrect: () => void;
   /** Omitted while the question has the fewest options allowed. */

@@ -7,8 +7,8 @@ import { TextField } from '@/components/ui/TextField';
 import { createOptionForm, type QuestionForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
-import { FieldError } from './FieldError';
-import { IllustratedField } from './IllustratedField';
+import { FieldError } from '@/components/editor/FieldError';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 import { OptionCard } from './OptionCard';
 import type { SectionProps } from './sections';
 

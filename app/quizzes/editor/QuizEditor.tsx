@@ -1,18 +1,21 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
 import { ErrorNote } from '@/components/errors';
 import { FeatureNotice } from '@/components/FeatureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
-import { createQuestionForm, validateQuizForm } from '@/domain/quizzes/form';
+import { useStoredDraft } from '@/hooks/useStoredDraft';
+import { getQuizDraftStorage, type QuizDraft } from '@/services/quizzesDrafts';
+import { createEmptyQuizForm, createQuestionForm, toQuizForm, validateQuizForm } from '@/domain/quizzes/form';
 import type { Quiz } from '@/domain/quizzes/quiz';
 import type { QuizDefinition } from '@/domain/quizzes/schema';
 
@@ -21,19 +24,27 @@ import { QuestionSection } from './QuestionSection';
 import { ResultsSection } from './ResultsSection';
 import { hasSectionErrors, listSections, type SectionId, type SectionProps } from './sections';
 import { SectionTabs } from './SectionTabs';
-import { useQuizDraft } from './useQuizDraft';
 import { useQuizSubmission } from './useQuizSubmission';
 import { QuizPreview } from '../player/QuizPreview';
+
+function createDraft(quiz?: Quiz): QuizDraft {
+  return quiz
+    ? { quizId: quiz.id, form: toQuizForm(quiz.definition) }
+    : { quizId: createUuid(), form: createEmptyQuizForm() };
+}
 
 /** Edits `quiz`, or a new quiz. Errors appear once the author tries to preview or send it. */
 export function QuizEditor({ quiz }: { quiz?: Quiz }): ReactNode {
   const navigation = useNavigation();
-  const { draft, hasStorageFailed, updateForm, discardDraft } = useQuizDraft(quiz);
+  const { draft, hasStorageFailed, updateForm, discardDraft } = useStoredDraft(
+    getQuizDraftStorage(quiz?.id),
+    () => createDraft(quiz),
+  );
   const submission = useQuizSubmission(discardDraft);
   const [sectionId, setSectionId] = useState<SectionId>('about');
   const [isValidating, setIsValidating] = useState(false);
   const [preview, setPreview] = useState<QuizDefinition | null>(null);
-  const [removal, setRemoval] = useState<{ noun: string; remove: () => void } | null>(null);
+  const [removal, setRemoval] = useState<Removal | null>(null);
   const requestRemoval: SectionProps['requestRemoval'] = (noun, remove) => setRemoval({ noun, remove });
 
   usePreventRemove(
@@ -123,21 +134,7 @@ export function QuizEditor({ quiz }: { quiz?: Quiz }): ReactNode {
           Your work is kept on this device until you send it.
         </AppText>
       )}
-      {removal && (
-        <ConfirmSheet
-          isVisible
-          isDestructive
-          title={`Remove this ${removal.noun}?`}
-          message="What you wrote in it will be gone."
-          confirmLabel="Remove"
-          cancelLabel="Keep it"
-          onConfirm={() => {
-            setRemoval(null);
-            removal.remove();
-          }}
-          onCancel={() => setRemoval(null)}
-        />
-      )}
+      <DiscardSheet removal={removal} onClose={() => setRemoval(null)} />
     </ScrollScreen>
   );
 }

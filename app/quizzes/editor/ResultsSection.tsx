@@ -7,8 +7,8 @@ import { TextField } from '@/components/ui/TextField';
 import { createResultForm, type QuizForm, type ResultForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
-import { FieldError } from './FieldError';
-import { IllustratedField } from './IllustratedField';
+import { FieldError } from '@/components/editor/FieldError';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 import type { SectionProps } from './sections';
 
 /** The answers that pointed to the result point to none, so a later result cannot inherit them. */

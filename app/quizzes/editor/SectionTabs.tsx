@@ -1,9 +1,10 @@
+import type { FormErrors } from '@/domain/catalogue/formErrors';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/theme';
-import type { QuizForm, QuizFormErrors } from '@/domain/quizzes/form';
+import type { QuizForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
 import { hasSectionErrors, listSections, type SectionId } from './sections';
@@ -13,7 +14,7 @@ const SCROLL_MARGIN = 96;
 
 interface SectionTabsProps {
   form: QuizForm;
-  errors: QuizFormErrors;
+  errors: FormErrors;
   selectedId: SectionId;
   onSelect: (sectionId: SectionId) => void;
   onAddQuestion: () => void;

@@ -1,14 +1,15 @@
-import type { QuizForm, QuizFormErrors } from '@/domain/quizzes/form';
+import type { FormErrors } from '@/domain/catalogue/formErrors';
+import type { QuizForm } from '@/domain/quizzes/form';
 
-import type { UpdateForm } from './useQuizDraft';
+import type { UpdateForm } from '@/hooks/useStoredDraft';
 
 /** One page of the editor: the quiz's details, its results, or the question at an index. */
 export type SectionId = 'about' | 'results' | number;
 
 export interface SectionProps {
   form: QuizForm;
-  errors: QuizFormErrors;
-  updateForm: UpdateForm;
+  errors: FormErrors;
+  updateForm: UpdateForm<QuizForm>;
   /** Asks before running `remove`, which deletes typed text. */
   requestRemoval: (noun: string, remove: () => void) => void;
 }
@@ -27,6 +28,6 @@ function getSectionId(path: string): SectionId {
   return field === 'results' ? 'results' : 'about';
 }
 
-export function hasSectionErrors(errors: QuizFormErrors, sectionId: SectionId): boolean {
+export function hasSectionErrors(errors: FormErrors, sectionId: SectionId): boolean {
   return Object.keys(errors).some((path) => getSectionId(path) === sectionId);
 }

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { Gutter } from '@/components/ui/Gutter';
-import { MessageState } from '@/components/ui/MessageState';
-import { Picture } from '@/components/ui/Picture';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
-import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { Button } from '../ui/Button';
+import { Gutter } from '../ui/Gutter';
+import { MessageState } from '../ui/MessageState';
+import { Picture } from '../ui/Picture';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { searchStickers } from '@/domain/artwork/stickerSearch';
 import { getPictureLabel, type PictureId, STICKER_IDS } from '@/domain/pictures';
@@ -24,17 +25,26 @@ function suggestPictures(text: string): PictureId[] {
 interface PictureSheetProps {
   /** The text that the picture illustrates. */
   text: string;
+  title?: string;
+  /** Makes each picture a checkbox, for a choice of several. */
+  selectedIds?: PictureId[];
   onSelect: (pictureId: PictureId) => void;
   onClose: () => void;
 }
 
-export function PictureSheet({ text, onSelect, onClose }: PictureSheetProps): ReactNode {
+export function PictureSheet({
+  text,
+  title = 'Choose a picture',
+  selectedIds,
+  onSelect,
+  onClose,
+}: PictureSheetProps): ReactNode {
   const styles = useStyles();
   const height = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
   const [query, setQuery] = useState('');
 
   return (
-    <Sheet isVisible title="Choose a picture" isScrollable={false} onClose={onClose}>
+    <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
       <Gutter style={[styles.body, { height }]}>
         <TextField
           label="Search pictures"
@@ -47,6 +57,7 @@ export function PictureSheet({ text, onSelect, onClose }: PictureSheetProps): Re
         />
         <FlatList
           data={query.trim() === '' ? suggestPictures(text) : searchStickers(query)}
+          extraData={selectedIds}
           numColumns={COLUMN_COUNT}
           keyExtractor={(pictureId) => pictureId}
           keyboardShouldPersistTaps="handled"
@@ -54,8 +65,10 @@ export function PictureSheet({ text, onSelect, onClose }: PictureSheetProps): Re
             <View style={styles.cell}>
               <Touchable
                 label={getPictureLabel(pictureId)}
+                role={selectedIds ? 'checkbox' : 'button'}
+                aria-checked={selectedIds?.includes(pictureId)}
                 onPress={() => onSelect(pictureId)}
-                style={styles.tile}
+                style={[styles.tile, selectedIds?.includes(pictureId) && styles.selected]}
               >
                 <Picture pictureId={pictureId} size={42} />
               </Touchable>
@@ -65,6 +78,7 @@ export function PictureSheet({ text, onSelect, onClose }: PictureSheetProps): Re
             <MessageState pose="think" title="No pictures found" message="Try another word." />
           }
         />
+        {selectedIds && <Button label="Done" style={styles.done} onPress={onClose} />}
       </Gutter>
     </Sheet>
   );
@@ -80,4 +94,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  selected: { borderWidth: SIZES.border, borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  done: { marginVertical: SPACING.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '../ui/AppText';
 import { SPACING } from '@/constants/theme';
 
 import { FieldError } from './FieldError';

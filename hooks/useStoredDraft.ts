@@ -1,37 +1,31 @@
 import { createNextState } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 
 import { useAccount } from '@/context/AccountContext';
-import { createEmptyQuizForm, type QuizForm, toQuizForm } from '@/domain/quizzes/form';
-import type { Quiz } from '@/domain/quizzes/quiz';
-import { getQuizDraftStorage, type QuizDraft } from '@/services/quizzesDrafts';
+import type { StoredValue } from '@/services/deviceStorage';
 
 /** `edit` mutates a copy of the form. */
-export type UpdateForm = (edit: (form: QuizForm) => void) => void;
+export type UpdateForm<Form> = (edit: (form: Form) => void) => void;
 
-interface QuizDraftState {
+interface StoredDraft<Draft extends { form: object }> {
   /** Undefined while the device is read. */
-  draft: QuizDraft | undefined;
+  draft: Draft | undefined;
   /** Whether the latest change could not be written to the device. */
   hasStorageFailed: boolean;
-  updateForm: UpdateForm;
-  /** Removes the stored draft and returns to the saved quiz, or to an empty form. */
+  updateForm: UpdateForm<Draft['form']>;
+  /** Removes the stored draft and returns to the result of `createDraft`. */
   discardDraft: () => void;
 }
 
-function createDraft(quiz?: Quiz): QuizDraft {
-  return quiz
-    ? { quizId: quiz.id, form: toQuizForm(quiz.definition) }
-    : { quizId: createUuid(), form: createEmptyQuizForm() };
-}
-
-/** Holds the form of `quiz`, or of a new quiz, and writes every change to the device. */
-export function useQuizDraft(quiz?: Quiz): QuizDraftState {
+/** Holds an editor's form and writes every change to the device. The first render's storage is kept. */
+export function useStoredDraft<Draft extends { form: object }>(
+  initialStorage: StoredValue<Draft>,
+  createDraft: () => Draft,
+): StoredDraft<Draft> {
   const userId = useAccount().id;
-  const [storage] = useState(() => getQuizDraftStorage(quiz?.id));
-  const [initialDraft] = useState(() => createDraft(quiz));
-  const [draft, setDraft] = useState<QuizDraft>();
+  const [storage] = useState(initialStorage);
+  const [initialDraft] = useState(createDraft);
+  const [draft, setDraft] = useState<Draft>();
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
 
   useEffect(() => {
@@ -46,7 +40,7 @@ export function useQuizDraft(quiz?: Quiz): QuizDraftState {
     hasStorageFailed,
     updateForm: (edit) => {
       if (!draft) return;
-      const nextDraft = createNextState(draft, ({ form }) => void edit(form));
+      const nextDraft = { ...draft, form: createNextState(draft.form, (form) => void edit(form)) };
       setDraft(nextDraft);
       storage.write(userId, nextDraft).then(
         () => setHasStorageFailed(false),
@@ -54,7 +48,7 @@ export function useQuizDraft(quiz?: Quiz): QuizDraftState {
       );
     },
     discardDraft: () => {
-      setDraft(createDraft(quiz));
+      setDraft(createDraft());
       setHasStorageFailed(false);
       // A draft that stays behind only reopens with text that was already sent.
       storage.remove(userId).catch(() => {});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '../ui/AppText';
 
 /** The error of a control that is not a text field. */
 export function FieldError({ message }: { message?: string }): ReactNode {
