@@ -46,6 +46,7 @@ const TEXT_SOURCES: TextSource[] = [
     deriveFields: ({ name, topic }) => ({ searchPrefixes: buildSearchPrefixes({ name, topic }) }),
   },
   { collection: 'moderationCases', timeField: 'createdAt', textFields: ['text', 'tags'] },
+  { collection: 'notifications', timeField: 'createdAt', textFields: ['subject'] },
   { collection: 'auditLog', timeField: 'createdAt', textFields: ['detail'] },
 ];
 

@@ -15,6 +15,17 @@ import { unlinkChildFromParent } from '../parents/parentRecords';
 /** Longer than the timeout of any function that runs a deletion, so two runs never overlap. */
 const LEASE_MINUTES = 10;
 
+/** The fields by which other scheduled jobs would find the account while it is being erased. */
+const NO_SCHEDULED_WORK = {
+  confirmationDueAt: null,
+  consentEmailState: null,
+  isContentRemovalPending: false,
+  mutedUntil: null,
+  parentInvitation: null,
+  quietWindow: null,
+  selfieForm: null,
+};
+
 /** Returns whether the parent's account is deleted, as it is with the last consented child. Reads and then writes. */
 async function detachParent(transaction: Transaction, parentId: string, childId: string): Promise<boolean> {
   const parent = await parents.get(parentId, transaction);
@@ -37,16 +48,11 @@ export async function startAccountDeletion(childId: string, now: number): Promis
   const isStarted = await firestore.runTransaction(async (transaction) => {
     const child = await accounts.find(childId, transaction);
     if (!child || child.status === 'deleted') return false;
-    const { parentId } = child;
+    const parentId = child.parentId ?? child.parentInvitation?.parentId ?? null;
     const isParentDeleted = parentId !== null && (await detachParent(transaction, parentId, childId));
 
     // `sessionVersion` stays, so that the child's device can still read the status and clear its copy.
-    transaction.update(accounts.doc(childId), {
-      status: 'deleted',
-      parentId: null,
-      mutedUntil: null,
-      isContentRemovalPending: false,
-    });
+    transaction.update(accounts.doc(childId), { status: 'deleted', parentId: null, ...NO_SCHEDULED_WORK });
     transaction.create(accountDeletions.doc(childId), {
       deletedParentId: isParentDeleted ? parentId : null,
       leaseExpiresAt: addMinutes(now, LEASE_MINUTES),

@@ -17,6 +17,8 @@ import { forEachDocument } from '../core/forEachDocument';
 import { eraseMedia, media } from '../media/mediaRecords';
 import { auditLog } from '../moderation/auditLog';
 import { moderationCases } from '../moderation/cases';
+import { notifications } from '../notifications/writeNotification';
+import { parentSessions } from '../parents/parentSessions';
 import { countLike, likeCounts, likes } from '../posts/countLike';
 import { reports } from '../reports/collections';
 import { parseSubjectKey } from '../reports/reportCases';
@@ -44,6 +46,7 @@ async function erasePosts(childId: string): Promise<void> {
     await Promise.all([
       deleteWithCases('comment', comments.ref.where('postId', 'in', postIds)),
       deleteInBatches(likes.ref.where('postId', 'in', postIds)),
+      deleteInBatches(notifications.ref.where('refId', 'in', postIds)),
       updateInBatches(challenges.ref.where('winnerPostId', 'in', postIds), { winnerPostId: null }),
     ]);
     // After the likes, whose late trigger would otherwise count them again.
@@ -77,10 +80,11 @@ async function eraseReceivedReports(childId: string): Promise<void> {
     const { targetType, targetId } = parseSubjectKey(reportCase.get('targetId'));
     if (targetType !== 'user') await deleteInBatches(reports.ref.where('targetId', '==', targetId));
   });
-  await forEachDocument(reports.ref.where('targetId', '==', childId), (report) => {
-    // The reporter's throttle holds the report's id, which contains `childId`.
+  await forEachDocument(reports.ref.where('targetId', '==', childId), async (report) => {
+    // The reporter's notification and throttle hold the report's id, which contains `childId`.
+    await deleteInBatches(notifications.ref.where('refId', '==', report.id));
     const throttle = accounts.doc(report.get('reporterId')).collection('throttles').doc('reports');
-    return firestore.batch().delete(throttle).delete(report.ref).commit();
+    await firestore.batch().delete(throttle).delete(report.ref).commit();
   });
 }
 
@@ -95,7 +99,7 @@ async function removeFromAccounts(childId: string): Promise<void> {
 function anonymizeAuditEntries(childId: string): Promise<void> {
   return updateInBatches(auditLog.ref.where('subjectId', '==', childId), {
     subjectId: null,
-    targetId: '',
+    targetId: null,
     detail: '',
   });
 }
@@ -125,7 +129,10 @@ const ERASURE_STEPS: ((childId: string) => Promise<void>)[] = [
 export async function eraseAccount(childId: string, deletedParentId: string | null): Promise<void> {
   const { username } = await accounts.get(childId);
   for (const runStep of ERASURE_STEPS) await runStep(childId);
-  if (deletedParentId !== null) await deleteAuthUser(deletedParentId);
+  if (deletedParentId !== null) {
+    await deleteInBatches(parentSessions.ref.where('parentId', '==', deletedParentId));
+    await deleteAuthUser(deletedParentId);
+  }
 
   // Last and atomic: until here a resumed run can read the account, and no one can take the username.
   await firestore

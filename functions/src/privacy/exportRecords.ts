@@ -5,7 +5,13 @@ import { readPages } from './batches';
 import { queryUserData, type UserDataSource } from './userData';
 import { accounts, parents, users } from '../accounts/collections';
 
-const OMITTED_ACCOUNT_FIELDS = ['parentId', 'friendIds', 'hiddenUserIds', 'sessionVersion'];
+const OMITTED_ACCOUNT_FIELDS = [
+  'parentId',
+  'parentInvitation',
+  'friendIds',
+  'hiddenUserIds',
+  'sessionVersion',
+];
 
 export interface ExportedAccount {
   username: string;
@@ -17,7 +23,7 @@ export interface ExportedAccount {
 
 /** A `JSON.stringify` replacer that writes times in ISO 8601. */
 function replaceTimestamp(_key: string, value: unknown): unknown {
-  return value instanceof Timestamp ? value.toDate() : value;
+  return value instanceof Timestamp ? value.toDate().toISOString() : value;
 }
 
 export function formatJson(value: unknown): string {

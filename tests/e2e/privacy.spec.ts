@@ -1,0 +1,55 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, getVisibleText, pressButton, test } from '../support/browser';
+import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
+import { extractLink, waitForEmail } from '../support/mailbox';
+import { createSibling, readArchive } from '../support/privacyFixtures';
+import { enterConfirmationCode } from '../support/privacySteps';
+
+async function deleteSelectedChild(page, parentEmail) {
+  await pressButton(page, 'Delete child account');
+  await enterConfirmationCode(page, parentEmail);
+  await pressButton(page, 'Delete forever');
+  await pressButton(page, 'Done');
+}
+
+test('e2e parent: an export arrives as a link that downloads the child’s data', async ({ openApp }) => {
+  const child = await createChild();
+  const parentEmail = await getParentEmail(child);
+  await createTextPost(child, { caption: 'My paper boat' });
+  const page = await openApp({ id: child.parentId });
+
+  await pressButton(page, 'Export data');
+  await enterConfirmationCode(page, parentEmail);
+  await pressButton(page, 'Send download link');
+  await page.goto(extractLink(await waitForEmail(parentEmail, /data is ready/)));
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Download ZIP file'),
+  ]);
+
+  expect(readArchive(await readFile(await download.path()))['summary.html']).toContain('My paper boat');
+});
+
+test('e2e parent: deleting a child clears that child’s open device', async ({ openApp }) => {
+  const child = await createChild();
+  const [childPage, page] = await Promise.all([openApp(child), openApp({ id: child.parentId })]);
+  await childPage.getByRole('tab', { name: 'Me', exact: true }).waitFor();
+  await childPage.evaluate((id) => localStorage.setItem(`doodlecove/${id}/chatReadTimes/v1`, '{}'), child.id);
+
+  await deleteSelectedChild(page, await getParentEmail(child));
+
+  await expect.poll(() => childPage.evaluate(() => JSON.stringify(localStorage))).not.toContain(child.id);
+  await expect(childPage.getByRole('tab', { name: 'Me', exact: true })).toBeHidden();
+});
+
+test('e2e parent: deleting one of two children leaves the dashboard with the other', async ({ openApp }) => {
+  const child = await createChild();
+  const sibling = await createSibling(child);
+  const page = await openApp({ id: child.parentId });
+
+  await deleteSelectedChild(page, await getParentEmail(child));
+
+  await expect(getVisibleText(page, child.username)).toHaveCount(0);
+  await expect(getVisibleText(page, sibling.username).first()).toBeVisible();
+});

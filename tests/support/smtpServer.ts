@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+
+import { getConfig } from '@/functions/src/core/config';
+
+export function refuseConnection(socket) {
+  socket.end('421 Service not available\r\n');
+}
+
+export function refuseRecipient(socket) {
+  socket.write('220 Ready\r\n');
+  createInterface(socket).on('line', (line) =>
+    socket.write(line.startsWith('RCPT') ? '550 No such user\r\n' : '250 OK\r\n'),
+  );
+}
+
+/** Runs `action` with this process's e-mail going to a local server that `handleConnection` implements. */
+export async function runWithSmtpServer(handleConnection, action) {
+  const server = createServer(handleConnection).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const smtpUrl = jest.replaceProperty(getConfig(), 'SMTP_URL', `smtp://127.0.0.1:${server.address().port}`);
+  try {
+    return await action();
+  } finally {
+    smtpUrl.restore();
+    server.close();
+  }
+}
