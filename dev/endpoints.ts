@@ -6,6 +6,7 @@ export const PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  emulatorHub: 4400,
   smtp: 1025,
   mailPage: 1080,
   testLogins: 8090,

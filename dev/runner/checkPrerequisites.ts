@@ -13,7 +13,6 @@ const REQUIRED_COMMANDS = {
   firebase: 'The Firebase CLI is required, but `firebase` is not on PATH: npm install -g firebase-tools@14',
 };
 
-/** The Firebase CLI moves its hub and logging servers to free ports, so they are not checked. */
 async function isPortFree(port: number): Promise<boolean> {
   const server = createServer().listen(port);
   try {
