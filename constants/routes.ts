@@ -13,6 +13,8 @@ export type MemberTabParamList = {
 export type ModeratorTabParamList = {
   Review: undefined;
   Challenges: undefined;
+  Content: undefined;
+  Users: undefined;
 };
 
 /** Every screen of the root stack. `RootNavigator` mounts those that the session allows. */

@@ -27,7 +27,6 @@ import { CreateGroupScreen } from '../groups/CreateGroupScreen';
 import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
 import { GroupScreen } from '../groups/GroupScreen';
 import { TagFeedScreen } from '../feed/TagFeedScreen';
-import { ReviewScreen } from '../moderation/ReviewScreen';
 import { LegalScreen } from '../legal/LegalScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
@@ -47,6 +46,9 @@ import { QuizScreen } from '../quizzes/QuizScreen';
 import { BlockedScreen } from '../settings/BlockedScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { GameEditorScreen } from '../staffContent/GameEditorScreen';
+import { AuditLogScreen } from '../staffUsers/AuditLogScreen';
+import { InviteStaffScreen } from '../staffUsers/InviteStaffScreen';
+import { UserRecordScreen } from '../staffUsers/UserRecordScreen';
 import { VideoReviewScreen } from '../videos/VideoReviewScreen';
 import { VideoScreen } from '../videos/VideoScreen';
 
@@ -132,6 +134,9 @@ const SCREENS = {
       <Stack.Screen name="GamePreview" component={GamePreviewScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="VideoReview" component={VideoReviewScreen} />
       <Stack.Screen name="ChallengeJudging" component={ChallengeJudgingScreen} />
+      <Stack.Screen name="UserRecord" component={UserRecordScreen} />
+      <Stack.Screen name="InviteStaff" component={InviteStaffScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </>
   ),
