@@ -59,7 +59,7 @@ export function MediaImage({
   useEffect(() => () => setResult((last) => (last?.source ? last : undefined)), [isOnline]);
 
   return (
-    <View style={styles.frame}>
+    <View testID="media-frame" style={styles.frame}>
       {source && mediaUrl && (
         <>
           <Image

@@ -19,7 +19,7 @@ const usageSchema = z.object({
 });
 
 /** Returns each needed index as it is written in firestore.indexes.json. */
-export async function fetchNeededIndexes(): Promise<string[]> {
+async function fetchNeededIndexes(): Promise<string[]> {
   const { reports } = usageSchema.parse(await (await fetch(USAGE_URL)).json());
   return reports
     .map(({ index: { name, queryScope, fields } }) => ({

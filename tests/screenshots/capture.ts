@@ -15,6 +15,12 @@ export async function capture(page: Page, name: string, { isLoading = false } = 
       .waitFor({ state: 'hidden' });
   }
   await page.waitForTimeout(SETTLE_MS);
+  // A frame holds an image once the authorized request has answered, or a text when it has failed.
+  await page
+    .locator('[data-testid="media-frame"]:not(:has(img[src^="blob:"]))')
+    .filter({ visible: true, hasNotText: /\w/ })
+    .first()
+    .waitFor({ state: 'detached' });
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
