@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CatalogueEntry } from '@/components/catalogue/entries';
 import { ContentStatePill } from '@/components/catalogue/ContentStatePill';
+import type { CatalogueEntry } from '@/components/catalogue/entries';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';

@@ -6,13 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
 
 import type { ContentEntry } from './ContentRow';
 
 const STATE_CHANGES = {
-  withdraw: { label: 'Withdraw', icon: 'eye-off', tone: 'caution', toastTitle: 'Withdrawn from Discover' },
-  republish: { label: 'Publish again', icon: 'eye', tone: 'success', toastTitle: 'Back in Discover' },
+  withdraw: { label: 'Withdraw', icon: 'eye-off', tone: 'caution' },
+  republish: { label: 'Publish again', icon: 'eye', tone: 'success' },
 } as const;
 
 interface ContentSheetProps {
@@ -42,13 +41,9 @@ export function ContentSheet({
     onClose();
     action();
   };
-  const changeState = ({ type, sendRequest }: NonNullable<typeof stateChange>): void => {
-    const toast = { kind: 'success', title: STATE_CHANGES[type].toastTitle, message: entry.title } as const;
+  const changeState = (sendRequest: () => Promise<unknown>): void => {
     setRequest({ isLoading: true });
-    sendRequest().then(
-      () => closeAndRun(() => showToast(toast)),
-      (error: unknown) => setRequest({ error }),
-    );
+    sendRequest().then(onClose, (error: unknown) => setRequest({ error }));
   };
 
   return (
@@ -78,7 +73,7 @@ export function ContentSheet({
         <Button
           {...STATE_CHANGES[stateChange.type]}
           isLoading={request.isLoading}
-          onPress={() => changeState(stateChange)}
+          onPress={() => changeState(stateChange.sendRequest)}
         />
       )}
     </Sheet>

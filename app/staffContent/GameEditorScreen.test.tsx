@@ -33,7 +33,7 @@ test('blocked text is explained and never sent', async () => {
 test('publishing opens the section that has the error', async () => {
   await renderEditor();
   await userEvent.press(screen.getByRole('tab', { name: 'How it plays' }));
-  await pressButton(/^Remove crab$/i);
+  await pressButton('Remove crab');
   await userEvent.press(screen.getByRole('tab', { name: 'About' }));
 
   await pressButton('Publish');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
 import { SPACING } from '@/constants/theme';
 
 import { FieldError } from './FieldError';
+import { AppText } from '../ui/AppText';
 
 /** A labeled choice between chips. */
 export function ChipField({

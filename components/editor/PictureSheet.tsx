@@ -1,6 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { createStyles } from '@/context/ThemeContext';
+import { searchStickers } from '@/domain/artwork/stickerSearch';
+import { getPictureLabel, type PictureId, STICKER_IDS } from '@/domain/pictures';
+
 import { Button } from '../ui/Button';
 import { Gutter } from '../ui/Gutter';
 import { MessageState } from '../ui/MessageState';
@@ -8,10 +13,6 @@ import { Picture } from '../ui/Picture';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import { createStyles } from '@/context/ThemeContext';
-import { searchStickers } from '@/domain/artwork/stickerSearch';
-import { getPictureLabel, type PictureId, STICKER_IDS } from '@/domain/pictures';
 
 const COLUMN_COUNT = 5;
 const SHEET_HEIGHT_FRACTION = 0.6;

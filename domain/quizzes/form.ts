@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { listTextFields, type QuizText } from './quizText';
 import { QUIZ_LIMITS, type QuizDefinition, quizDefinitionSchema } from './schema';
+import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
 import { pictureIdSchema } from '../pictures';
 import { parseTags } from '../posts/tags';
-import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
 import { topicIdSchema } from '../topics';
 
 const pictureId = pictureIdSchema.nullable();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { IllustratedField } from '@/components/editor/IllustratedField';
+import { TopicCard } from '@/components/editor/TopicCard';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
-import { TopicCard } from '@/components/editor/TopicCard';
-import { IllustratedField } from '@/components/editor/IllustratedField';
 import type { SectionProps } from './sections';
 
 const TYPE_SEGMENTS = [

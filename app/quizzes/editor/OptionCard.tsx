@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipField } from '@/components/editor/ChipField';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,9 +10,6 @@ import { SPACING } from '@/constants/theme';
 import type { FormErrors } from '@/domain/catalogue/formErrors';
 import type { OptionForm, QuizForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
-
-import { ChipField } from '@/components/editor/ChipField';
-import { IllustratedField } from '@/components/editor/IllustratedField';
 
 interface OptionCardProps {
   label: string;

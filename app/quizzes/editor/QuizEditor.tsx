@@ -3,21 +3,21 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
 import { ErrorNote } from '@/components/errors';
 import { FeatureNotice } from '@/components/FeatureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
-import { useStoredDraft } from '@/hooks/useStoredDraft';
-import { getQuizDraftStorage, type QuizDraft } from '@/services/quizzesDrafts';
 import { createEmptyQuizForm, createQuestionForm, toQuizForm, validateQuizForm } from '@/domain/quizzes/form';
 import type { Quiz } from '@/domain/quizzes/quiz';
 import type { QuizDefinition } from '@/domain/quizzes/schema';
+import { useStoredDraft } from '@/hooks/useStoredDraft';
+import { getQuizDraftStorage, type QuizDraft } from '@/services/quizzesDrafts';
 
 import { AboutSection } from './AboutSection';
 import { QuestionSection } from './QuestionSection';

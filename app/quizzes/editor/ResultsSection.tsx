@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { FieldError } from '@/components/editor/FieldError';
+import { IllustratedField } from '@/components/editor/IllustratedField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextButton } from '@/components/ui/TextButton';
@@ -7,8 +9,6 @@ import { TextField } from '@/components/ui/TextField';
 import { createResultForm, type QuizForm, type ResultForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 
-import { FieldError } from '@/components/editor/FieldError';
-import { IllustratedField } from '@/components/editor/IllustratedField';
 import type { SectionProps } from './sections';
 
 /** The answers that pointed to the result point to none, so a later result cannot inherit them. */

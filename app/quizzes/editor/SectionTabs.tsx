@@ -1,9 +1,9 @@
-import type { FormErrors } from '@/domain/catalogue/formErrors';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/theme';
+import type { FormErrors } from '@/domain/catalogue/formErrors';
 import type { QuizForm } from '@/domain/quizzes/form';
 import { QUIZ_LIMITS } from '@/domain/quizzes/schema';
 

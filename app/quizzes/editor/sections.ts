@@ -1,6 +1,5 @@
 import type { FormErrors } from '@/domain/catalogue/formErrors';
 import type { QuizForm } from '@/domain/quizzes/form';
-
 import type { UpdateForm } from '@/hooks/useStoredDraft';
 
 /** One page of the editor: the quiz's details, its results, or the question at an index. */

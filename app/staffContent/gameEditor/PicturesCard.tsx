@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PictureCircle } from '@/components/ui/PictureCircle';
+import { Touchable } from '@/components/ui/Touchable';
 import { SIZES } from '@/constants/theme';
 import { GAME_LIMITS } from '@/domain/games/schema';
 import { getPictureLabel, type PictureId } from '@/domain/pictures';
-import { Touchable } from '@/components/ui/Touchable';
 
 import type { SectionProps } from './sections';
 
