@@ -1,77 +1,102 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AuthorRow } from '@/components/AuthorRow';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
 import { MediaImage } from '@/components/posts/MediaImage';
-import { PostCaption } from '@/components/posts/PostCaption';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
+import { Icon } from '@/components/ui/Icon';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import type { ModerationCase } from '@/domain/moderation/schema';
-import { REPORT_REASONS } from '@/domain/reports/schema';
-import type { ReviewCategory } from '@/domain/screening/categories';
+import { type ClaimedCase, getCaseKey } from '@/domain/moderation/cases';
+import { formatHistory } from '@/domain/moderation/history';
 
-const REVIEW_LABELS: Record<ReviewCategory, string> = {
-  atRisk: 'Child may be at risk',
-  unsafeContact: 'Possible unsafe contact',
-};
+import { CaseContent } from './CaseContent';
+import { listFindings } from './listFindings';
 
-function buildFinding(warning: string | false | null, cleanLabel: string): StatusPillProps {
-  return warning
-    ? { label: warning, icon: 'alert-circle', tint: 'pink' }
-    : { label: cleanLabel, icon: 'checkmark', tint: 'green' };
-}
+/** Longer than a double tap, whose second tap would otherwise approve the next case. */
+const MIN_VIEWING_MS = 400;
 
-function listFindings({ image, reviewCategory, reportReasons }: ModerationCase): StatusPillProps[] {
-  if (reportReasons.length > 0) {
-    return [...new Set(reportReasons)].map((reason) => ({
-      label: `${REPORT_REASONS[reason].label} × ${reportReasons.filter((other) => other === reason).length}`,
-      icon: 'flag',
-      tint: REPORT_REASONS[reason].isUrgent ? 'pink' : 'yellow',
-    }));
-  }
-  const textFinding = buildFinding(reviewCategory && REVIEW_LABELS[reviewCategory], 'Text clean');
-  if (!image) return [textFinding];
-  return [
-    buildFinding(image.hasPhoto && 'Has a photo', 'No photo'),
-    buildFinding(image.hasQrCode && 'Has a QR code', 'No QR code'),
-    textFinding,
-  ];
+function CaseDetails({ claimedCase }: { claimedCase: ClaimedCase }): ReactNode {
+  const navigation = useNavigation();
+  const { author, authorId, title, createdAt, history } = claimedCase;
+  const detail = `${title} · ${formatTimeAgo(createdAt)}\n${formatHistory(history)}`;
+  return (
+    <View style={styles.details}>
+      <Touchable
+        label={`${author.username}. ${detail}`}
+        onPress={() => navigation.navigate('UserRecord', { userId: authorId })}
+        style={styles.author}
+      >
+        <AuthorRow author={author} detail={detail} />
+        <Icon name="chevron-forward" size={20} color="textSecondary" />
+      </Touchable>
+      <View style={styles.findings}>
+        {listFindings(claimedCase).map((finding) => (
+          <StatusPill key={finding.label} {...finding} />
+        ))}
+      </View>
+    </View>
+  );
 }
 
 interface CaseCardProps {
-  moderationCase: ModerationCase;
-  onImageLoad: () => void;
+  claimedCase: ClaimedCase;
+  /** False for a case that is mounted out of sight, only so that its picture loads. */
+  isCurrent: boolean;
+  /** Receives the case's key once the moderator has had all of it in view. */
+  onSeen: (caseKey: string) => void;
 }
 
-export function CaseCard({ moderationCase, onImageLoad }: CaseCardProps): ReactNode {
-  const { image, text, tags, author, title, createdAt } = moderationCase;
+export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): ReactNode {
+  const { image, title, author, targetType } = claimedCase;
+  const [isImageLoaded, setIsImageLoaded] = useState(false);
+  const [isBlurred, setIsBlurred] = useState(targetType === 'report');
+  const isInView = isCurrent && (image === null || (isImageLoaded && !isBlurred));
+  const caseKey = getCaseKey(claimedCase);
+
+  useEffect(() => {
+    if (!isInView) return;
+    const timer = setTimeout(() => onSeen(caseKey), MIN_VIEWING_MS);
+    return () => clearTimeout(timer);
+  }, [isInView, caseKey, onSeen]);
+
   return (
-    <Card isFullBleed role="article">
+    <Card isFullBleed role="article" aria-hidden={!isCurrent} style={!isCurrent && styles.preloading}>
       {image && (
-        <MediaImage
-          mediaUrl={image.mediaUrl}
-          gifs={image.gifs}
-          rendition="full"
-          label={`${title} by ${author.username}`}
-          onLoad={onImageLoad}
-        />
-      )}
-      <View style={styles.details}>
-        <PostCaption text={text} tags={tags} />
-        <AuthorRow author={author} detail={`${title} · ${formatTimeAgo(createdAt)}`} />
-        <View style={styles.findings}>
-          {listFindings(moderationCase).map((finding) => (
-            <StatusPill key={finding.label} {...finding} />
-          ))}
+        <View>
+          <MediaImage
+            mediaUrl={image.mediaUrl}
+            gifs={image.gifs}
+            rendition="full"
+            label={`${title} by ${author.username}`}
+            isBlurred={isBlurred}
+            onLoad={() => setIsImageLoaded(true)}
+          />
+          {isBlurred && isCurrent && (
+            <View style={[StyleSheet.absoluteFill, styles.cover]}>
+              <Button label="Show picture" icon="eye" tone="neutral" onPress={() => setIsBlurred(false)} />
+            </View>
+          )}
         </View>
-      </View>
+      )}
+      {isCurrent && (
+        <>
+          <CaseContent claimedCase={claimedCase} />
+          <CaseDetails claimedCase={claimedCase} />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.md, padding: SPACING.md },
+  preloading: { position: 'absolute', top: 0, width: '100%', opacity: 0, pointerEvents: 'none' },
+  cover: { alignItems: 'center', justifyContent: 'center' },
+  details: { gap: SPACING.sm, padding: SPACING.md },
+  author: { flexDirection: 'row', alignItems: 'center' },
   findings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,46 +1,70 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { RaisedTile } from '@/components/ui/RaisedTile';
-import { Sheet } from '@/components/ui/Sheet';
-import { SPACING } from '@/constants/theme';
+import { Banner } from '@/components/ui/Banner';
+import { TextField } from '@/components/ui/TextField';
+import { canUndoDecision } from '@/domain/moderation/cases';
+import { type Decision, MAX_NOTE_LENGTH } from '@/domain/moderation/commands';
 import {
   CONTENT_REJECT_REASON_IDS,
-  REJECT_REASONS,
+  FORM_REJECT_REASON_IDS,
   type RejectReason,
 } from '@/domain/moderation/rejectReasons';
+import type { ModerationCase } from '@/domain/moderation/schema';
+import { BLOCK_MESSAGES } from '@/domain/screening/messages';
+import { screenText } from '@/domain/screening/screenText';
+
+import { DiscardableSheet } from '@/components/moderation/DiscardableSheet';
+import { ReasonTiles } from '@/components/moderation/ReasonTiles';
+
+function findNoteError(note: string): string | null {
+  if (note.length > MAX_NOTE_LENGTH) return `Use ${MAX_NOTE_LENGTH} characters or fewer.`;
+  const screening = screenText(note);
+  return screening.verdict === 'block' ? BLOCK_MESSAGES[screening.category].title : null;
+}
 
 interface RejectSheetProps {
-  onReject: (reason: RejectReason) => void;
+  moderationCase: ModerationCase;
+  /** The note of a rejection that failed. */
+  initialNote?: string;
+  onReject: (decision: Decision) => void;
   onClose: () => void;
 }
 
-/** Each reason shows the words that the author will read. */
-export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode {
-  const selectReason = (reason: RejectReason): void => {
-    onReject(reason);
+export function RejectSheet({
+  moderationCase,
+  initialNote = '',
+  onReject,
+  onClose,
+}: RejectSheetProps): ReactNode {
+  const [note, setNote] = useState(initialNote);
+  const noteError = findNoteError(note.trim());
+  const isForm = moderationCase.targetType === 'consentForm';
+
+  function selectReason(reason: RejectReason): void {
+    onReject({ outcome: 'rejected', reason, note });
     onClose();
-  };
+  }
+
   return (
-    <Sheet isVisible title="Why is it rejected?" onClose={onClose}>
-      {CONTENT_REJECT_REASON_IDS.map((reason) => (
-        <RaisedTile
-          key={reason}
-          label={REJECT_REASONS[reason].label}
-          onPress={() => selectReason(reason)}
-          contentStyle={styles.reason}
-        >
-          <AppText variant="bodyStrong">{REJECT_REASONS[reason].label}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            “{REJECT_REASONS[reason].explanation}”
-          </AppText>
-        </RaisedTile>
-      ))}
-    </Sheet>
+    <DiscardableSheet title="What’s the reason?" hasTypedText={note.trim() !== ''} onClose={onClose}>
+      {!canUndoDecision(moderationCase, 'rejected') && (
+        <Banner icon="warning" tint="yellow" title="This can’t be undone." />
+      )}
+      {!isForm && (
+        <TextField
+          label={`Note to ${moderationCase.author.username} (optional)`}
+          placeholder="Add a kind word, then tap a reason"
+          value={note}
+          error={noteError}
+          characterLimit={MAX_NOTE_LENGTH}
+          onChangeText={setNote}
+        />
+      )}
+      <ReasonTiles
+        reasons={isForm ? FORM_REJECT_REASON_IDS : CONTENT_REJECT_REASON_IDS}
+        disabled={noteError !== null}
+        onSelect={selectReason}
+      />
+    </DiscardableSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reason: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

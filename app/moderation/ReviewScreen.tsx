@@ -1,111 +1,109 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/errors';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { PostCardSkeleton } from '@/components/posts/PostCard';
-import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { AppText } from '@/components/ui/AppText';
+import { Gutter } from '@/components/ui/Gutter';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { MessageState } from '@/components/ui/MessageState';
-import { ScrollScreen } from '@/components/ui/Screen';
+import type { MessageStateProps } from '@/components/ui/MessageState';
+import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { QUEUE_IDS, type QueueId } from '@/domain/moderation/schema';
-import { useGetQueueCountsQuery } from '@/store/moderationApi';
+import type { QueueSummary } from '@/domain/moderation/cases';
+import type { QueueId } from '@/domain/moderation/schema';
+import { useListQueueSummariesQuery } from '@/store/moderationApi';
 
-import { CaseCard } from './CaseCard';
-import { RejectSheet } from './RejectSheet';
+import { CasePane } from './CasePane';
+import { formatOldestWait, QUEUE_LABELS } from './queueLabels';
+import { QueueChips, QueueSidebar } from './QueuePickers';
 import { useReviewQueue } from './useReviewQueue';
 
-const QUEUE_LABELS: Record<QueueId, string> = {
-  urgent: 'Urgent',
-  pictures: 'Pictures',
-  reports: 'Reports',
-  creatorContent: 'Creators',
-};
-const COUNT_POLLING_INTERVAL_MS = 10_000;
+const SUMMARY_POLLING_INTERVAL_MS = 5000;
+const MIN_TWO_COLUMN_WIDTH = 720;
 
-export function ReviewScreen(): ReactNode {
+function ReviewHeader({ summary }: { summary?: QueueSummary }): ReactNode {
   const navigation = useNavigation();
-  const [queue, setQueue] = useState<QueueId>('pictures');
-  const { data: counts } = useGetQueueCountsQuery(undefined, { pollingInterval: COUNT_POLLING_INTERVAL_MS });
-  const { currentCase, error, refetch, decideCase } = useReviewQueue(queue);
-  const [rejectedCaseId, setRejectedCaseId] = useState<string | null>(null);
-  const [loadedImageCaseId, setLoadedImageCaseId] = useState<string | null>(null);
-
-  const header = (
-    <View style={styles.header}>
-      <TabHeader title="Review">
-        <IconButton
-          label="Settings"
-          icon="settings-sharp"
-          background="background"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </TabHeader>
-      <ChipRow>
-        {QUEUE_IDS.map((id) => (
-          <Chip
-            key={id}
-            label={`${QUEUE_LABELS[id]} ${counts?.[id] ?? ''}`.trim()}
-            icon={id === 'urgent' ? 'alert-circle' : undefined}
-            background={id === 'urgent' && counts?.urgent ? 'pink' : 'background'}
-            isSelected={id === queue}
-            onPress={() => setQueue(id)}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
-
-  const footer = currentCase && (
-    <View style={styles.actions}>
-      <Button
-        label={currentCase.targetType === 'report' ? 'Remove' : 'Reject'}
-        icon="close"
-        tone="caution"
-        style={styles.action}
-        onPress={() => setRejectedCaseId(currentCase.id)}
+  return (
+    <TabHeader title="Review">
+      {summary && (
+        <AppText variant="caption" color="textSecondary" style={styles.oldestWait}>
+          {formatOldestWait(summary)}
+        </AppText>
+      )}
+      <IconButton
+        label="Settings"
+        icon="settings-sharp"
+        background="background"
+        onPress={() => navigation.navigate('Settings')}
       />
-      <Button
-        label={currentCase.targetType === 'report' ? 'Keep' : 'Approve'}
-        icon="checkmark"
-        tone="success"
-        // A picture cannot be approved unseen.
-        disabled={currentCase.image !== null && loadedImageCaseId !== currentCase.id}
-        style={styles.action}
-        onPress={() => decideCase(currentCase.id, { outcome: 'approved' })}
-      />
-    </View>
+    </TabHeader>
   );
+}
+
+function Workspace({ summaries, isWide }: { summaries: QueueSummary[]; isWide: boolean }): ReactNode {
+  // The summaries are in the order of priority, so the console opens on urgent cases when there are any.
+  const waitingQueues = summaries.filter(({ caseCount }) => caseCount > 0).map((summary) => summary.queue);
+  const [queue, setQueue] = useState<QueueId>(waitingQueues[0] ?? 'pictures');
+  const reviewQueue = useReviewQueue(queue);
+  const pickerProps = { summaries, selectedQueue: queue, onSelect: setQueue };
+
+  const nextQueue = waitingQueues.find((waitingQueue) => waitingQueue !== queue);
+  const emptyState: MessageStateProps = {
+    pose: 'cheer',
+    title: 'All caught up',
+    message: waitingQueues.includes(queue)
+      ? 'The rest are for other moderators.'
+      : 'New cases appear here by themselves.',
+    action: nextQueue && {
+      label: `Go to ${QUEUE_LABELS[nextQueue].label}`,
+      onPress: () => setQueue(nextQueue),
+    },
+  };
 
   return (
-    <ScrollScreen background="surface" header={header} footer={footer}>
-      {currentCase === undefined &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <PostCardSkeleton />)}
-      {currentCase === null && (
-        <MessageState pose="cheer" title="All caught up" message="New cases appear here by themselves." />
-      )}
-      {currentCase && (
-        <CaseCard
-          key={currentCase.id}
-          moderationCase={currentCase}
-          onImageLoad={() => setLoadedImageCaseId(currentCase.id)}
-        />
-      )}
-      {rejectedCaseId !== null && (
-        <RejectSheet
-          onReject={(reason) => decideCase(rejectedCaseId, { outcome: 'rejected', reason })}
-          onClose={() => setRejectedCaseId(null)}
-        />
-      )}
-    </ScrollScreen>
+    <>
+      <ReviewHeader summary={summaries.find((summary) => summary.queue === queue)} />
+      <OfflineBanner message="Decisions can’t be saved." />
+      {!isWide && <QueueChips {...pickerProps} />}
+      <View style={styles.columns}>
+        {isWide && <QueueSidebar {...pickerProps} reviewQueue={reviewQueue} />}
+        <CasePane reviewQueue={reviewQueue} emptyState={emptyState} />
+      </View>
+    </>
+  );
+}
+
+export function ReviewScreen(): ReactNode {
+  const pollingInterval = useIsFocused() ? SUMMARY_POLLING_INTERVAL_MS : 0;
+  const { data: summaries, error, refetch } = useListQueueSummariesQuery(null, { pollingInterval });
+  const [isWide, setIsWide] = useState(false);
+
+  return (
+    <Screen background="surface" isWide>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= MIN_TWO_COLUMN_WIDTH)}
+      >
+        {summaries ? (
+          <Workspace summaries={summaries} isWide={isWide} />
+        ) : (
+          <>
+            <ReviewHeader />
+            <Gutter style={styles.fill}>
+              {error ? <ErrorState error={error} onRetry={refetch} /> : <PostCardSkeleton />}
+            </Gutter>
+          </>
+        )}
+      </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.sm },
-  actions: { flexDirection: 'row', gap: SPACING.md },
-  action: { flex: 1 },
+  fill: { flex: 1 },
+  oldestWait: { alignSelf: 'center' },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center', paddingTop: SPACING.sm },
 });

@@ -1,36 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showErrorToast } from '@/components/errors';
+import { getErrorCode, isTransientError } from '@/domain/errors';
+import { canUndoDecision, type ClaimedCase, getCaseKey } from '@/domain/moderation/cases';
 import type { Decision } from '@/domain/moderation/commands';
-import type { ModerationCase, QueueId } from '@/domain/moderation/schema';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { watchQueue } from '@/services/moderation';
-import { useDecideCaseMutation } from '@/store/moderationApi';
+import type { QueueId } from '@/domain/moderation/schema';
+import { useClaimCasesQuery, useDecideCaseMutation, useUndoDecisionMutation } from '@/store/moderationApi';
 
-interface ReviewQueue {
-  /** Undefined while loading, and null when the queue is empty. */
-  currentCase: ModerationCase | null | undefined;
+/** Also renews the leases, so it stays well under half of their duration. */
+const POLLING_INTERVAL_MS = 10_000;
+const MAX_UNDO_COUNT = 10;
+
+export interface SentDecision {
+  claimedCase: ClaimedCase;
+  decision: Decision;
+}
+
+export interface FailedDecision extends SentDecision {
   error: unknown;
+}
+
+export interface ReviewQueue {
+  /** The undecided cases that are leased to this moderator. Undefined while more are loading. */
+  cases: ClaimedCase[] | undefined;
+  currentCase: ClaimedCase | undefined;
+  error: unknown;
+  failure: FailedDecision | null;
+  /** The latest saved decision in this queue that can be undone. */
+  lastDecision: SentDecision | undefined;
+  isUndoing: boolean;
   refetch: () => void;
-  decideCase: (caseId: string, decision: Decision) => void;
+  selectCase: (claimedCase: ClaimedCase) => void;
+  decideCase: (claimedCase: ClaimedCase, decision: Decision) => Promise<void>;
+  undoLastDecision: () => Promise<void>;
 }
 
 /** The next case shows at once; a decision that then fails brings its case back. */
 export function useReviewQueue(queue: QueueId): ReviewQueue {
-  const { data: cases, error, refetch } = useLiveQuery(watchQueue, queue);
+  const pollingInterval = useIsFocused() ? POLLING_INTERVAL_MS : 0;
+  const { currentData: claimedCases, error, refetch } = useClaimCasesQuery({ queue }, { pollingInterval });
   const [sendDecision] = useDecideCaseMutation();
-  const [decidedIds, setDecidedIds] = useState<string[]>([]);
+  const [sendUndo, { isLoading: isUndoing }] = useUndoDecisionMutation();
+  const [decidedKeys, setDecidedKeys] = useState<string[]>([]);
+  const [undoStack, setUndoStack] = useState<SentDecision[]>([]);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [failure, setFailure] = useState<FailedDecision | null>(null);
+  const lastDecision = undoStack.findLast(({ claimedCase }) => claimedCase.queue === queue);
 
-  function decideCase(caseId: string, decision: Decision): void {
-    setDecidedIds((ids) => [...ids, caseId]);
-    sendDecision({ caseId, decision })
-      .unwrap()
-      .catch((failure: unknown) => {
-        setDecidedIds((ids) => ids.filter((id) => id !== caseId));
-        showErrorToast(failure);
-      });
+  function selectCase(claimedCase: ClaimedCase): void {
+    const caseKey = getCaseKey(claimedCase);
+    setDecidedKeys((keys) => keys.filter((key) => key !== caseKey));
+    setSelectedKey(caseKey);
   }
 
-  const currentCase = cases && (cases.find(({ id }) => !decidedIds.includes(id)) ?? null);
-  return { currentCase, error, refetch, decideCase };
+  async function decideCase(claimedCase: ClaimedCase, decision: Decision): Promise<void> {
+    setDecidedKeys((keys) => [...keys, getCaseKey(claimedCase)]);
+    setFailure(null);
+    const result = await sendDecision({ caseId: claimedCase.id, decision });
+    if (result.error) {
+      setFailure({ claimedCase, decision, error: result.error });
+      selectCase(claimedCase);
+    } else if (canUndoDecision(claimedCase, decision.outcome)) {
+      setUndoStack((stack) => [...stack, { claimedCase, decision }].slice(-MAX_UNDO_COUNT));
+    }
+  }
+
+  async function undoLastDecision(): Promise<void> {
+    if (!lastDecision) return;
+    const result = await sendUndo({ caseId: lastDecision.claimedCase.id });
+    if (result.error) showErrorToast(result.error);
+    else selectCase(lastDecision.claimedCase);
+    const canRetry = result.error !== undefined && isTransientError(getErrorCode(result.error));
+    if (!canRetry) setUndoStack((stack) => stack.filter((sentDecision) => sentDecision !== lastDecision));
+  }
+
+  const undecidedCases = claimedCases?.filter(
+    (claimedCase) => !decidedKeys.includes(getCaseKey(claimedCase)),
+  );
+  const isAwaitingRefill = undecidedCases?.length === 0 && claimedCases?.length !== 0;
+  const cases = isAwaitingRefill ? undefined : undecidedCases;
+  const currentCase = cases?.find((claimedCase) => getCaseKey(claimedCase) === selectedKey) ?? cases?.[0];
+  return {
+    cases,
+    currentCase,
+    error,
+    failure,
+    lastDecision,
+    isUndoing,
+    refetch,
+    selectCase,
+    decideCase,
+    undoLastDecision,
+  };
 }

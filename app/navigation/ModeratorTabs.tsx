@@ -7,12 +7,16 @@ import type { ModeratorTabParamList } from '@/constants/routes';
 import { TabBar } from './TabBar';
 import { ManageChallengesScreen } from '../challenges/ManageChallengesScreen';
 import { ReviewScreen } from '../moderation/ReviewScreen';
+import { ContentScreen } from '../staffContent/ContentScreen';
+import { UsersScreen } from '../staffUsers/UsersScreen';
 
 const Tabs = createBottomTabNavigator<ModeratorTabParamList>();
 
 const TAB_ICONS: Record<keyof ModeratorTabParamList, [IconName, IconName]> = {
   Review: ['file-tray-full-outline', 'file-tray-full'],
   Challenges: ['trophy-outline', 'trophy'],
+  Content: ['create-outline', 'create'],
+  Users: ['people-outline', 'people'],
 };
 
 export function ModeratorTabs(): ReactNode {
@@ -23,6 +27,8 @@ export function ModeratorTabs(): ReactNode {
     >
       <Tabs.Screen name="Review" component={ReviewScreen} />
       <Tabs.Screen name="Challenges" component={ManageChallengesScreen} />
+      <Tabs.Screen name="Content" component={ContentScreen} />
+      <Tabs.Screen name="Users" component={UsersScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { rejectReasonSchema } from './rejectReasons';
 import { authorSchema } from '../accounts/schema';
 import { gifPlacementSchema } from '../artwork/schema';
-import { rejectReasonSchema } from './rejectReasons';
 import { timestampSchema } from '../documents';
 import { reportReasonSchema } from '../reports/schema';
 import { REVIEW_CATEGORIES } from '../screening/categories';

@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { CommandError } from '@/domain/errors';
+import { buildClaimedCase } from '@/tests/support/moderationSamples';
+import { renderScreen } from '@/tests/support/renderScreen';
+import { buildAccount, SAMPLE_TIME } from '@/tests/support/samples';
+
+import { ReviewScreen } from './ReviewScreen';
+
+const CASES = [buildClaimedCase(), buildClaimedCase({ id: 'comment_2', text: 'Second case' })];
+const SUMMARIES = [
+  { queue: 'urgent', caseCount: 2, oldestCreatedAt: SAMPLE_TIME },
+  { queue: 'pictures', caseCount: 1000, oldestCreatedAt: SAMPLE_TIME },
+];
+
+const advanceTime = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function renderConsole(commands = {}) {
+  await renderScreen(ReviewScreen, {
+    account: buildAccount({ role: 'moderator' }),
+    commands: { listQueueSummaries: () => SUMMARIES, claimCases: () => CASES, ...commands },
+  });
+  await advanceTime();
+  await advanceTime();
+  await advanceTime(500);
+}
+
+const createUnansweredCommand = () => jest.fn(() => new Promise(() => {}));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('opens on the urgent queue', async () => {
+  await renderConsole();
+
+  expect(screen.getByRole('checkbox', { name: 'Urgent 2' })).toBeChecked();
+});
+
+test('shows the author’s history', async () => {
+  await renderConsole();
+
+  expect(screen.getByText(/17 approved · 1 rejected · no mutes/)).toBeOnTheScreen();
+});
+
+test('shows the next case before the server answers', async () => {
+  await renderConsole({ decideCase: createUnansweredCommand() });
+
+  await pressButton('Approve');
+
+  expect(screen.getByText('Second case')).toBeOnTheScreen();
+});
+
+test('a double tap decides one case', async () => {
+  const decideCase = createUnansweredCommand();
+  await renderConsole({ decideCase });
+
+  await pressButton('Approve');
+  await pressButton('Approve');
+
+  expect(decideCase).toHaveBeenCalledTimes(1);
+});
+
+test('a failed decision comes back with its reason', async () => {
+  await renderConsole({ decideCase: () => Promise.reject(new CommandError('unreachable')) });
+
+  await pressButton('Approve');
+
+  expect(screen.getByText('First case')).toBeOnTheScreen();
+  expect(screen.getByText(/Can’t connect/)).toBeOnTheScreen();
+});
+
+test('a refill does not replace the case on screen', async () => {
+  await renderConsole({ claimCases: jest.fn(() => CASES).mockReturnValueOnce([CASES[1]]) });
+
+  await advanceTime(11_000);
+
+  expect(screen.getByText('Second case')).toBeOnTheScreen();
+});
+
+test('a rejection carries its reason and note', async () => {
+  const decideCase = jest.fn();
+  await renderConsole({ decideCase });
+
+  await pressButton('Reject');
+  fireEvent.changeText(screen.getByLabelText(/^Note to/), 'Try again!');
+  await pressButton('Unkind');
+
+  expect(decideCase).toHaveBeenCalledWith({
+    caseId: 'comment_1',
+    decision: { outcome: 'rejected', reason: 'unkind', note: 'Try again!' },
+  });
+});
+
+test('an empty queue leads to the next one with cases', async () => {
+  await renderConsole({ claimCases: () => [] });
+
+  expect(screen.getByRole('button', { name: 'Go to Pictures' })).toBeOnTheScreen();
+});

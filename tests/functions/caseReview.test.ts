@@ -1,0 +1,198 @@
+import { decidePost } from '@/dev/demo/actions';
+import { submitComment, submitReport } from '@/dev/demo/commentActions';
+import { submitMessage } from '@/dev/demo/groupActions';
+import { users } from '@/functions/src/accounts/collections';
+import { comments } from '@/functions/src/comments/collections';
+import { groups } from '@/functions/src/groups/collections';
+import { messages } from '@/functions/src/messages/collections';
+import { appealPost } from '@/functions/src/moderation/appealPost';
+import { getAuthorHistory } from '@/functions/src/moderation/auditLog';
+import { getCaseContext } from '@/functions/src/moderation/caseContext';
+import { moderationCases } from '@/functions/src/moderation/cases';
+import { claimCases } from '@/functions/src/moderation/claimCases';
+import { decideCase } from '@/functions/src/moderation/decideCase';
+import { undoDecision } from '@/functions/src/moderation/undoDecision';
+import { posts } from '@/functions/src/posts/collections';
+import { removePost } from '@/functions/src/posts/removePost';
+import { reports } from '@/functions/src/reports/collections';
+
+import { expectRefusal, listNotifications } from './helpers';
+import { createChild, createModerator, createTextPost } from '../support/fixtures';
+import { createTestGroup } from '../support/groupFixtures';
+import { moveCaseToFront } from '../support/moderationSteps';
+
+const APPROVAL = { outcome: 'approved' };
+const REJECTION = { outcome: 'rejected', reason: 'unsafe' };
+const REVIEW_TEXT = 'where do you live';
+
+let moderator;
+let otherModerator;
+let reporter;
+let author;
+let postId;
+
+beforeAll(async () => {
+  moderator = await createModerator();
+  otherModerator = await createModerator();
+  reporter = await createChild();
+});
+
+beforeEach(async () => {
+  author = await createChild();
+  postId = await createTextPost(author, { caption: REVIEW_TEXT });
+});
+
+const buildContext = (account) => ({ account, now: Date.now() });
+const sendDecision = (caseId, decision) => decideCase(buildContext(moderator), { caseId, decision });
+const sendUndo = (caseId = `post_${postId}`) => undoDecision(buildContext(moderator), { caseId });
+const sendAppeal = (account = author) => appealPost(buildContext(account), { postId });
+
+/** Returns the ids of a report of a published post and of its case. */
+async function reportPost() {
+  const targetId = await createTextPost(author);
+  const reportId = await submitReport(reporter.id, { targetType: 'post', targetId, reason: 'spam' });
+  return { reportId, caseId: `report_post_${targetId}` };
+}
+
+describe('a note', () => {
+  test('reaches the author', async () => {
+    await decidePost(moderator, postId, { ...REJECTION, note: 'Try a new picture!' });
+
+    expect(await listNotifications(author.id, 'moderatorNote')).toMatchObject([
+      { subject: 'Try a new picture!' },
+    ]);
+  });
+
+  test('is screened', async () => {
+    await expectRefusal(
+      decidePost(moderator, postId, { ...REJECTION, note: 'Call 555 123 4567' }),
+      'textBlocked',
+    );
+  });
+});
+
+describe('undo', () => {
+  test('takes an approved post out of the feed and its author’s count', async () => {
+    await decidePost(moderator, postId, APPROVAL);
+
+    await sendUndo();
+
+    expect((await posts.get(postId)).state).toBe('pending');
+    expect((await users.get(author.id)).postCount).toBe(0);
+  });
+
+  test('lets a rejected post be published, and clears the rejection from the history', async () => {
+    await decidePost(moderator, postId, REJECTION);
+
+    await sendUndo();
+    await decidePost(moderator, postId, APPROVAL);
+
+    expect(await posts.get(postId)).toMatchObject({ state: 'published', rejectReason: null });
+    expect(await getAuthorHistory(author.id)).toEqual({ approvedCount: 1, rejectedCount: 0, muteCount: 0 });
+  });
+
+  test('withdraws the author’s notification', async () => {
+    await decidePost(moderator, postId, REJECTION);
+
+    await sendUndo();
+
+    expect(await listNotifications(author.id, 'postRejected')).toEqual([]);
+  });
+
+  test.each([
+    ['comment', comments, async () => submitComment(author.id, await createTextPost(author), REVIEW_TEXT)],
+    [
+      'message',
+      messages,
+      async () => submitMessage(author, await createTestGroup(author), { text: REVIEW_TEXT }),
+    ],
+    ['group', groups, () => createTestGroup(author, [], { description: REVIEW_TEXT })],
+  ])('returns an approved %s to pending', async (targetType, collection, createContent) => {
+    const targetId = await createContent();
+    await sendDecision(`${targetType}_${targetId}`, APPROVAL);
+
+    await sendUndo(`${targetType}_${targetId}`);
+
+    expect((await collection.get(targetId)).state).toBe('pending');
+  });
+
+  test('reopens a dismissed report', async () => {
+    const { reportId, caseId } = await reportPost();
+    await sendDecision(caseId, APPROVAL);
+
+    await sendUndo(caseId);
+
+    expect((await reports.get(reportId)).state).toBe('open');
+  });
+
+  test('is refused for an upheld report, whose content is erased', async () => {
+    const { caseId } = await reportPost();
+    await sendDecision(caseId, REJECTION);
+
+    await expectRefusal(sendUndo(caseId), 'cannotUndo');
+  });
+
+  test('is refused for another moderator’s decision', async () => {
+    await decidePost(otherModerator, postId, APPROVAL);
+
+    await expectRefusal(sendUndo(), 'cannotUndo');
+  });
+});
+
+describe('an appeal', () => {
+  beforeEach(() => decidePost(moderator, postId, REJECTION));
+
+  test('is not handed to the moderator who rejected the post', async () => {
+    await sendAppeal();
+    await moveCaseToFront('post', postId);
+    const { queue } = await moderationCases.get(`post_${postId}`);
+
+    const claimedCases = await claimCases(buildContext(moderator), { queue });
+
+    expect(claimedCases.map(({ targetId }) => targetId)).not.toContain(postId);
+    await removePost(postId);
+  });
+
+  test('cannot be decided by the moderator who rejected the post', async () => {
+    await sendAppeal();
+
+    await expectRefusal(decidePost(moderator, postId, REJECTION), 'forbidden');
+  });
+
+  test('is possible once', async () => {
+    await sendAppeal();
+    await decidePost(otherModerator, postId, REJECTION);
+
+    await expectRefusal(sendAppeal(), 'cannotAppeal');
+  });
+
+  test('is open only to the author', async () => {
+    await expectRefusal(sendAppeal(reporter), 'notFound');
+  });
+});
+
+test('the reporter is thanked', async () => {
+  const { reportId, caseId } = await reportPost();
+
+  await sendDecision(caseId, APPROVAL);
+
+  expect(await listNotifications(reporter.id, 'reportReviewed')).toContainEqual(
+    expect.objectContaining({ refId: reportId }),
+  );
+});
+
+test('a comment’s case shows its post and the comments around it', async () => {
+  const publishedPostId = await createTextPost(author);
+  await submitComment(reporter.id, publishedPostId, 'So colorful');
+  const commentId = await submitComment(author.id, publishedPostId, REVIEW_TEXT);
+  await submitComment(reporter.id, publishedPostId, 'I like the sun');
+
+  expect(await getCaseContext(await moderationCases.get(`comment_${commentId}`))).toMatchObject({
+    post: { id: publishedPostId },
+    conversation: [
+      { text: 'So colorful' },
+      { text: REVIEW_TEXT, isUnderReview: true },
+      { text: 'I like the sun' },
+    ],
+  });
+});
