@@ -7,6 +7,7 @@ import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
 import { seedFeeds } from './seedFeeds';
 import { seedGroups } from './seedGroups';
+import { seedModeration } from './seedModeration';
 import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
@@ -42,6 +43,7 @@ export async function seedDemoCommunity(): Promise<void> {
   await seedQuizzes(accounts, now);
   await seedChallenges(accounts, now);
   await seedScores(accounts, now);
+  await seedModeration(accounts, now);
   await runScheduledJobs(Date.now());
   await seedPeople(accounts, now);
   await setBackgroundTriggers('enable');

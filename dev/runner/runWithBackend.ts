@@ -16,18 +16,19 @@ import { startLoginServer } from './startLoginServer';
 
 const PREVIEW_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
 
-async function runPlaywright(projects: string[], extraArguments: string[]): Promise<void> {
-  findChromium();
-  await Promise.all([
-    runProcess('expo', ['export', '--platform=web', `--output-dir=${PREVIEW_DIRECTORY}`], {
-      cwd: 'dev',
-      env: EXPO_ENVIRONMENT,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }),
-    seedDemoCommunity(),
-  ]);
+async function servePreview(): Promise<void> {
+  await runProcess('expo', ['export', '--platform=web', `--output-dir=${PREVIEW_DIRECTORY}`], {
+    cwd: 'dev',
+    env: EXPO_ENVIRONMENT,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   startLoginServer(LOOPBACK_HOST);
   createServer(sirv(PREVIEW_DIRECTORY)).listen(PORTS.preview, LOOPBACK_HOST);
+}
+
+async function runPlaywright(projects: string[], extraArguments: string[]): Promise<void> {
+  findChromium();
+  await Promise.all([servePreview(), seedDemoCommunity()]);
   await runProcess('playwright', ['test', ...projects.map((name) => `--project=${name}`), ...extraArguments]);
 }
 
@@ -36,7 +37,10 @@ const SUITES: Record<string, (extraArguments: string[]) => Promise<void>> = {
     runProcess('jest', ['--selectProjects', 'rules', 'functions', '--maxWorkers=2', ...extraArguments]),
   e2e: (extraArguments) => runPlaywright(['pages', 'e2e'], extraArguments),
   screenshots: (extraArguments) => runPlaywright(['screenshots'], extraArguments),
-  benchmark: (extraArguments) => runProcess('tsx', ['benchmarks/runBenchmarks.ts', ...extraArguments]),
+  benchmark: async (extraArguments) => {
+    await servePreview();
+    await runProcess('tsx', ['benchmarks/runBenchmarks.ts', ...extraArguments]);
+  },
 };
 
 runMain(async () => {
