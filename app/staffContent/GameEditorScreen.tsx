@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
+import { FieldError } from '@/components/editor/FieldError';
 import { ErrorNote, showErrorToast } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -49,17 +50,18 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
   if (!draft) return null;
 
   const { gameId, form } = draft;
+  const errors = isValidating ? validateGameForm(gameId, form).errors : {};
   const sectionProps = {
     form,
-    errors: isValidating ? validateGameForm(gameId, form).errors : {},
+    errors,
     onChange: (fields: Partial<GameForm>) => updateForm((next) => Object.assign(next, fields)),
   };
 
   const runIfValid = (action: (definition: GameDefinition) => unknown): void => {
-    const { definition, errors } = validateGameForm(gameId, form);
-    setIsValidating(definition === null);
-    if (definition) action(definition);
-    else setSectionId(findInvalidSection(errors));
+    const validation = validateGameForm(gameId, form);
+    setIsValidating(validation.definition === null);
+    if (validation.definition) action(validation.definition);
+    else setSectionId(findInvalidSection(validation.errors));
   };
   const startOver = (): void => {
     discardDraft();
@@ -88,23 +90,27 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
     </>
   );
   const footer = (
-    <View style={styles.actions}>
-      <Button
-        label="Preview"
-        tone="neutral"
-        style={styles.action}
-        onPress={() => runIfValid((definition) => navigation.navigate('GamePreview', { definition }))}
-      />
-      <Button
-        label="Publish"
-        icon="paper-plane"
-        isLoading={isLoading}
-        style={styles.action}
-        onPress={() =>
-          runIfValid((definition) => saveGame(definition).unwrap().then(handleSaved, showErrorToast))
-        }
-      />
-    </View>
+    <>
+      {/* The field with the error may be scrolled out of view. */}
+      {Object.keys(errors).length > 0 && <FieldError message="Fix the fields marked in red." />}
+      <View style={styles.actions}>
+        <Button
+          label="Preview"
+          tone="neutral"
+          style={styles.action}
+          onPress={() => runIfValid((definition) => navigation.navigate('GamePreview', { definition }))}
+        />
+        <Button
+          label="Publish"
+          icon="paper-plane"
+          isLoading={isLoading}
+          style={styles.action}
+          onPress={() =>
+            runIfValid((definition) => saveGame(definition).unwrap().then(handleSaved, showErrorToast))
+          }
+        />
+      </View>
+    </>
   );
 
   return (
