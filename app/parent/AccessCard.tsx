@@ -31,7 +31,7 @@ export function AccessCard({ child: { id: childId, username } }: { child: ChildS
           icon="key"
           tint="yellow"
           title="Sign-in code"
-          subtitle="Sign your child in on another device"
+          subtitle="For your child’s other devices"
           onPress={() => void createCode({ childId }).unwrap().catch(showErrorToast)}
         />
         <SettingsRow

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import { EmailField, isEmailError } from '@/components/EmailField';
 import { ErrorNote } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useInviteParentMutation } from '@/store/parentApi';
-
-import { EmailField, isEmailError } from '../onboarding/EmailField';
 
 export function InviteParentSheet({ onClose }: { onClose: () => void }): ReactNode {
   const [inviteParent, { isLoading, error }] = useInviteParentMutation();

@@ -38,3 +38,21 @@ test('a blocked user can be unblocked', async () => {
 
   expect(unblockUser).toHaveBeenCalledWith({ userId: 'panda' });
 });
+
+test('Settings tell a child what their grown-up can see', async () => {
+  await renderScreen(SettingsScreen);
+
+  expect(screen.getByText('What they can see')).toBeOnTheScreen();
+});
+
+test('a teenager without a parent invites one', async () => {
+  const inviteParent = jest.fn();
+  const account = buildAccount({ parentId: null, consent: null });
+  await renderScreen(SettingsScreen, { account, commands: { inviteParent } });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Link a grown-up' }));
+  await userEvent.paste(screen.getByPlaceholderText('name@example.com'), 'mom@example.com');
+  await userEvent.press(screen.getByRole('button', { name: 'Ask them' }));
+
+  expect(inviteParent).toHaveBeenCalledWith({ email: 'mom@example.com' });
+});

@@ -7,6 +7,7 @@ function getDenials({ toggles = {}, ...fields } = {}) {
   const account = {
     status: 'active',
     hasSelfieConsent: true,
+    quietWindow: null,
     toggles: { chat: true, posting: true, filters: true, ...toggles },
     ...fields,
   };
@@ -44,4 +45,12 @@ test.each([
 
 test('without a signed form, only sharing selfies is denied', () => {
   expect(getDenials({ hasSelfieConsent: false })).toEqual({ sharingSelfies: 'selfieFormMissing' });
+});
+
+test('quiet hours deny posting and sending chat', () => {
+  expect(getDenials({ quietWindow: { startsAt: 0, endsAt: Infinity } })).toEqual({
+    posting: 'quietHours',
+    sendingChat: 'quietHours',
+    sharingSelfies: 'quietHours',
+  });
 });

@@ -1,8 +1,12 @@
+import { addMinutes, getUnixTime } from 'date-fns';
+
+import { PARENT_COMMANDS } from '@/domain/parents/commands';
+import { authorizeCaller } from '@/functions/src/accounts/authorizeCaller';
 import { accounts } from '@/functions/src/accounts/collections';
 import { redeemSignInCode } from '@/functions/src/accounts/signInCodes';
 
 import { expectRefusal } from './helpers';
-import { callCommand } from '../support/callServer';
+import { callCommand, callCommandWithToken, getIdToken } from '../support/callServer';
 import { createChild, createPendingChild, getParentEmail } from '../support/fixtures';
 
 let child;
@@ -32,16 +36,71 @@ test('a parent creates a code that signs their child in', async () => {
   expect(await redeemSignInCode(child.id, code, Date.now())).toBe(true);
 });
 
-describe.each(['setChildToggles', 'createChildSignInCode'])('%s', (name) => {
-  test('refuses another family’s child', async () => {
-    const { id: childId } = await createChild();
+test('signing out everywhere ends the child’s session', async () => {
+  const idToken = await getIdToken(child.id);
 
-    await expectRefusal(callCommand(child.parentId, name, { childId, toggles: {} }), 'notFound');
+  await callCommand(child.parentId, 'signOutChildEverywhere', { childId: child.id });
+
+  await expectRefusal(callCommandWithToken(idToken, 'setAvatar', { avatarId: 'fox' }), 'sessionEnded');
+});
+
+describe('the idle timeout', () => {
+  const signInTime = Date.now();
+
+  function authorizeParent(minuteOffset, authTime = signInTime) {
+    const token = { uid: child.parentId, sessionVersion: 1, auth_time: getUnixTime(authTime) };
+    const now = addMinutes(signInTime, minuteOffset).getTime();
+    return authorizeCaller(token, { roles: ['parent'], statuses: ['active'] }, now);
+  }
+
+  test('ends a session 10 minutes after its last command', async () => {
+    await authorizeParent(1);
+
+    await expectRefusal(authorizeParent(11), 'sessionEnded');
+  });
+
+  test('restarts with each command', async () => {
+    await authorizeParent(9);
+
+    expect(await authorizeParent(18)).toMatchObject({ id: child.parentId });
+  });
+
+  test('is not restarted by a sign-in on another device', async () => {
+    await authorizeParent(9, addMinutes(signInTime, 9));
+
+    await expectRefusal(authorizeParent(11), 'sessionEnded');
+  });
+});
+
+/** Valid for every command that names a child, since each schema drops the fields that it does not have. */
+const REQUEST_FIELDS = {
+  toggles: {},
+  quietHours: null,
+  timeZone: 'UTC',
+  section: 'posts',
+  cursor: null,
+  postId: 'post',
+  friendId: 'friend',
+  photoBase64: '',
+};
+
+const CHILD_COMMAND_NAMES = Object.keys(PARENT_COMMANDS).filter(
+  (name) => PARENT_COMMANDS[name].request.shape?.childId,
+);
+
+describe.each(CHILD_COMMAND_NAMES)('%s', (name) => {
+  function expectNoChild({ id: childId }) {
+    return expect(callCommand(child.parentId, name, { childId, ...REQUEST_FIELDS })).rejects.toMatchObject({
+      code: 'notFound',
+      message: expect.stringContaining('has no consented child'),
+    });
+  }
+
+  test('refuses another family’s child', async () => {
+    await expectNoChild(await createChild());
   });
 
   test('refuses a sibling who has no consent yet', async () => {
-    const { id: childId } = await createPendingChild({ parentEmail: await getParentEmail(child) });
-
-    await expectRefusal(callCommand(child.parentId, name, { childId, toggles: {} }), 'notFound');
+    await expectNoChild(await createPendingChild({ parentEmail: await getParentEmail(child) }));
   });
 });

@@ -40,7 +40,7 @@ export function renderDecisionPage({ username, toggles: currentToggles, parentIn
   // A new child's chat and selfies stay off unless the parent chooses them.
   const toggles = TOGGLE_LABELS.map((toggle) => ({
     ...toggle,
-    isOn: toggle.name === 'posting' || currentToggles[toggle.name],
+    isOn: parentInvitation ? currentToggles[toggle.name] : toggle.name === 'posting',
   }));
   const declineLabel = parentInvitation ? 'Decline' : 'Decline and erase';
   return renderParentPage({

@@ -3,13 +3,13 @@ import Handlebars from 'handlebars';
 
 import { renderParentPage } from '../core/renderParentPage';
 
-// The box is square, because the app crops a photo to its central square.
+// The printed box is square, because the app crops a photo to its central square.
 const renderForm = Handlebars.compile(`
 <style>
-  .form { display: flex; flex-direction: column; justify-content: space-between; gap: 14px; aspect-ratio: 1;
+  .form { display: flex; flex-direction: column; justify-content: space-between; gap: 14px;
     padding: 24px; border: 2px solid #2C2C2C; border-radius: 12px; background: #FFF; break-inside: avoid; }
   .line { margin-top: 30px; padding-top: 4px; border-top: 1px solid #2C2C2C; font-size: 13px; }
-  @media print { header { display: none; } body { background: none; } }
+  @media print { header { display: none; } body { background: none; } .form { min-height: 480px; } }
 </style>
 <section class="form">
   <h2>Doodlecove selfie consent for {{username}}</h2>

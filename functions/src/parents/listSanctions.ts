@@ -14,6 +14,7 @@ const SANCTION_TITLES: Record<string, string> = {
   mute: 'Given a break from sharing',
   unmute: 'Break from sharing lifted',
   ban: 'Account closed',
+  unban: 'Account reopened',
 };
 
 /** `detail` is free text, or a reject reason's id with an optional `: note`. */

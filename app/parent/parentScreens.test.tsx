@@ -1,0 +1,159 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AppState, Text } from 'react-native';
+
+import { createFakePhotoPicker } from '@/dev/fakes/createFakePhotoPicker';
+import { CommandError } from '@/domain/errors';
+import { activityItemSchema } from '@/domain/parents/activity';
+import { renderScreen } from '@/tests/support/renderScreen';
+import { buildAccount } from '@/tests/support/samples';
+
+import { ChildActivityScreen } from './activity/ChildActivityScreen';
+import { FamilyScreen } from './FamilyScreen';
+import { IdleTimeout } from './IdleTimeout';
+import { SelfieConsentScreen } from './SelfieConsentScreen';
+
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'America/Chicago' }] }));
+
+const MINUTE_MS = 60_000;
+
+const DASHBOARD_COMMANDS = {
+  listChildren: () => [buildAccount()],
+  getChildWeek: () => ({ days: [], postCount: 5, commentCount: 0, messageCount: 12, newFriendCount: 1 }),
+};
+
+function renderAsParent(Screen, { commands, ...options } = {}) {
+  return renderScreen(Screen, {
+    account: null,
+    commands: { ...DASHBOARD_COMMANDS, ...commands },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the dashboard', () => {
+  test('sums up the week', async () => {
+    await renderAsParent(FamilyScreen);
+
+    expect(await screen.findByText('5 posts · 12 messages · 1 new friend')).toBeOnTheScreen();
+  });
+
+  test('moves a switch before the server answers', async () => {
+    await renderAsParent(FamilyScreen, { commands: { setChildToggles: () => new Promise(() => {}) } });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
+
+    expect(screen.getByRole('switch', { name: 'Chat' })).not.toBeChecked();
+  });
+
+  test('moves a switch back when the save fails', async () => {
+    const setChildToggles = () => Promise.reject(new CommandError('unreachable'));
+    await renderAsParent(FamilyScreen, { commands: { setChildToggles } });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
+
+    await screen.findByText('Can’t connect');
+    expect(screen.getByRole('switch', { name: 'Chat' })).toBeChecked();
+  });
+
+  test('saves quiet hours in the device’s time zone', async () => {
+    const setQuietHours = jest.fn();
+    await renderAsParent(FamilyScreen, { commands: { setQuietHours } });
+
+    await pressButton('Quiet hours');
+    await pressButton('Start later');
+    await pressButton('Turn on');
+
+    expect(setQuietHours).toHaveBeenCalledWith({
+      childId: 'koala',
+      quietHours: { startMinute: 1230, endMinute: 420, timeZone: 'America/Chicago' },
+    });
+  });
+});
+
+test('a friend is removed from the activity', async () => {
+  const friend = activityItemSchema.parse({ id: 'panda', title: 'JollyPanda88' });
+  const commands = {
+    listChildActivity: ({ section }) => ({ items: section === 'friends' ? [friend] : [], nextCursor: null }),
+    removeChildFriend: jest.fn(),
+  };
+  await renderAsParent(ChildActivityScreen, {
+    params: { childId: 'koala', username: 'BraveKoala42' },
+    commands,
+  });
+
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Friends' }));
+  await pressButton('Remove JollyPanda88');
+  await pressButton('Remove');
+
+  expect(commands.removeChildFriend).toHaveBeenCalledWith({ childId: 'koala', friendId: 'panda' });
+});
+
+test('a photo of the signed form is sent after a preview', async () => {
+  const submitSelfieForm = jest.fn();
+  await renderAsParent(SelfieConsentScreen, {
+    params: { childId: 'koala' },
+    commands: { submitSelfieForm },
+    services: { photoPicker: createFakePhotoPicker(async () => 'data:image/jpeg;base64,Zm9ybQ==') },
+  });
+
+  await pressButton('Take a photo');
+  await pressButton('Send the form');
+
+  expect(submitSelfieForm).toHaveBeenCalledWith({ childId: 'koala', photoBase64: 'Zm9ybQ==' });
+});
+
+describe('the idle timeout', () => {
+  async function renderIdleTimeout(extendParentSession = () => null) {
+    const Screen = () => (
+      <IdleTimeout>
+        <Text>Dashboard</Text>
+      </IdleTimeout>
+    );
+    const { services } = await renderAsParent(Screen, { commands: { extendParentSession } });
+    return services.parentAuthenticator.signOut;
+  }
+
+  const advanceMinutes = (minuteCount) => act(() => jest.advanceTimersByTimeAsync(minuteCount * MINUTE_MS));
+  const touchScreen = () =>
+    act(async () => fireEvent(screen.getByText('Dashboard'), 'startShouldSetResponderCapture'));
+
+  test('signs out after 10 minutes without a touch', async () => {
+    const signOut = await renderIdleTimeout();
+
+    await advanceMinutes(10.1);
+
+    expect(signOut).toHaveBeenCalled();
+  });
+
+  test('restarts on a touch', async () => {
+    const signOut = await renderIdleTimeout();
+
+    await advanceMinutes(9);
+    await touchScreen();
+    await advanceMinutes(9);
+
+    expect(signOut).not.toHaveBeenCalled();
+  });
+
+  test('counts time in the background, where timers stop', async () => {
+    AppState.addEventListener.mockClear();
+    const signOut = await renderIdleTimeout();
+
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(signOut).toHaveBeenCalled();
+  });
+
+  test('signs out when the server has ended the session', async () => {
+    const signOut = await renderIdleTimeout(() => Promise.reject(new CommandError('sessionEnded')));
+
+    await advanceMinutes(1);
+    await touchScreen();
+
+    expect(signOut).toHaveBeenCalled();
+  });
+});
