@@ -1,4 +1,4 @@
-// Usage: runWithBackend.ts <suite>… [arguments for the suite's runner]
+// Usage: runWithBackend.ts <suite> [arguments for the suite's runner]
 import '../backendEnvironment';
 
 import { createServer } from 'node:http';
@@ -9,6 +9,7 @@ import sirv from 'sirv';
 import { seedDemoCommunity } from '../demo/seedDemoCommunity';
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
 import { checkIndexes } from './checkIndexes';
+import { SetupError } from './checkPrerequisites';
 import { findChromium } from './findChromium';
 import { runMain, runProcess } from './lifecycle';
 import { DATA_DIRECTORY, EXPO_ENVIRONMENT, startBackend } from './startBackend';
@@ -43,14 +44,20 @@ const SUITES: Record<string, (extraArguments: string[]) => Promise<void>> = {
   },
 };
 
+/** Returns a time zone in which it is about noon, so that no Daily Challenge closes in mid-run. */
+function getMiddayTimeZone(): string {
+  // The sign of an `Etc/GMT` zone is the opposite of its UTC offset.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 runMain(async () => {
-  const commandLine = process.argv.slice(2);
-  const extraArguments = commandLine.filter((argument) => !(argument in SUITES));
-  await startBackend({
-    host: LOOPBACK_HOST,
-    isPersistent: false,
-    hasBareTrigger: commandLine.includes('benchmark'),
-  });
-  for (const argument of commandLine) await SUITES[argument]?.(extraArguments);
+  const [suiteName = '', ...extraArguments] = process.argv.slice(2);
+  const runSuite = SUITES[suiteName];
+  if (!runSuite) throw new SetupError(`The suite must be one of: ${Object.keys(SUITES).join(', ')}.`);
+
+  process.env.CHALLENGE_TIME_ZONE = getMiddayTimeZone();
+  await startBackend({ host: LOOPBACK_HOST, isPersistent: false, hasBareTrigger: suiteName === 'benchmark' });
+  await runSuite(extraArguments);
   await checkIndexes();
 });
