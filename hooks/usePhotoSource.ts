@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { CommandError } from '@/domain/errors';
-import type { PhotoSource } from '@/services/photoPicker';
+import type { CameraFacing, PhotoSource } from '@/services/photoPicker';
 
 interface PhotoSourceState {
   isDenied: boolean;
@@ -12,7 +12,7 @@ interface PhotoSourceState {
 }
 
 /** Reads the permission again in the foreground, because it can change in the system's settings. */
-export function usePhotoSource(source: PhotoSource): PhotoSourceState {
+export function usePhotoSource(source: PhotoSource, facing?: CameraFacing): PhotoSourceState {
   const { photoPicker } = useServices();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -30,7 +30,7 @@ export function usePhotoSource(source: PhotoSource): PhotoSourceState {
   }, [photoPicker, source]);
 
   const pickPhoto = async (): Promise<string | null> => {
-    const result = await photoPicker.pickPhoto(source).catch((error: unknown) => {
+    const result = await photoPicker.pickPhoto(source, facing).catch((error: unknown) => {
       throw new CommandError('photoInvalid', String(error));
     });
     setIsDenied(result.status === 'denied');

@@ -1,5 +1,7 @@
 export type PhotoSource = 'camera' | 'library';
 
+export type CameraFacing = 'front' | 'back';
+
 /** `undetermined` means that the system can still ask the user. */
 export type PhotoPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -11,5 +13,5 @@ export interface PhotoPicker {
   /** Never prompts. */
   getPermission: (source: PhotoSource) => Promise<PhotoPermission>;
   /** Asks for permission if needed, and leaves no file behind. Rejects when the photo cannot be read. */
-  pickPhoto: (source: PhotoSource) => Promise<PhotoResult>;
+  pickPhoto: (source: PhotoSource, facing?: CameraFacing) => Promise<PhotoResult>;
 }

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import { EmailField, isEmailError } from '@/components/EmailField';
 import { ErrorNote } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useResendConsentRequestMutation } from '@/store/accountsApi';
-
-import { EmailField, isEmailError } from './EmailField';
 
 interface CorrectEmailSheetProps {
   onSent: (result: { isSent: boolean }) => void;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { EmailField, isEmailError } from '@/components/EmailField';
 import { ErrorNote } from '@/components/errors';
 import { StackHeader } from '@/components/ui/Header';
 import { Mascot } from '@/components/ui/Mascot';
@@ -12,7 +13,6 @@ import type { Login } from '@/domain/accounts/commands';
 import { useAppSelector } from '@/store';
 import { useRequestSignInCodeMutation } from '@/store/accountsApi';
 
-import { EmailField, isEmailError } from './EmailField';
 import { FormPage } from './FormPage';
 import { SubmitButton } from './SubmitButton';
 

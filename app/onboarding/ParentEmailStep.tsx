@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { EmailField, isEmailError } from '@/components/EmailField';
 import { ErrorNote } from '@/components/errors';
 import { Banner } from '@/components/ui/Banner';
 import { StackHeader } from '@/components/ui/Header';
 import { PictureCircle } from '@/components/ui/PictureCircle';
 
-import { EmailField, isEmailError } from './EmailField';
 import { FormPage } from './FormPage';
 import { SubmitButton } from './SubmitButton';
 import type { SignUpForm } from './useSignUpForm';

@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { ARTWORK_SIZE } from '@/domain/artwork/limits';
 
-import type { PhotoPicker } from '../photoPicker';
+import type { CameraFacing, PhotoPicker } from '../photoPicker';
 
 const JPEG_QUALITY = 0.85;
 
@@ -14,13 +14,17 @@ const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 const SOURCES = {
   camera: {
     getPermission: () => ImagePicker.getCameraPermissionsAsync(),
-    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    requestPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
     launch: () =>
       ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType.front }),
+    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    launch: (facing: CameraFacing) =>
+      ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType[facing] }),
   },
   library: {
     getPermission: () => ImagePicker.getMediaLibraryPermissionsAsync(),
-    requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+    // The system picker returns one photo without a permission. A request would ask for the whole library.
+    requestPermission: async () => true,
     launch: () => ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }),
   },
 };
@@ -68,8 +72,11 @@ export const devicePhotoPicker: PhotoPicker = {
   },
 
   pickPhoto: async (source) => {
-    if (!(await SOURCES[source].requestPermission()).granted) return { status: 'denied' };
+    if (!(await SOURCES[source].requestPermission())) return { status: 'denied' };
     const asset = (await SOURCES[source].launch()).assets?.[0];
+  pickPhoto: async (source, facing = 'front') => {
+    if (!(await SOURCES[source].requestPermission()).granted) return { status: 'denied' };
+    const asset = (await SOURCES[source].launch(facing)).assets?.[0];
     try {
       if (!asset) return { status: 'canceled' };
       const { base64 } = await saveCenterSquare(asset.uri);

@@ -13,7 +13,7 @@ import { media } from '../media/mediaRecords';
 import { openCase } from '../moderation/cases';
 import { getBlockReason } from '../moderation/screening';
 
-const CASE_TITLES: Record<Post['kind'], string> = {
+export const POST_KIND_LABELS: Record<Post['kind'], string> = {
   art: 'Drawing',
   selfie: 'Selfie',
   text: 'Text post',
@@ -41,7 +41,7 @@ export function screenPost(postId: string, now: number): Promise<void> {
       rejectPost(transaction, post, getBlockReason(screening.category), now);
       transaction.update(posts.doc(postId), { caption: '', tags: [] });
     } else if (screening.verdict === 'review' || image) {
-      const content = { title: CASE_TITLES[post.kind], text: post.caption, tags: post.tags, image };
+      const content = { title: POST_KIND_LABELS[post.kind], text: post.caption, tags: post.tags, image };
       openCase(transaction, { targetType: 'post', targetId: postId, author, screening, ...content }, now);
     } else {
       await publishPost(transaction, post, now);
