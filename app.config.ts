@@ -23,7 +23,13 @@ const config: ExpoConfig = {
     },
     // A child's drafts and session stay out of cloud backups.
     allowBackup: false,
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'com.google.android.gms.permission.AD_ID'],
+    // WRITE_EXTERNAL_STORAGE is not blocked, because expo-image-picker's camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.gms.permission.AD_ID',
+    ],
   },
   plugins: [
     [

@@ -94,8 +94,8 @@ const SCREENS = {
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />
-      <Stack.Screen name="Selfie" component={SelfieScreen} />
-      {/* A swipe is a move in the game, so it must not also go back. */}
+      {/* A swipe moves the disguise or plays the game, and from iOS 26 a swipe anywhere would go back. */}
+      <Stack.Screen name="Selfie" component={SelfieScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Game" component={GameScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Challenge" component={ChallengeScreen} />
       <Stack.Screen name="ChallengeEditor" component={ChallengeEditorScreen} />

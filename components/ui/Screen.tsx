@@ -75,6 +75,10 @@ export function Screen({ footer, children, ...frameProps }: ScreenProps): ReactN
 export function ScrollScreen({ footer, children, ...frameProps }: ScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = useBottomInset();
+  const colors = useColors();
+  const { background = 'background' } = frameProps;
+  // The keyboard lifts the footer over the content. A backdrop's wave stays visible behind it.
+  const footerColor = BACKDROP_COLORS[background] ? undefined : colors[background];
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
@@ -89,7 +93,7 @@ export function ScrollScreen({ footer, children, ...frameProps }: ScreenProps): 
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={styles.footer}
+          style={[styles.footer, { backgroundColor: footerColor }]}
         >
           {footer}
         </KeyboardStickyView>

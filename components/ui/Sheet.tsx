@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
@@ -20,13 +20,44 @@ interface SheetProps {
   children: ReactNode;
 }
 
+function SheetContent({
+  title,
+  onClose,
+  isScrollable = true,
+  children,
+}: Omit<SheetProps, 'isVisible'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
+      <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Animated.View
+        entering={FadeInDown.duration(180)}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
 /**
  * A bottom sheet. iOS presents one modal at a time, so a flow of several steps swaps the content of
  * one Sheet.
  */
-export function Sheet({ isVisible, title, onClose, isScrollable = true, children }: SheetProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactNode {
   if (!isVisible) return null;
 
   return (
@@ -34,35 +65,15 @@ export function Sheet({ isVisible, title, onClose, isScrollable = true, children
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={contentProps.title}
+      onRequestClose={contentProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
-      >
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Animated.View
-          entering={FadeInDown.duration(180)}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </View>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      {/* A modal covers the root ToastHost. */}
-      <ToastHost />
+      {/* A modal fills the window, so its insets can differ from those of the app's root view. */}
+      <SafeAreaProvider>
+        <SheetContent {...contentProps} />
+        {/* A modal covers the root ToastHost. */}
+        <ToastHost />
+      </SafeAreaProvider>
     </Modal>
   );
 }

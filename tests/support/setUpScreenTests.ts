@@ -14,7 +14,7 @@ jest.mock(
 // These ship no usable mock.
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn() };
-  return { useAudioPlayer: () => player };
+  return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
 });
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
