@@ -15,9 +15,6 @@ const SOURCES = {
   camera: {
     getPermission: () => ImagePicker.getCameraPermissionsAsync(),
     requestPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
-    launch: () =>
-      ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType.front }),
-    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
     launch: (facing: CameraFacing) =>
       ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType[facing] }),
   },
@@ -71,11 +68,8 @@ export const devicePhotoPicker: PhotoPicker = {
     return canAskAgain ? 'undetermined' : 'denied';
   },
 
-  pickPhoto: async (source) => {
-    if (!(await SOURCES[source].requestPermission())) return { status: 'denied' };
-    const asset = (await SOURCES[source].launch()).assets?.[0];
   pickPhoto: async (source, facing = 'front') => {
-    if (!(await SOURCES[source].requestPermission()).granted) return { status: 'denied' };
+    if (!(await SOURCES[source].requestPermission())) return { status: 'denied' };
     const asset = (await SOURCES[source].launch(facing)).assets?.[0];
     try {
       if (!asset) return { status: 'canceled' };
