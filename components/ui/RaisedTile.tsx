@@ -44,6 +44,8 @@ export function RaisedTile({
       role={role}
       aria-label={label}
       onPressIn={() => void Haptics.selectionAsync()}
+      // Android otherwise applies the opacity to each child, and the edge shows through the face.
+      needsOffscreenAlphaCompositing={pressableProps.disabled === true}
       style={[styles.tile, pressableProps.disabled && styles.disabled, style]}
       {...pressableProps}
     >
