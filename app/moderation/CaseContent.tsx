@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PostCaption } from '@/components/posts/PostCaption';
 import { PostVisual } from '@/components/posts/PostVisual';
 import { AppText } from '@/components/ui/AppText';
+import { Picture } from '@/components/ui/Picture';
 import { PictureCircle } from '@/components/ui/PictureCircle';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { GROUP_ICON_TINTS } from '@/domain/groups/icons';
@@ -42,18 +43,28 @@ export function CaseContent({
 }: {
   claimedCase: ClaimedCase;
 }): ReactNode {
-  const { post, group, conversation } = context;
+  const { post, group, pictureId, conversation } = context;
   if (conversation.length > 0) {
     return (
-      <View style={styles.section}>
+      <View style={[styles.section, styles.conversation]}>
         <ConversationHeader context={context} />
         <CaseConversation entries={conversation} />
       </View>
     );
   }
+  if (pictureId) {
+    return (
+      <View style={[styles.section, styles.centered]}>
+        <Picture pictureId={pictureId} size={96} />
+        <AppText variant="title" isCentered>
+          {text}
+        </AppText>
+      </View>
+    );
+  }
   if (group?.name) {
     return (
-      <View style={[styles.section, styles.group]}>
+      <View style={[styles.section, styles.centered]}>
         <PictureCircle pictureId={group.iconId} tint={GROUP_ICON_TINTS[group.iconId]} size={96} />
         <AppText variant="title" isCentered>
           {group.name}
@@ -82,8 +93,9 @@ export function CaseContent({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
-  group: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.md },
+  centered: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  conversation: { paddingBottom: SPACING.lg },
   rowText: { flex: 1 },
   thumbnail: {
     width: THUMBNAIL_SIZE,

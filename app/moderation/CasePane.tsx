@@ -69,11 +69,7 @@ export function CasePane({ reviewQueue, emptyState }: CasePaneProps): ReactNode 
 
   return (
     <View style={styles.pane}>
-      <ScrollView
-        ref={scrollView}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         {failure && <FailureNote failure={failure} />}
         {!cases && (error ? <ErrorState error={error} onRetry={refetch} /> : <PostCardSkeleton />)}
         {cases?.length === 0 && <MessageState {...emptyState} />}

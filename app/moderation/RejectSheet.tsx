@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { DiscardableSheet } from '@/components/moderation/DiscardableSheet';
+import { ReasonTiles } from '@/components/moderation/ReasonTiles';
 import { Banner } from '@/components/ui/Banner';
 import { TextField } from '@/components/ui/TextField';
 import { canUndoDecision } from '@/domain/moderation/cases';
@@ -13,8 +15,6 @@ import type { ModerationCase } from '@/domain/moderation/schema';
 import { BLOCK_MESSAGES } from '@/domain/screening/messages';
 import { screenText } from '@/domain/screening/screenText';
 
-import { DiscardableSheet } from '@/components/moderation/DiscardableSheet';
-import { ReasonTiles } from '@/components/moderation/ReasonTiles';
 
 function findNoteError(note: string): string | null {
   if (note.length > MAX_NOTE_LENGTH) return `Use ${MAX_NOTE_LENGTH} characters or fewer.`;

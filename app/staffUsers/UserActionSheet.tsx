@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorNote } from '@/components/errors';
+import { DiscardableSheet } from '@/components/moderation/DiscardableSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -17,7 +18,6 @@ import {
 import { useChangeUserStatusMutation, useMuteUserMutation } from '@/store/moderationApi';
 
 import { USER_ACTIONS, type UserAction } from './userActions';
-import { DiscardableSheet } from '@/components/moderation/DiscardableSheet';
 
 function getReasonLabel(action: UserAction, { role }: UserSummary): string {
   if (action === 'revokeStaff') return 'Reason, for the audit log';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorNote } from '@/components/errors';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
 import { QueryList } from '@/components/lists/QueryList';
+import { ReasonTiles } from '@/components/moderation/ReasonTiles';
 import { MediaImage } from '@/components/posts/MediaImage';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -17,7 +18,6 @@ import type { ContentType, UserContent } from '@/domain/moderation/userCommands'
 import { useListUserContentInfiniteQuery, useRemoveContentMutation } from '@/store/moderationApi';
 
 import { toListSource } from './toListSource';
-import { ReasonTiles } from '@/components/moderation/ReasonTiles';
 
 const THUMBNAIL_SIZE = 96;
 

@@ -86,7 +86,7 @@ export function UsersScreen(): ReactNode {
   );
 
   return (
-    <Screen background="surface" header={header}>
+    <Screen header={header}>
       <QueryList
         source={{ data: currentData, error, refetch }}
         header={name === '' ? staffHeader : <View style={styles.staffHeader} />}

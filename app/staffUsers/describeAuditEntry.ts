@@ -13,6 +13,9 @@ const TARGET_NOUNS: Record<string, string> = {
   user: 'profile',
 };
 
+/** Their `detail` is a role or an id. */
+const ACTIONS_WITHOUT_REASON = ['setRole', 'pickChallengeWinner', 'closeChallenge'];
+
 function formatAction({ action, subjectName, targetId, detail }: NamedAuditEntry): string {
   const subject = subjectName ?? 'a deleted account';
   const isReport = targetId?.startsWith('report_');
@@ -48,7 +51,7 @@ function formatAction({ action, subjectName, targetId, detail }: NamedAuditEntry
 
 /** A rejection's `detail` starts with the id of its preset reason. */
 function formatReason({ action, detail }: NamedAuditEntry): string {
-  if (action === 'setRole') return '';
+  if (ACTIONS_WITHOUT_REASON.includes(action)) return '';
   return detail.replace(/^\w+/, (firstWord) => {
     const reason = rejectReasonSchema.safeParse(firstWord).data;
     return reason && ['rejected', 'removeContent'].includes(action)

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { RaisedTile } from '../ui/RaisedTile';
 import { SPACING } from '@/constants/theme';
 import { REJECT_REASONS, type RejectReason } from '@/domain/moderation/rejectReasons';
+
+import { AppText } from '../ui/AppText';
+import { RaisedTile } from '../ui/RaisedTile';
 
 interface ReasonTilesProps {
   reasons: RejectReason[];

@@ -4,6 +4,7 @@ import { authorHistorySchema } from './history';
 import { type ModerationCase, moderationCaseSchema } from './schema';
 import { groupSchema } from '../groups/schema';
 import { messageSchema } from '../messages/schema';
+import { pictureIdSchema } from '../pictures';
 import { type Post, postSchema } from '../posts/schema';
 
 /** Firestore bills a count per 1,000 matches, so counting no further keeps it at one read. */
@@ -24,6 +25,8 @@ const caseContextSchema = z.object({
   post: postSchema.nullable(),
   /** The Group under review, or the one that a message is in. */
   group: groupSchema.nullable(),
+  /** The picture of a creator's challenge. */
+  pictureId: pictureIdSchema.nullable(),
   /** A comment or message among its neighbors, oldest first. */
   conversation: z.array(conversationEntrySchema),
 });

@@ -1,11 +1,14 @@
 import { decidePost } from '@/dev/demo/actions';
 import { submitReport } from '@/dev/demo/commentActions';
 import { submitMessage } from '@/dev/demo/groupActions';
+import { accounts } from '@/functions/src/accounts/collections';
 import { groups } from '@/functions/src/groups/collections';
 import { messages } from '@/functions/src/messages/collections';
 import { posts } from '@/functions/src/posts/collections';
 
+import { readPhoto } from '../fixtures/photos';
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
+import { callCommand } from '../support/callServer';
 import {
   createChild,
   createModerator,
@@ -141,6 +144,22 @@ test('e2e moderator: a child’s appeal is approved by another moderator', async
   await pressButton(page, 'Approve');
 
   await pollState(posts, targetId).toBe('published');
+});
+
+test('e2e moderator: an approved consent form lets the child share selfies', async ({ openApp }) => {
+  const child = await createChild();
+  const photoBase64 = readPhoto('no-face-coffee').toString('base64');
+  await callCommand(child.parentId, 'submitSelfieForm', { childId: child.id, photoBase64 });
+  const page = await openConsoleOnCase(openApp, {
+    targetType: 'consentForm',
+    targetId: child.id,
+    queueLabel: 'Forms',
+    text: child.username,
+  });
+
+  await pressButton(page, 'Approve');
+
+  await expect.poll(async () => (await accounts.get(child.id)).hasSelfieConsent).toBe(true);
 });
 
 test('e2e moderator: a mute reaches a child who is signed in on a second device', async ({ openApp }) => {

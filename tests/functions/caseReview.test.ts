@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { decidePost } from '@/dev/demo/actions';
 import { submitComment, submitReport } from '@/dev/demo/commentActions';
 import { submitMessage } from '@/dev/demo/groupActions';
 import { users } from '@/functions/src/accounts/collections';
+import { challenges } from '@/functions/src/challenges/collections';
+import { submitCreatorChallenge } from '@/functions/src/challenges/creatorChallenges';
 import { comments } from '@/functions/src/comments/collections';
 import { groups } from '@/functions/src/groups/collections';
 import { messages } from '@/functions/src/messages/collections';
@@ -17,7 +21,7 @@ import { removePost } from '@/functions/src/posts/removePost';
 import { reports } from '@/functions/src/reports/collections';
 
 import { expectRefusal, listNotifications } from './helpers';
-import { createChild, createModerator, createTextPost } from '../support/fixtures';
+import { createChild, createCreator, createModerator, createTextPost } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
 import { moveCaseToFront } from '../support/moderationSteps';
 
@@ -116,6 +120,17 @@ describe('undo', () => {
     expect((await collection.get(targetId)).state).toBe('pending');
   });
 
+  test('closes a creator’s approved challenge again', async () => {
+    const challengeId = randomUUID();
+    const challenge = { challengeId, prompt: 'Draw a snail race', pictureId: 'koala', durationDays: 1 };
+    await submitCreatorChallenge(buildContext(await createCreator()), challenge);
+    await sendDecision(`challenge_${challengeId}`, APPROVAL);
+
+    await sendUndo(`challenge_${challengeId}`);
+
+    expect((await challenges.get(challengeId)).state).toBe('pending');
+  });
+
   test('reopens a dismissed report', async () => {
     const { reportId, caseId } = await reportPost();
     await sendDecision(caseId, APPROVAL);
@@ -137,6 +152,15 @@ describe('undo', () => {
 
     await expectRefusal(sendUndo(), 'cannotUndo');
   });
+});
+
+test('a challenge entry that a later one replaced cannot be appealed', async () => {
+  const challengeId = randomUUID();
+  await decidePost(moderator, postId, REJECTION);
+  await posts.doc(postId).update({ challengeId });
+  await posts.doc(await createTextPost(author)).update({ challengeId });
+
+  await expectRefusal(sendAppeal(), 'cannotAppeal');
 });
 
 describe('an appeal', () => {

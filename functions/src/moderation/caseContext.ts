@@ -2,6 +2,7 @@ import { EMPTY_MESSAGE_CONTENT } from '@/domain/messages/schema';
 import type { CaseContext, ConversationEntry } from '@/domain/moderation/cases';
 import type { ModerationCase } from '@/domain/moderation/schema';
 
+import { challenges } from '../challenges/collections';
 import { comments } from '../comments/collections';
 import type { Collection } from '../core/defineCollection';
 import { groups } from '../groups/collections';
@@ -12,7 +13,7 @@ import { parseSubjectKey } from '../reports/reportCases';
 const PRECEDING_COUNT = 3;
 const FOLLOWING_COUNT = 2;
 
-const EMPTY_CONTEXT: CaseContext = { post: null, group: null, conversation: [] };
+const EMPTY_CONTEXT: CaseContext = { post: null, group: null, pictureId: null, conversation: [] };
 
 type Utterance = Pick<ConversationEntry, 'id' | 'author' | 'text'> & { state: string };
 
@@ -48,6 +49,9 @@ export async function getCaseContext(moderationCase: ModerationCase): Promise<Ca
 
   if (targetType === 'post') return { ...EMPTY_CONTEXT, post: await posts.find(targetId) };
   if (targetType === 'group') return { ...EMPTY_CONTEXT, group: await groups.find(targetId) };
+  if (targetType === 'challenge') {
+    return { ...EMPTY_CONTEXT, pictureId: (await challenges.find(targetId))?.pictureId ?? null };
+  }
 
   const comment = targetType === 'comment' && (await comments.find(targetId));
   if (comment) {
