@@ -1,9 +1,13 @@
+import '@/dev/backendEnvironment';
+
 import { readFile } from 'node:fs/promises';
+
+import { startAccountDeletion } from '@/functions/src/privacy/deleteChildAccount';
 
 import { expect, getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
-import { createSibling, readArchive } from '../support/privacyFixtures';
+import { createSibling, readArchive, waitForErasure } from '../support/privacyFixtures';
 import { enterConfirmationCode } from '../support/privacySteps';
 
 async function deleteSelectedChild(page, parentEmail) {
@@ -11,6 +15,15 @@ async function deleteSelectedChild(page, parentEmail) {
   await enterConfirmationCode(page, parentEmail);
   await pressButton(page, 'Delete forever');
   await pressButton(page, 'Done');
+}
+
+async function storeDeviceValue(page, { id }) {
+  await page.getByRole('tab', { name: 'Me', exact: true }).waitFor();
+  await page.evaluate((key) => localStorage.setItem(key, '{}'), `doodlecove/${id}/chatReadTimes/v1`);
+}
+
+function readDeviceStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test('e2e parent: an export arrives as a link that downloads the child’s data', async ({ openApp }) => {
@@ -34,13 +47,25 @@ test('e2e parent: an export arrives as a link that downloads the child’s data'
 test('e2e parent: deleting a child clears that child’s open device', async ({ openApp }) => {
   const child = await createChild();
   const [childPage, page] = await Promise.all([openApp(child), openApp({ id: child.parentId })]);
-  await childPage.getByRole('tab', { name: 'Me', exact: true }).waitFor();
-  await childPage.evaluate((id) => localStorage.setItem(`doodlecove/${id}/chatReadTimes/v1`, '{}'), child.id);
+  await storeDeviceValue(childPage, child);
 
   await deleteSelectedChild(page, await getParentEmail(child));
 
-  await expect.poll(() => childPage.evaluate(() => JSON.stringify(localStorage))).not.toContain(child.id);
+  await expect.poll(() => readDeviceStorage(childPage)).not.toContain(child.id);
   await expect(childPage.getByRole('tab', { name: 'Me', exact: true })).toBeHidden();
+});
+
+test('e2e parent: a device that missed the deletion is cleared at its next launch', async ({ openApp }) => {
+  const child = await createChild();
+  const page = await openApp(child);
+  await storeDeviceValue(page, child);
+  await page.goto('about:blank');
+  await startAccountDeletion(child.id, Date.now());
+  await waitForErasure(child);
+
+  await page.goto('/');
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(child.id);
 });
 
 test('e2e parent: deleting one of two children leaves the dashboard with the other', async ({ openApp }) => {

@@ -14,7 +14,7 @@ import {
   readArchive,
   requestExportLink,
 } from '../support/privacyFixtures';
-import { refuseConnection, refuseRecipient, runWithSmtpServer } from '../support/smtpServer';
+import { refuseConnection, runWithSmtpServer } from '../support/smtpServer';
 
 const SETUP_TIMEOUT_MS = 180_000;
 
@@ -105,12 +105,12 @@ test('a code request reports an SMTP outage', async () => {
   );
 });
 
-test('an export reports an e-mail that the SMTP server refuses', async () => {
+test('an export reports an SMTP outage', async () => {
   const child = await createChild();
   const [context, request] = await Promise.all([getContext(child.parentId), buildConfirmedRequest(child)]);
 
   await expectRefusal(
-    runWithSmtpServer(refuseRecipient, () => exportChildData(context, request)),
+    runWithSmtpServer(refuseConnection, () => exportChildData(context, request)),
     'emailUnavailable',
   );
 });

@@ -8,17 +8,19 @@ import { findRendition } from '@/functions/src/media/mediaRecords';
 import { moderationCases } from '@/functions/src/moderation/cases';
 import { posts } from '@/functions/src/posts/collections';
 import { inactivityWarnings, jobRuns } from '@/functions/src/privacy/collections';
+import { isAccountDeleted } from '@/functions/src/privacy/deleteChildAccount';
 import {
   applyInactivityPolicy,
   deleteInactiveAccounts,
 } from '@/functions/src/privacy/deleteInactiveAccounts';
 import { purgeRejectedContent } from '@/functions/src/privacy/purgeRejectedContent';
 
+import { createAnonymousContext } from './helpers';
 import { getIdToken } from '../support/callServer';
 import { createChild, createModerator, createPendingDrawing, getParentEmail } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
 import { listEmails } from '../support/mailbox';
-import { createDocuments, waitForErasure } from '../support/privacyFixtures';
+import { createDocuments } from '../support/privacyFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 const NOW = Date.now();
@@ -124,7 +126,7 @@ describe('an unused account', () => {
 
     await applyInactivityPolicy(child.id, NOW);
 
-    await waitForErasure(child);
+    expect(await isAccountDeleted(createAnonymousContext(), { userId: child.id })).toBe(true);
   });
 
   test('loses its warning when the child signs in', async () => {

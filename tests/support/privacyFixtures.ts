@@ -50,7 +50,7 @@ function writeThrottle(userId: string, collection: string, documentId: string) {
     .set({ documentId, writtenAt: new Date() });
 }
 
-async function useSocialFeatures(child: Account, friend: Account) {
+async function createSocialActivity(child: Account, friend: Account) {
   const mention = `@${child.username.toUpperCase()}`;
   await makeFriends(child, friend);
   const postId = await createTextPost(child, { caption: 'Me & my <b>kite</b>' });
@@ -70,7 +70,7 @@ async function useSocialFeatures(child: Account, friend: Account) {
   return { friendPostId, groupId };
 }
 
-async function usePlayFeatures(child: Account, friend: Account, moderator: Account) {
+async function createPlayActivity(child: Account, friend: Account, moderator: Account) {
   const [gameId, challengeId, { quizId, creator }] = await Promise.all([
     createGame(),
     createChallenge(),
@@ -90,7 +90,7 @@ async function usePlayFeatures(child: Account, friend: Account, moderator: Accou
   return { challengeId, entryId };
 }
 
-async function useSafetyFeatures(child: Account, stranger: Account, moderator: Account) {
+async function createSafetyActivity(child: Account, stranger: Account, moderator: Account) {
   const reportId = await submitReport(stranger.id, {
     targetType: 'user',
     targetId: child.id,
@@ -112,9 +112,9 @@ export async function createActiveChild() {
   const friend = await createChild();
   const stranger = await createChild();
   const moderator = await createModerator();
-  const socialIds = await useSocialFeatures(child, friend);
-  const playIds = await usePlayFeatures(child, friend, moderator);
-  await useSafetyFeatures(child, stranger, moderator);
+  const socialIds = await createSocialActivity(child, friend);
+  const playIds = await createPlayActivity(child, friend, moderator);
+  await createSafetyActivity(child, stranger, moderator);
   return {
     child,
     friend,

@@ -26,11 +26,7 @@ export function DeleteSheet({ childId, username, onClose }: ChildSheetProps): Re
   }
 
   return (
-    <Sheet
-      isVisible
-      title={result ? 'Account deleted' : `Delete ${username}’s account?`}
-      onClose={closeSheet}
-    >
+    <Sheet isVisible title={result ? 'Account deleted' : `Delete ${username}?`} onClose={closeSheet}>
       {result ? (
         <MessageState
           pose="wave"

@@ -35,6 +35,6 @@ export function deleteAuthUser(userId: string): Promise<void> {
 /** Returns when the user last signed in or refreshed a token, as the open app does hourly, or null. */
 export async function findLastSessionTime(userId: string): Promise<number | null> {
   const [user] = (await auth.getUsers([{ uid: userId }])).users;
-  const time = user?.metadata.lastRefreshTime ?? user?.metadata.lastSignInTime;
+  const time = user?.metadata.lastRefreshTime;
   return time ? Date.parse(time) : null;
 }
