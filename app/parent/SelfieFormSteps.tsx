@@ -35,7 +35,7 @@ function EmailStep({ childId }: { childId: string }): ReactNode {
 
 function PhotoStep({ childId }: { childId: string }): ReactNode {
   const [submitForm, { isLoading, error }] = useSubmitSelfieFormMutation();
-  const camera = usePhotoSource('camera');
+  const camera = usePhotoSource('camera', 'back');
   const library = usePhotoSource('library');
   const [photoUri, setPhotoUri] = useState<string | null>(null);
 
@@ -48,9 +48,7 @@ function PhotoStep({ childId }: { childId: string }): ReactNode {
         icon="camera"
         tint="pink"
         title="2. Add a photo of it"
-        subtitle={
-          photoUri ? 'Can you read the whole box?' : 'Use the back camera, with the box in the middle'
-        }
+        subtitle={photoUri ? 'Can you read the whole box?' : 'Keep the box in the middle of the picture'}
       />
       {photoUri ? (
         <>

@@ -11,18 +11,11 @@ import type { QuizAttempt } from '@/domain/quizzes/quiz';
 import { games } from '../games/collections';
 import { groups } from '../groups/collections';
 import { findRendition } from '../media/mediaRecords';
+import { POST_KIND_LABELS } from '../posts/screenPost';
 import { quizzes } from '../quizzes/collections';
 
 /** `activityItemSchema` supplies the omitted fields. */
 export type ItemFields = Pick<ActivityItem, 'id' | 'title'> & Partial<ActivityItem>;
-
-const POST_TITLES: Record<Post['kind'], string> = {
-  art: 'Drawing',
-  selfie: 'Selfie',
-  text: 'Text post',
-  challenge_entry: 'Challenge entry',
-  quiz_share: 'Quiz result',
-};
 
 function getModerationFields({
   state,
@@ -44,7 +37,7 @@ export async function describePost(post: Post): Promise<ItemFields> {
   const quizText = post.quizResult && `${post.quizResult.quizTitle}: ${post.quizResult.title}`;
   return {
     id: post.id,
-    title: await appendGroupName(POST_TITLES[post.kind], post.groupId),
+    title: await appendGroupName(POST_KIND_LABELS[post.kind], post.groupId),
     text: [quizText, post.caption, ...post.tags.map((tag) => `#${tag}`)].filter(Boolean).join(' '),
     time: post.createdAt,
     pictureId: post.textStyle?.pictureId ?? null,
