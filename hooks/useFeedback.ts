@@ -1,6 +1,6 @@
-import { useAudioPlayer } from 'expo-audio';
+import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import celebrate from '@/assets/sfx/celebrate.m4a';
 import correct from '@/assets/sfx/correct.m4a';
@@ -14,6 +14,11 @@ const SOUND_SOURCES = { celebrate, correct, pop, wrong };
 export function useFeedback(kind: keyof typeof SOUND_SOURCES): () => void {
   const player = useAudioPlayer(SOUND_SOURCES[kind]);
   const { isSoundMuted } = useAccessibility().settings;
+
+  // Until a mode is set, an effect interrupts other apps' audio. On iOS, expo-video replaces the mode.
+  useEffect(() => {
+    void setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
+  }, []);
 
   return useCallback(() => {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
