@@ -9,6 +9,8 @@ jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -83,6 +85,13 @@ test('a refused permission is reported', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await devicePhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+test('a library photo is picked without a request for the whole library', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'cache/photo.heic' }] });
+
+  expect(await devicePhotoPicker.pickPhoto('library')).toMatchObject({ status: 'picked' });
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test.each([
