@@ -94,7 +94,8 @@ export function SelectionControls({
       <GestureDetector gesture={handlePan}>
         <Animated.View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from `role="slider"`.
+          accessibilityRole="adjustable"
           aria-label="Resize and turn"
           aria-valuenow={item.placement.size}
           aria-valuemin={0}

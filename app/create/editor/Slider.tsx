@@ -42,7 +42,8 @@ export function Slider({ label, value, color, gradient, onChange, onSlidingChang
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
