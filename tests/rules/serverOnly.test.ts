@@ -3,10 +3,14 @@ import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { createCaller, expectDenied } from './harness';
 
 const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
   'challengeEntries',
   'challengePrompts',
   'consentLinks',
   'parentSessions',
+  'exportLinks',
+  'inactivityWarnings',
+  'jobRuns',
   'likeCounts',
   'media',
   'mediaRenditions',
