@@ -18,7 +18,8 @@ import {
 } from '@/functions/src/privacy/deleteChildAccount';
 
 import { expectRefusal } from './helpers';
-import { callCommand, getIdToken } from '../support/callServer';
+import { readPhoto } from '../fixtures/photos';
+import { callCommand } from '../support/callServer';
 import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
 import {
   buildConfirmedRequest,
@@ -60,7 +61,8 @@ describe('after the deletion of a child who used every feature', () => {
   beforeAll(async () => {
     fixture = await createActiveChild();
     const { child, parentEmail } = fixture;
-    await getIdToken(child.parentId);
+    const photoBase64 = readPhoto('no-face-coffee').toString('base64');
+    await callCommand(child.parentId, 'submitSelfieForm', { childId: child.id, photoBase64 });
     await requestExportLink(child);
     identifiers = [child.id, child.username, child.parentId, parentEmail];
     subcollectionIds = await listSubcollectionIds(await findDocumentsContaining(identifiers));

@@ -149,12 +149,17 @@ export function createAttempts({ id: userId }: Account, count: number) {
   return createDocuments('quizAttempts', count, () => attempt);
 }
 
-export async function buildConfirmedRequest({ id, parentId }: Account, now = Date.now()) {
-  return { childId: id, code: await issueSignInCode(parentId, now) };
+function getParentId({ id, parentId }: Account) {
+  if (parentId === null) throw new Error(`Account ${id} has no parent.`);
+  return parentId;
+}
+
+export async function buildConfirmedRequest(child: Account, now = Date.now()) {
+  return { childId: child.id, code: await issueSignInCode(getParentId(child), now) };
 }
 
 export async function requestExportLink(child: Account, now = Date.now()) {
-  await exportChildData(await getContext(child.parentId, now), await buildConfirmedRequest(child, now));
+  await exportChildData(await getContext(getParentId(child), now), await buildConfirmedRequest(child, now));
   return extractLink(await waitForEmail(await getParentEmail(child), /data is ready/));
 }
 
@@ -169,7 +174,7 @@ export function waitForErasure({ id }: Account) {
   return waitUntil(async () => (await accounts.find(id)) === null, `the erasure of account ${id}`);
 }
 
-function formatDocument(snapshot) {
+function formatDocument(snapshot: FirebaseFirestore.QueryDocumentSnapshot) {
   const fields = Object.entries(snapshot.data()).filter(([, value]) => !Buffer.isBuffer(value));
   return `${snapshot.ref.path} ${JSON.stringify(fields)}`.toLowerCase();
 }

@@ -11,7 +11,6 @@ const REPLACEMENT = 'someone';
 
 interface TextSource {
   collection: string;
-  timeField: string;
   /** Strings, or arrays of strings, in which a person can type a username. */
   textFields: string[];
   /** Returns the fields that derive from the text, given the anonymized `data`. */
@@ -25,7 +24,6 @@ function listOtherMentionedUsers({ mentionedUsers = [] }: DocumentData, childId:
 const TEXT_SOURCES: TextSource[] = [
   {
     collection: 'posts',
-    timeField: 'createdAt',
     textFields: ['caption', 'tags'],
     deriveFields: (post, childId) => {
       const mentionedUsers = listOtherMentionedUsers(post, childId);
@@ -34,20 +32,18 @@ const TEXT_SOURCES: TextSource[] = [
   },
   {
     collection: 'comments',
-    timeField: 'createdAt',
     textFields: ['text'],
     deriveFields: (comment, childId) => ({ mentionedUsers: listOtherMentionedUsers(comment, childId) }),
   },
-  { collection: 'messages', timeField: 'sentAt', textFields: ['text'] },
+  { collection: 'messages', textFields: ['text'] },
   {
     collection: 'groups',
-    timeField: 'createdAt',
     textFields: ['name', 'topic', 'description'],
     deriveFields: ({ name, topic }) => ({ searchPrefixes: buildSearchPrefixes({ name, topic }) }),
   },
-  { collection: 'moderationCases', timeField: 'createdAt', textFields: ['text', 'tags'] },
-  { collection: 'notifications', timeField: 'createdAt', textFields: ['subject'] },
-  { collection: 'auditLog', timeField: 'createdAt', textFields: ['detail'] },
+  { collection: 'moderationCases', textFields: ['text', 'tags'] },
+  { collection: 'notifications', textFields: ['subject'] },
+  { collection: 'auditLog', textFields: ['detail'] },
 ];
 
 function replaceUsername(value: string | string[], username: string): string | string[] {
@@ -61,12 +57,8 @@ function listMatchingFields(data: DocumentData, { textFields }: TextSource, user
   return textFields.filter((field) => String(data[field]).toLowerCase().includes(username.toLowerCase()));
 }
 
-async function anonymizeSource(source: TextSource, { id, username, createdAt }: Account): Promise<void> {
-  const query = firestore
-    .collection(source.collection)
-    .where(source.timeField, '>=', new Date(createdAt))
-    .orderBy(source.timeField)
-    .select(source.timeField, ...source.textFields);
+async function anonymizeSource(source: TextSource, { id, username }: Account): Promise<void> {
+  const query = firestore.collection(source.collection).select(...source.textFields);
 
   for await (const page of readPages(query)) {
     const matches = page.filter(
@@ -89,7 +81,7 @@ async function anonymizeSource(source: TextSource, { id, username, createdAt }: 
 
 /**
  * Replaces the child's username, with or without an `@`, in what others wrote. Firestore cannot search
- * text, so this reads the text fields of every document created since the child signed up.
+ * text, so this reads the text fields of every document in `TEXT_SOURCES`.
  */
 export async function anonymizeMentions(childId: string): Promise<void> {
   const child = await accounts.get(childId);
