@@ -15,7 +15,6 @@ import type { ModerationCase } from '@/domain/moderation/schema';
 import { BLOCK_MESSAGES } from '@/domain/screening/messages';
 import { screenText } from '@/domain/screening/screenText';
 
-
 function findNoteError(note: string): string | null {
   if (note.length > MAX_NOTE_LENGTH) return `Use ${MAX_NOTE_LENGTH} characters or fewer.`;
   const screening = screenText(note);

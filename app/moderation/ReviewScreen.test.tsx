@@ -82,6 +82,18 @@ test('a refill does not replace the case on screen', async () => {
   expect(screen.getByText('Second case')).toBeOnTheScreen();
 });
 
+test('an unattended console stops renewing its leases', async () => {
+  const claimCases = jest.fn(() => CASES);
+  await renderConsole({ claimCases });
+  await advanceTime(185_000);
+  await advanceTime();
+  claimCases.mockClear();
+
+  await advanceTime(60_000);
+
+  expect(claimCases).not.toHaveBeenCalled();
+});
+
 test('a rejection carries its reason and note', async () => {
   const decideCase = jest.fn();
   await renderConsole({ decideCase });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { showErrorToast } from '@/components/errors';
 import { getErrorCode, isTransientError } from '@/domain/errors';
@@ -10,6 +10,8 @@ import { useClaimCasesQuery, useDecideCaseMutation, useUndoDecisionMutation } fr
 
 /** Also renews the leases, so it stays well under half of their duration. */
 const POLLING_INTERVAL_MS = 10_000;
+/** Renewal stops after this long on one case, so that an unattended console does not hold urgent cases. */
+const IDLE_TIMEOUT_MS = 180_000;
 const MAX_UNDO_COUNT = 10;
 
 export interface SentDecision {
@@ -38,7 +40,8 @@ export interface ReviewQueue {
 
 /** The next case shows at once; a decision that then fails brings its case back. */
 export function useReviewQueue(queue: QueueId): ReviewQueue {
-  const pollingInterval = useIsFocused() ? POLLING_INTERVAL_MS : 0;
+  const [isIdle, setIsIdle] = useState(false);
+  const pollingInterval = useIsFocused() && !isIdle ? POLLING_INTERVAL_MS : 0;
   const { currentData: claimedCases, error, refetch } = useClaimCasesQuery({ queue }, { pollingInterval });
   const [sendDecision] = useDecideCaseMutation();
   const [sendUndo, { isLoading: isUndoing }] = useUndoDecisionMutation();
@@ -81,6 +84,17 @@ export function useReviewQueue(queue: QueueId): ReviewQueue {
   const isAwaitingRefill = undecidedCases?.length === 0 && claimedCases?.length !== 0;
   const cases = isAwaitingRefill ? undefined : undecidedCases;
   const currentCase = cases?.find((claimedCase) => getCaseKey(claimedCase) === selectedKey) ?? cases?.[0];
+  const currentKey = currentCase && getCaseKey(currentCase);
+
+  useEffect(() => {
+    if (currentKey === undefined) return;
+    const timer = setTimeout(() => setIsIdle(true), IDLE_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsIdle(false);
+    };
+  }, [currentKey]);
+
   return {
     cases,
     currentCase,

@@ -18,6 +18,13 @@ test('review', async ({ openApp }) => {
   await capture(page, 'review-reject');
 });
 
+test('a creator’s quiz played from its case', async ({ openApp }) => {
+  const page = await openApp('moderator');
+  await page.getByRole('checkbox', { name: /^Creators/ }).click();
+  await pressButton(page, 'Play it as a child would');
+  await capture(page, 'review-quiz');
+});
+
 test('review on a small phone', async ({ openApp }) => {
   await captureQueue(await openApp('moderator', SMALL_PHONE), 'Pictures', 'review-small');
 });
