@@ -52,7 +52,7 @@ module.exports = defineConfig([
   globalIgnores(['dist', 'functions/lib', 'dev/.data', '**/.expo', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       // TypeScript checks these, and each parses every dependency again.
       'import/namespace': 'off',
@@ -61,7 +61,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -151,7 +151,7 @@ service cloud.firestore {
           && isAwaitingScreening(comment)
           && comment.createdAt == request.time
           && isText(comment.text, 150) && comment.text.trim().size() > 0
-          && isUuid(comment.postId)
+          && comment.postId.matches('(quiz-)?[0-9a-f-]{36}')
           && comment.groupId == post.groupId
           && canInteractWithPost(post)
           && (getAccount().role == 'child' || post.author.isCreator);
@@ -170,6 +170,10 @@ service cloud.firestore {
           || (type == 'user' && exists(getPath('users', id)));
       }
 
+      function isUrgent(report) {
+        return report.reason in ['unsafeContact', 'mayBeHurt'];
+      }
+
       function isValidReport(report) {
         return hasExactKeys(report, ['reporterId', 'targetType', 'targetId', 'reason', 'state', 'isScreened', 'createdAt'])
           && isCaller(report.reporterId)
@@ -183,6 +187,9 @@ service cloud.firestore {
       allow get: if isMember() && isCaller(resource.data.reporterId);
       // A muted child, or one whose posting is off, can still report.
       allow create: if isMember() && isValidReport(request.resource.data) && isThrottled('reports', reportId);
+      // The same target can be reported again after a decision, or to raise an open report to urgent.
+      allow update: if isMember() && isValidReport(request.resource.data) && isThrottled('reports', reportId)
+        && (resource.data.state != 'open' || (isUrgent(request.resource.data) && !isUrgent(resource.data)));
     }
 
     match /likes/{likeId} {

@@ -80,6 +80,7 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     message: 'It can’t be changed while it’s being checked or played.',
   },
   alreadyDecided: { title: 'Already decided', message: 'Another moderator got to this one first.' },
+  caseChanged: { title: 'This case has changed', message: 'Look at it again before you decide.' },
   cannotUndo: { title: 'That can’t be undone', message: 'It was changed or deleted after the decision.' },
   cannotAppeal: { title: 'We can’t look at this one again', message: 'You can always make something new!' },
   hasOtherRole: {

@@ -1,6 +1,7 @@
-import { createFirebaseClient, type FirebaseClient } from '@/services/firebase/createFirebaseClient';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+
+import { createFirebaseClient, type FirebaseClient } from '@/services/firebase/createFirebaseClient';
 
 import { getFunctionsUrl, PORTS, PROJECT_ID } from './endpoints';
 

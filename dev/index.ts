@@ -1,14 +1,15 @@
 import 'react-native-get-random-values';
 
-import { createBackendServices } from '@/services';
-import { deleteCachedPhotos } from '@/services/device/devicePhotoPicker';
-import { deviceServices } from '@/services/device/deviceServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserSessionPersistence, getReactNativePersistence, inMemoryPersistence } from 'firebase/auth';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
+
+import { createBackendServices } from '@/services';
+import { deleteCachedPhotos } from '@/services/device/devicePhotoPicker';
+import { deviceServices } from '@/services/device/deviceServices';
 
 import { createEmulatorClient } from './createEmulatorClient';
 import { getFunctionsUrl } from './endpoints';

@@ -37,6 +37,7 @@ export const errorCodeSchema = z.enum([
   'backgroundHasFace',
   'selfieHasSeveralFaces',
   'alreadyDecided',
+  'caseChanged',
   'cannotUndo',
   'cannotAppeal',
   'hasOtherRole',

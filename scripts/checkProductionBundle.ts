@@ -19,9 +19,11 @@ function listBundledSources(platform: string): string[] {
 for (const platform of PLATFORMS) {
   const sources = listBundledSources(platform);
   // Proves that the map's paths have the form that the pattern expects.
-  if (!sources.includes('/app/App.tsx')) throw new Error(`The ${platform} source map does not list /app/App.tsx.`);
+  if (!sources.includes('/app/App.tsx'))
+    throw new Error(`The ${platform} source map does not list /app/App.tsx.`);
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}.`);
+  if (forbiddenSources.length > 0)
+    throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}.`);
   console.log(`${platform}: ${sources.length} modules, none from dev/ or tests/.`);
 }

@@ -9,7 +9,11 @@ async function createModerator([typedEmail, displayName]: string[]): Promise<voi
     console.error('Usage: npm run create:moderator -- <e-mail address> <display name>');
     process.exit(1);
   }
-  const userId = await setAccountRole({ email, displayName, role: 'moderator', avatarId: 'octopus' }, null, Date.now());
+  const userId = await setAccountRole(
+    { email, displayName, role: 'moderator', avatarId: 'octopus' },
+    null,
+    Date.now(),
+  );
   console.log(`${displayName} (${userId}) is a moderator, and signs in under "For grown-ups".`);
 }
 

@@ -103,6 +103,7 @@ test('a rejection carries its reason and note', async () => {
   await pressButton('Unkind');
 
   expect(decideCase).toHaveBeenCalledWith({
+    caseKey: expect.any(String),
     caseId: 'comment_1',
     decision: { outcome: 'rejected', reason: 'unkind', note: 'Try again!' },
   });

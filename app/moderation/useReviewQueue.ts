@@ -60,7 +60,7 @@ export function useReviewQueue(queue: QueueId): ReviewQueue {
   async function decideCase(claimedCase: ClaimedCase, decision: Decision): Promise<void> {
     setDecidedKeys((keys) => [...keys, getCaseKey(claimedCase)]);
     setFailure(null);
-    const result = await sendDecision({ caseId: claimedCase.id, decision });
+    const result = await sendDecision({ caseId: claimedCase.id, caseKey: getCaseKey(claimedCase), decision });
     if (result.error) {
       setFailure({ claimedCase, decision, error: result.error });
       selectCase(claimedCase);

@@ -6,7 +6,6 @@ import type { IconName } from '@/components/ui/Icon';
 import type { MemberTabParamList } from '@/constants/routes';
 import { useAccount } from '@/context/AccountContext';
 
-import { TabBar } from './TabBar';
 import { usePublishQueue } from '../create/usePublishQueue';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { HomeScreen } from '../feed/HomeScreen';
@@ -15,6 +14,8 @@ import { usePushBanners, useRefreshOnModeration } from '../notifications/useNoti
 import { MeScreen } from '../profile/MeScreen';
 import { useQuietHoursScreen } from '../quietHours/useQuietHoursScreen';
 import { useAttemptSync } from '../quizzes/useAttemptSync';
+
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<MemberTabParamList>();
 

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import type { ModeratorTabParamList } from '@/constants/routes';
 
-import { TabBar } from './TabBar';
 import { ManageChallengesScreen } from '../challenges/ManageChallengesScreen';
 import { ReviewScreen } from '../moderation/ReviewScreen';
 import { ContentScreen } from '../staffContent/ContentScreen';
 import { UsersScreen } from '../staffUsers/UsersScreen';
+
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<ModeratorTabParamList>();
 

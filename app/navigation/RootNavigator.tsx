@@ -8,8 +8,6 @@ import { AccountContext } from '@/context/AccountContext';
 import { useAppSelector } from '@/store';
 import type { SessionState } from '@/store/sessionSlice';
 
-import { MemberTabs } from './MemberTabs';
-import { ModeratorTabs } from './ModeratorTabs';
 import { ChallengeEditorScreen } from '../challenges/ChallengeEditorScreen';
 import { ChallengeJudgingScreen } from '../challenges/ChallengeJudgingScreen';
 import { ChallengeScreen } from '../challenges/ChallengeScreen';
@@ -21,12 +19,12 @@ import { SelfieScreen } from '../create/selfie/SelfieScreen';
 import { CatalogueScreen } from '../discover/CatalogueScreen';
 import { CreatorListScreen } from '../discover/CreatorListScreen';
 import { PostDetailScreen } from '../feed/PostDetailScreen';
+import { TagFeedScreen } from '../feed/TagFeedScreen';
 import { GamePreviewScreen } from '../games/GamePreviewScreen';
 import { GameScreen } from '../games/GameScreen';
 import { CreateGroupScreen } from '../groups/CreateGroupScreen';
 import { GroupDetailsScreen } from '../groups/GroupDetailsScreen';
 import { GroupScreen } from '../groups/GroupScreen';
-import { TagFeedScreen } from '../feed/TagFeedScreen';
 import { LegalScreen } from '../legal/LegalScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { ConsentWaitScreen } from '../onboarding/ConsentWaitScreen';
@@ -51,6 +49,9 @@ import { InviteStaffScreen } from '../staffUsers/InviteStaffScreen';
 import { UserRecordScreen } from '../staffUsers/UserRecordScreen';
 import { VideoReviewScreen } from '../videos/VideoReviewScreen';
 import { VideoScreen } from '../videos/VideoScreen';
+
+import { MemberTabs } from './MemberTabs';
+import { ModeratorTabs } from './ModeratorTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -37,7 +37,7 @@ export const USER_ACTIONS = {
 export type UserAction = keyof typeof USER_ACTIONS;
 
 const MEMBER_ACTIONS: Record<UserSummary['status'], UserAction[]> = {
-  pending_consent: ['banUser'],
+  pending_consent: [],
   active: ['muteUser', 'banUser'],
   muted: ['unmuteUser', 'banUser'],
   banned: ['unbanUser'],

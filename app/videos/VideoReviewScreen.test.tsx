@@ -8,7 +8,6 @@ import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { VideoReviewScreen } from './VideoReviewScreen';
 
 jest.mock('@/services/staffContent');
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
 /** Returns the Approve button of an unapproved video. */
 async function renderReview(setVideoApproval = jest.fn()) {

@@ -11,7 +11,6 @@ import { renderScreen } from '@/tests/support/renderScreen';
 import { VideoScreen } from './VideoScreen';
 
 jest.mock('@/services/videos');
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
 let events;
 let player;

@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 
-import type { CatalogueEntry } from './entries';
 import { AppText } from '../ui/AppText';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
+
+import type { CatalogueEntry } from './entries';
 
 function Cover({ entry: { cover, gradient, isFinished } }: { entry: CatalogueEntry }): ReactNode {
   const styles = useStyles();

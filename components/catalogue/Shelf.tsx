@@ -3,10 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
-import { CatalogueCard } from './CatalogueCard';
-import type { CatalogueEntry } from './entries';
 import { AppText } from '../ui/AppText';
 import { TextButton } from '../ui/TextButton';
+
+import { CatalogueCard } from './CatalogueCard';
+import type { CatalogueEntry } from './entries';
 
 const CARD_WIDTH = 156;
 

@@ -8,12 +8,13 @@ import type { Challenge } from '@/domain/challenges/challenge';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchChallenge } from '@/services/challenges';
 
-import { useTimeLeft } from './useTimeLeft';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Mascot } from '../ui/Mascot';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
+
+import { useTimeLeft } from './useTimeLeft';
 
 const BANNER_HEIGHT = 104;
 /** Below this width the mascot shrinks to fit under the label, which then takes the full width. */

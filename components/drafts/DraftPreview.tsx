@@ -6,11 +6,12 @@ import { createStyles } from '@/context/ThemeContext';
 import type { Draft } from '@/domain/drafts/schema';
 import type { PictureDetail } from '@/services/drafts';
 
-import { useDraftPicture } from './useDraftPicture';
 import { ArtworkView } from '../artwork/ArtworkView';
 import { TextPostCard } from '../posts/TextPostCard';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+
+import { useDraftPicture } from './useDraftPicture';
 
 const MemoizedArtworkView = memo(ArtworkView);
 

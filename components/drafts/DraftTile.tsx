@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '@/constants/theme';
 import { type Draft, isDraftEditable } from '@/domain/drafts/schema';
 
-import { DraftPreview } from './DraftPreview';
-import { getEditorRoute } from './getEditorRoute';
 import { formatTimeAgo } from '../formatTimeAgo';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { StatusPill, type StatusPillProps } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
+
+import { DraftPreview } from './DraftPreview';
+import { getEditorRoute } from './getEditorRoute';
 
 const KIND_LABELS: Record<Draft['kind'], string> = { art: 'Drawing', selfie: 'Selfie', text: 'Text post' };
 

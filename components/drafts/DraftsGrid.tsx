@@ -4,12 +4,13 @@ import type { Draft } from '@/domain/drafts/schema';
 import { useAppDispatch } from '@/store';
 import { deleteDraft } from '@/store/draftThunks';
 
-import { DraftTile } from './DraftTile';
-import { useDrafts } from './useDrafts';
 import { showErrorToast } from '../errors';
 import { QueryList } from '../lists/QueryList';
 import { PostTilesSkeleton } from '../posts/PostTile';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+import { DraftTile } from './DraftTile';
+import { useDrafts } from './useDrafts';
 
 /** The drafts on this device. Only the visible tiles read a file, and each reads a bounded thumbnail. */
 export function DraftsGrid({ header }: { header?: ReactNode }): ReactNode {

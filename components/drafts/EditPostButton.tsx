@@ -5,10 +5,11 @@ import type { Post } from '@/domain/posts/schema';
 import { useAppDispatch } from '@/store';
 import { reopenPost } from '@/store/draftThunks';
 
-import { getEditorRoute } from './getEditorRoute';
-import { useDrafts } from './useDrafts';
 import { showErrorToast } from '../errors';
 import { Button } from '../ui/Button';
+
+import { getEditorRoute } from './getEditorRoute';
+import { useDrafts } from './useDrafts';
 
 /** Reopens a rejected post for editing. Renders nothing unless this device has kept its copy. */
 export function EditPostButton({ post }: { post: Pick<Post, 'id' | 'state'> }): ReactNode {

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { FieldError } from './FieldError';
 import { AppText } from '../ui/AppText';
+
+import { FieldError } from './FieldError';
 
 /** A labeled choice between chips. */
 export function ChipField({

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { PictureId } from '@/domain/pictures';
 
+import { TextField } from '../ui/TextField';
+
 import { FieldError } from './FieldError';
 import { PictureButton } from './PictureButton';
-import { TextField } from '../ui/TextField';
 
 interface IllustratedFieldProps {
   label: string;

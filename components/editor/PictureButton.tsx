@@ -5,10 +5,11 @@ import { RADIUS, SIZES } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { getPictureLabel, type PictureId } from '@/domain/pictures';
 
-import { PictureSheet } from './PictureSheet';
 import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { Touchable } from '../ui/Touchable';
+
+import { PictureSheet } from './PictureSheet';
 
 const BUTTON_SIZE = 64;
 

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import type { FormErrors } from '@/domain/catalogue/formErrors';
 import { TOPIC_IDS, type TopicId, TOPICS } from '@/domain/topics';
 
-import { ChipField } from './ChipField';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
+
+import { ChipField } from './ChipField';
 
 interface TopicFields {
   topicId: TopicId | null;

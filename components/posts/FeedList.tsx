@@ -9,11 +9,12 @@ import type { Feed } from '@/services/feeds';
 import type { ViewedPost } from '@/services/posts';
 
 import { formatTimeAgo } from '../formatTimeAgo';
-import { PostCard, PostCardSkeleton } from './PostCard';
-import { PostTile, PostTilesSkeleton } from './PostTile';
 import { QueryList, type QueryListProps } from '../lists/QueryList';
 import { Gutter } from '../ui/Gutter';
 import { StatusPill } from '../ui/StatusPill';
+
+import { PostCard, PostCardSkeleton } from './PostCard';
+import { PostTile, PostTilesSkeleton } from './PostTile';
 
 interface FeedListProps extends Pick<QueryListProps<ViewedPost>, 'header' | 'empty'> {
   feed: Feed;

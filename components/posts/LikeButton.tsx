@@ -13,8 +13,9 @@ import { useAppSelector } from '@/store';
 import { useSetLikeMutation } from '@/store/postsApi';
 
 import { showErrorToast } from '../errors';
-import { CountButton } from './CountButton';
 import { Icon } from '../ui/Icon';
+
+import { CountButton } from './CountButton';
 
 export function LikeButton({ post }: { post: ViewedPost }): ReactNode {
   const [setLike] = useSetLikeMutation({ selectFromResult: () => ({}) });

@@ -38,6 +38,8 @@ export function MediaImage({
   const styles = useStyles();
   const { mediaStore } = useServices();
   const isOnline = useAppSelector(({ session }) => session.isOnline);
+  // A moderator sees signed forms and unapproved pictures, which must not stay on the device.
+  const isModerator = useAppSelector(({ session }) => session.account?.role === 'moderator');
   // Tagged with its URL, because a list recycles this component for other posts. A null source failed.
   const [result, setResult] = useState<{ mediaUrl: string; source: MediaSource | null }>();
   const source = result?.mediaUrl === mediaUrl ? result.source : undefined;
@@ -67,7 +69,7 @@ export function MediaImage({
             accessible
             accessibilityLabel={label}
             recyclingKey={mediaUrl}
-            cachePolicy="memory-disk"
+            cachePolicy={isModerator ? 'memory' : 'memory-disk'}
             transition={120}
             blurRadius={isBlurred ? BLUR_RADIUS : 0}
             onLoad={onLoad}

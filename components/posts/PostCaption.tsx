@@ -2,8 +2,9 @@ import { Fragment, type ReactNode } from 'react';
 
 import type { MentionedUser } from '@/domain/posts/schema';
 
-import { MentionText } from './MentionText';
 import { AppText } from '../ui/AppText';
+
+import { MentionText } from './MentionText';
 
 interface PostCaptionProps {
   text: string;

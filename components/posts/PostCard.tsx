@@ -8,18 +8,19 @@ import type { ViewedPost } from '@/services/posts';
 
 import { AuthorRow } from '../AuthorRow';
 import { formatTimeAgo } from '../formatTimeAgo';
-import { CountButton } from './CountButton';
-import { LikeButton } from './LikeButton';
-import { PostCaption } from './PostCaption';
-import { PostMenu } from './PostMenu';
-import { PostStatusPill } from './PostStatusPill';
-import { getPostLabel, PostVisual } from './PostVisual';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusPill } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
+
+import { CountButton } from './CountButton';
+import { LikeButton } from './LikeButton';
+import { PostCaption } from './PostCaption';
+import { PostMenu } from './PostMenu';
+import { PostStatusPill } from './PostStatusPill';
+import { getPostLabel, PostVisual } from './PostVisual';
 
 interface PostCardProps {
   post: ViewedPost;

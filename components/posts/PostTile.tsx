@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Post } from '@/domain/posts/schema';
 
-import { PostStatusPill } from './PostStatusPill';
-import { getPostLabel, PostVisual } from './PostVisual';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
+
+import { PostStatusPill } from './PostStatusPill';
+import { getPostLabel, PostVisual } from './PostVisual';
 
 /** A square of a two-column grid, which opens the post. */
 export function PostTile({ post }: { post: Post }): ReactNode {

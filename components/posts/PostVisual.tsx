@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { hasImage, type Post } from '@/domain/posts/schema';
 
+import { QuizResultCard } from '../catalogue/QuizResultCard';
+
 import { MediaImage } from './MediaImage';
 import { TextPostCard } from './TextPostCard';
-import { QuizResultCard } from '../catalogue/QuizResultCard';
 
 export function getPostLabel({ kind, caption, author }: Post): string {
   const noun = hasImage({ kind }) ? 'Picture' : 'Post';

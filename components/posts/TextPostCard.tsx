@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { MentionedUser, TextStyle } from '@/domain/posts/schema';
 
-import { MentionText } from './MentionText';
 import { AppText } from '../ui/AppText';
 import { Gradient } from '../ui/Gradient';
 import { Picture } from '../ui/Picture';
+
+import { MentionText } from './MentionText';
 
 const DEFAULT_STYLE: TextStyle = { gradient: 'peach', pictureId: 'speechBubble' };
 const MAX_TITLE_LENGTH = 80;

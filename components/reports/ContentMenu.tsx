@@ -3,12 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import type { Post } from '@/domain/posts/schema';
 
-import { DeleteForm } from './DeleteForm';
-import { ReportForm } from './ReportForm';
 import { BlockForm } from '../people/BlockForm';
 import { IconButton } from '../ui/IconButton';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
+
+import { DeleteForm } from './DeleteForm';
+import { ReportForm } from './ReportForm';
 
 type Step = 'menu' | 'report' | 'block' | 'delete';
 

@@ -1,6 +1,8 @@
 // What users do, through the product's own server functions. The demo and the tests share these.
 import { randomUUID } from 'node:crypto';
 
+import { format, subYears } from 'date-fns';
+
 import type { AvatarId } from '@/domain/accounts/avatars';
 import type { Account, Toggles } from '@/domain/accounts/schema';
 import type { Artwork } from '@/domain/artwork/schema';
@@ -19,7 +21,6 @@ import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
 import { countLike, likes } from '@/functions/src/posts/countLike';
 import { screenPost } from '@/functions/src/posts/screenPost';
-import { format, subYears } from 'date-fns';
 
 export interface ChildDetails {
   username: string;

@@ -1,12 +1,14 @@
+import { subDays } from 'date-fns';
+
 import type { Login } from '@/domain/accounts/commands';
 import type { Account } from '@/domain/accounts/schema';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { accounts } from '@/functions/src/accounts/collections';
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
 import { findUserId } from '@/functions/src/accounts/signIn';
-import { subDays } from 'date-fns';
 
 import { TEST_LOGINS } from '../testLogins';
+
 import { approveChild, type ChildDetails, makeFriends, signUpChild } from './actions';
 
 const FAMILY_EMAIL = TEST_LOGINS.parent.email;

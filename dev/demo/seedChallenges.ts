@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import type { ChallengePrompt } from '@/domain/challenges/prompts';
 import { getChallengeWindow } from '@/domain/challenges/schedule';
 import { startJudging } from '@/functions/src/challenges/advanceChallenges';
@@ -9,7 +11,6 @@ import { pickChallengeWinner } from '@/functions/src/challenges/pickChallengeWin
 import { getConfig } from '@/functions/src/core/config';
 import { getCaseId } from '@/functions/src/moderation/cases';
 import { decideCase } from '@/functions/src/moderation/decideCase';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { decidePost } from './actions';
 import { submitEntry } from './challengeActions';

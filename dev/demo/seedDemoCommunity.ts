@@ -3,6 +3,7 @@ import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/importCatalogue';
 
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
+
 import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
 import { seedFeeds } from './seedFeeds';

@@ -1,5 +1,6 @@
-import type { TextStyle } from '@/domain/posts/schema';
 import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { TextStyle } from '@/domain/posts/schema';
 
 import { likePost, submitPost } from './actions';
 import { submitComment, submitReport } from './commentActions';

@@ -1,7 +1,8 @@
-import type { GroupContent } from '@/domain/groups/schema';
-import type { MessageContent } from '@/domain/messages/schema';
 import { subDays } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { GroupContent } from '@/domain/groups/schema';
+import type { MessageContent } from '@/domain/messages/schema';
 
 import { submitPost } from './actions';
 import type { DemoAccounts, DemoName } from './demoAccounts';

@@ -1,9 +1,10 @@
+import { subDays, subMinutes } from 'date-fns';
+import sharp from 'sharp';
+
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
 import { submitSelfieForm } from '@/functions/src/consent/selfieForms';
 import { appealPost } from '@/functions/src/moderation/appealPost';
 import { muteUser, unmuteUser } from '@/functions/src/staff/muteUser';
-import { subDays, subMinutes } from 'date-fns';
-import sharp from 'sharp';
 
 import { decidePost, getContext, submitPost } from './actions';
 import { submitReport } from './commentActions';

@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { getFollowId } from '@/domain/friends/schema';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { accounts } from '@/functions/src/accounts/collections';
 import { follows } from '@/functions/src/friends/collections';
 import { sendFriendRequest } from '@/functions/src/friends/friendRequests';
 import { notifications } from '@/functions/src/notifications/writeNotification';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 import { getContext } from './actions';
 import { DEMO_CHILD_NAMES, type DemoAccounts, type DemoName } from './demoAccounts';

@@ -1,6 +1,7 @@
+import { subHours } from 'date-fns';
+
 import { shareQuizResult } from '@/functions/src/quizzes/attempts';
 import { quizzes } from '@/functions/src/quizzes/collections';
-import { subHours } from 'date-fns';
 
 import { DOODLE_STYLE_QUIZ, FOSSILS_QUIZ, NIGHT_ANIMALS_QUIZ } from './creatorQuizzes';
 import type { DemoAccounts } from './demoAccounts';

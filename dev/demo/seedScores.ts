@@ -1,5 +1,6 @@
-import { submitScore } from '@/functions/src/games/submitScore';
 import { millisecondsInHour } from 'date-fns/constants';
+
+import { submitScore } from '@/functions/src/games/submitScore';
 
 import type { DemoAccounts, DemoName } from './demoAccounts';
 

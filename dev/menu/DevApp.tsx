@@ -1,13 +1,15 @@
-import { App } from '@/app/App';
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
-import { COLORS, SPACING } from '@/constants/theme';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { DevMenu, type DevMenuProps } from './DevMenu';
+import { App } from '@/app/App';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, SPACING } from '@/constants/theme';
+
 import { SamplePhotoSheet } from '../preview/previewPhotoPicker';
+
+import { DevMenu, type DevMenuProps } from './DevMenu';
 
 /** The app under a bar of its own, so that the dev menu's button covers none of the UI. */
 export function DevApp({ services, host }: Omit<DevMenuProps, 'onClose'>): ReactNode {

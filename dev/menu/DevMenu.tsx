@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
 import { showErrorToast } from '@/components/errors';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { notificationSchema } from '@/domain/notifications';
 import type { Services } from '@/services';
-import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { PORTS } from '../endpoints';
 import type { FakePush } from '../fakes/createFakePush';

@@ -1,5 +1,6 @@
-import type { WebFrameProps } from '@/services/webFrame';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+
+import type { WebFrameProps } from '@/services/webFrame';
 
 /** Fetches the page, and adds its base URL and the bridge that a WebView would inject. */
 async function fetchPageHtml(url: string): Promise<string> {

@@ -1,15 +1,17 @@
+import { Image } from 'expo-image';
+import { createRef, type ReactNode, useImperativeHandle, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { SwitchRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { PhotoSource } from '@/services/photoPicker';
-import { Image } from 'expo-image';
-import { createRef, type ReactNode, useImperativeHandle, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+
+import { createFakePhotoPicker } from '../fakes/createFakePhotoPicker';
 
 import { renderSamplePhoto, SAMPLE_PHOTOS, type SamplePhoto } from './samplePhotos';
-import { createFakePhotoPicker } from '../fakes/createFakePhotoPicker';
 
 const sheetRef = createRef<{ chooseSample: () => Promise<SamplePhoto | null> }>();
 

@@ -1,10 +1,11 @@
 // tests/fixtures/photos/README.md holds the credits.
+import { Asset } from 'expo-asset';
+
 import { ARTWORK_SIZE } from '@/domain/artwork/limits';
 import coffee from '@/tests/fixtures/photos/no-face-coffee.jpg';
 import rocket from '@/tests/fixtures/photos/no-face-rocket.jpg';
 import oneFace from '@/tests/fixtures/photos/one-face.jpg';
 import twoFaces from '@/tests/fixtures/photos/two-faces.jpg';
-import { Asset } from 'expo-asset';
 
 export interface SamplePhoto {
   label: string;

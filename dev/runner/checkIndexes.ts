@@ -1,8 +1,10 @@
 // The emulator does not enforce composite indexes, but it reports those that the executed queries need.
-import indexConfig from '@/firestore.indexes.json';
 import { z } from 'zod';
 
+import indexConfig from '@/firestore.indexes.json';
+
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../endpoints';
+
 import { SetupError } from './checkPrerequisites';
 
 const USAGE_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`;

@@ -8,6 +8,7 @@ import sirv from 'sirv';
 
 import { seedDemoCommunity } from '../demo/seedDemoCommunity';
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
+
 import { checkIndexes } from './checkIndexes';
 import { SetupError } from './checkPrerequisites';
 import { findChromium } from './findChromium';

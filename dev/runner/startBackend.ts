@@ -7,6 +7,7 @@ import firebaseConfig from '@/firebase.json';
 
 import { LOCAL_SECRETS } from '../backendEnvironment';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../endpoints';
+
 import { checkPrerequisites, SetupError } from './checkPrerequisites';
 import { addCleanupStep, runProcess, startProcess } from './lifecycle';
 

@@ -6,6 +6,7 @@ import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 
 import { seedDemoCommunity } from '../demo/seedDemoCommunity';
 import { PORTS } from '../endpoints';
+
 import { addCleanupStep, runMain, startProcess } from './lifecycle';
 import { EXPO_ENVIRONMENT, startBackend } from './startBackend';
 import { startLoginServer } from './startLoginServer';

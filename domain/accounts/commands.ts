@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
 import { toAlphanumericKey } from '../typedInput';
+
 import { avatarIdSchema } from './avatars';
 import { emailSchema } from './email';
 import { usernameSchema } from './usernames';

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../errors';
+
 import { isInQuietWindow } from './quietHours';
 import type { Account } from './schema';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../documents';
+
 import { avatarIdSchema } from './avatars';
 import { badgeIdSchema } from './badges';
 import { quietHoursSchema, quietWindowSchema } from './quietHours';

@@ -1,5 +1,6 @@
 import type { GifId } from '../gifs';
 import type { StickerId } from '../pictures';
+
 import { clampValue, getDistance } from './geometry';
 import type { Point } from './geometry';
 import { ARTWORK_LIMITS, ARTWORK_SIZE } from './limits';

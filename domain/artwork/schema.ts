@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { gifIdSchema } from '../gifs';
 import { stickerIdSchema } from '../pictures';
+
 import { ARTWORK_LIMITS, ARTWORK_SIZE } from './limits';
 import { getInkRatio } from './usage';
 

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
+import { postContentSchema } from '../posts/schema';
+
 import { MAX_CHALLENGE_DAYS } from './challenge';
 import { challengePromptSchema } from './prompts';
-import { postContentSchema } from '../posts/schema';
 
 /** A calendar date in the challenge time zone, as YYYY-MM-DD. */
 const dateSchema = z.iso.date();

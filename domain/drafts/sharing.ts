@@ -1,9 +1,10 @@
-import type { Draft, DraftFields } from './schema';
 import { type Feature, getFeatureDenial } from '../accounts/permissions';
 import type { Account } from '../accounts/schema';
 import { parseMentionKeys } from '../posts/mentions';
 import { POST_LIMITS, type PostContent } from '../posts/schema';
 import { parseCaptionTags, parseTags, removeTrailingTags } from '../posts/tags';
+
+import type { Draft, DraftFields } from './schema';
 
 export type CaptionProblem = 'empty' | 'tooLong' | 'tooManyMentions';
 export type TagProblem = 'tooMany' | 'tooLong';

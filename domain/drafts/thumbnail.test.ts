@@ -1,6 +1,7 @@
-import { createThumbnailArtwork } from './thumbnail';
 import { artworkSchema, createEmptyArtwork } from '../artwork/schema';
 import { getInkUsage } from '../artwork/usage';
+
+import { createThumbnailArtwork } from './thumbnail';
 
 function buildArtwork(strokeCount, pointCount) {
   const points = Array.from({ length: pointCount * 2 }, (_, index) => Math.floor(index / 4));

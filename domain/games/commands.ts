@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
+
 import { leaderboardRowSchema } from './scores';
 
 /** The caller and each friend who has a score, in rank order. */

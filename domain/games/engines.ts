@@ -1,4 +1,5 @@
 import type { PictureId } from '../pictures';
+
 import type { EngineId } from './schema';
 
 export type GameKind = 'puzzle' | 'arcade';

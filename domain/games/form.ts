@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
+import { pictureIdSchema } from '../pictures';
+import { parseTags } from '../posts/tags';
+import { topicIdSchema } from '../topics';
+import { foldText } from '../typedInput';
+
 import { ENGINE_IDS, ENGINES, type GameKind } from './engines';
 import { listGameTextFields } from './gameText';
 import {
@@ -9,11 +15,6 @@ import {
   gameDifficultySchema,
   gameSceneSchema,
 } from './schema';
-import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
-import { pictureIdSchema } from '../pictures';
-import { parseTags } from '../posts/tags';
-import { topicIdSchema } from '../topics';
-import { foldText } from '../typedInput';
 
 const PUZZLE_MAX_SCORE = 1000;
 /** Caps an arcade score in proportion to the round, a little above the launch games’ caps. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, pictureFieldSchema, tagListSchema, topicFieldSchema } from '../catalogue/fields';
 import type { PictureId } from '../pictures';
+
 import { WORD_GRID_SIZE } from './engines';
 
 export const GAME_LIMITS = {

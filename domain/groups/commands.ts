@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { groupContentSchema } from './schema';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
+
+import { groupContentSchema } from './schema';
 
 const groupKeySchema = z.object({ groupId: idSchema });
 

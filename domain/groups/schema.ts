@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { groupIconIdSchema } from './icons';
 import { authorSchema } from '../accounts/schema';
 import { timestampSchema } from '../documents';
 import { rejectReasonSchema } from '../moderation/rejectReasons';
+
+import { groupIconIdSchema } from './icons';
 
 export const GROUP_LIMITS = {
   maxOwnedGroups: 5,

@@ -1,5 +1,6 @@
-import type { Group } from './schema';
 import { foldText } from '../typedInput';
+
+import type { Group } from './schema';
 
 /** Splits `text` into distinct words without case, accents or apostrophes: `Zoë’s Café` is `zoes`, `cafe`. */
 export function getSearchWords(text: string): string[] {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { authorHistorySchema } from './history';
-import { type ModerationCase, moderationCaseSchema } from './schema';
 import { groupSchema } from '../groups/schema';
 import { messageSchema } from '../messages/schema';
 import { pictureIdSchema } from '../pictures';
 import { type Post, postSchema } from '../posts/schema';
+
+import { authorHistorySchema } from './history';
+import { type ModerationCase, moderationCaseSchema } from './schema';
 
 /** Firestore bills a count per 1,000 matches, so counting no further keeps it at one read. */
 export const MAX_QUEUE_COUNT = 1000;
@@ -42,9 +43,9 @@ export type ConversationEntry = z.infer<typeof conversationEntrySchema>;
 export type CaseContext = z.infer<typeof caseContextSchema>;
 export type ClaimedCase = z.infer<typeof claimedCaseSchema>;
 
-/** A new report or an appeal reopens a case under the same id, with a new `createdAt`. */
-export function getCaseKey({ id, createdAt }: ModerationCase): string {
-  return `${id}_${createdAt}`;
+/** Identifies one version of a case: an appeal or a resubmission reopens it under the same id, and a report adds to it. */
+export function getCaseKey({ id, createdAt, reportReasons }: ModerationCase): string {
+  return `${id}_${createdAt}_${reportReasons.length}`;
 }
 
 /** Upholding a report erases the content, and deciding a consent form erases its photo. */

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { defineCommand } from '../commands/defineCommand';
+import { idSchema } from '../documents';
+
 import { claimedCaseSchema, queueSummarySchema } from './cases';
 import { rejectReasonSchema } from './rejectReasons';
 import { QUEUE_IDS } from './schema';
 import { USER_COMMANDS } from './userCommands';
-import { defineCommand } from '../commands/defineCommand';
-import { idSchema } from '../documents';
 
 export const MAX_NOTE_LENGTH = 200;
 
@@ -25,7 +26,16 @@ export const MODERATION_COMMANDS = {
   ...USER_COMMANDS,
   listQueueSummaries: defineCommand('moderator', z.null(), z.array(queueSummarySchema)),
   claimCases: defineCommand('moderator', z.object({ queue: z.enum(QUEUE_IDS) }), z.array(claimedCaseSchema)),
-  decideCase: defineCommand('moderator', z.object({ caseId: idSchema, decision: decisionSchema }), z.null()),
+  decideCase: defineCommand(
+    'moderator',
+    z.object({
+      caseId: idSchema,
+      /** `getCaseKey` of the case as the moderator saw it. */
+      caseKey: z.string().optional(),
+      decision: decisionSchema,
+    }),
+    z.null(),
+  ),
   undoDecision: defineCommand('moderator', z.object({ caseId: idSchema }), z.null()),
   appealPost: defineCommand('member', z.object({ postId: idSchema }), z.null()),
 };

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { rejectReasonSchema } from './rejectReasons';
 import { authorSchema } from '../accounts/schema';
 import { gifPlacementSchema } from '../artwork/schema';
 import { timestampSchema } from '../documents';
 import { reportReasonSchema } from '../reports/schema';
 import { REVIEW_CATEGORIES } from '../screening/categories';
+
+import { rejectReasonSchema } from './rejectReasons';
 
 /** In the order of priority. */
 export const QUEUE_IDS = [

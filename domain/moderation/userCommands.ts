@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import { namedAuditEntrySchema } from './audit';
-import { authorHistorySchema } from './history';
-import { rejectReasonSchema } from './rejectReasons';
 import { avatarIdSchema } from '../accounts/avatars';
 import { typedKeySchema } from '../accounts/commands';
 import { emailSchema } from '../accounts/email';
@@ -10,6 +7,10 @@ import { accountSchema } from '../accounts/schema';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
 import { postSchema } from '../posts/schema';
+
+import { namedAuditEntrySchema } from './audit';
+import { authorHistorySchema } from './history';
+import { rejectReasonSchema } from './rejectReasons';
 
 export const MAX_REASON_LENGTH = 300;
 export const MAX_DISPLAY_NAME_LENGTH = 30;

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { activityPageSchema, activitySectionSchema, weekSummarySchema } from './activity';
 import { emailSchema } from '../accounts/email';
 import { quietHoursSchema, timeZoneSchema } from '../accounts/quietHours';
 import { accountSchema, togglesSchema } from '../accounts/schema';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
+
+import { activityPageSchema, activitySectionSchema, weekSummarySchema } from './activity';
 
 export const PARENT_IDLE_TIMEOUT_MINUTES = 10;
 

@@ -1,4 +1,5 @@
 import { toAlphanumericKey } from '../typedInput';
+
 import type { MentionedUser } from './schema';
 
 const MENTION_PATTERN = /(@[a-z0-9]{1,40})/gi;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { QUIZ_LIMITS, quizDefinitionSchema } from './schema';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../documents';
+
+import { QUIZ_LIMITS, quizDefinitionSchema } from './schema';
 
 export const attemptSubmissionSchema = z.object({
   attemptId: z.uuid(),

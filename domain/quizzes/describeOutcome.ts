@@ -1,6 +1,7 @@
+import type { PictureId } from '../pictures';
+
 import type { QuizDefinition } from './schema';
 import { scoreQuiz } from './scoreQuiz';
-import type { PictureId } from '../pictures';
 
 export interface OutcomeDescription {
   title: string;

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { listTextFields, type QuizText } from './quizText';
-import { QUIZ_LIMITS, type QuizDefinition, quizDefinitionSchema } from './schema';
 import { type FormErrors, getScreeningErrors } from '../catalogue/formErrors';
 import { pictureIdSchema } from '../pictures';
 import { parseTags } from '../posts/tags';
 import { topicIdSchema } from '../topics';
+
+import { listTextFields, type QuizText } from './quizText';
+import { QUIZ_LIMITS, type QuizDefinition, quizDefinitionSchema } from './schema';
 
 const pictureId = pictureIdSchema.nullable();
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { quizDefinitionSchema } from './schema';
 import { authorSchema } from '../accounts/schema';
 import { timestampSchema } from '../documents';
 import { rejectReasonSchema } from '../moderation/rejectReasons';
+
+import { quizDefinitionSchema } from './schema';
 
 /** `quizzes/{id}`. */
 export const quizSchema = z.object({

@@ -1,6 +1,7 @@
-import type { QuizDefinition } from './schema';
 import type { TextField } from '../catalogue/formErrors';
 import { getPictureLabel, type PictureId } from '../pictures';
+
+import type { QuizDefinition } from './schema';
 
 /** The text of a finished quiz, or of one that is still being written. */
 export interface QuizText {

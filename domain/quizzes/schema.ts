@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { isResultReachable } from './votes';
 import { createTextSchema, pictureFieldSchema, tagListSchema, topicFieldSchema } from '../catalogue/fields';
+
+import { isResultReachable } from './votes';
 
 /** The lengths suit a 320 pt screen, where an option has two lines in a 2×2 grid of tiles. */
 export const QUIZ_LIMITS = {

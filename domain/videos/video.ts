@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { videoDefinitionSchema } from './schema';
 import { timestampSchema } from '../documents';
+
+import { videoDefinitionSchema } from './schema';
 
 /** `videos/{id}`. */
 export const videoSchema = z.object({

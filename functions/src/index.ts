@@ -1,7 +1,8 @@
-import type { CallableName } from '@/domain/commands/defineCommand';
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { type CallableFunction, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+
+import type { CallableName } from '@/domain/commands/defineCommand';
 
 import { dispatchCommand } from './commands/dispatchCommand';
 import { screenComment } from './comments/screenComment';
@@ -53,7 +54,7 @@ export const handleMessageCreated = onDocumentCreated(
   { ...TRIGGER_OPTIONS, document: 'messages/{id}' },
   ({ data }) => data && screenNewMessage(data, Date.now()),
 );
-export const handleReportCreated = onDocumentCreated(
+export const handleReportWritten = onDocumentWritten(
   { ...TRIGGER_OPTIONS, document: 'reports/{id}' },
   ({ params }) => mergeReport(params.id, Date.now()),
 );

@@ -26,6 +26,7 @@ import { deleteInactiveAccounts } from './privacy/deleteInactiveAccounts';
 import { purgeRejectedContent } from './privacy/purgeRejectedContent';
 import { reports } from './reports/collections';
 import { mergeReport } from './reports/mergeReport';
+import { sendDelayedNotices } from './staff/emailAccountContact';
 
 async function purgeExpiredDocuments(now: number): Promise<void> {
   for (const { ref } of [consentLinks, exportLinks, parentSessions, rateLimits, signInCodes]) {
@@ -50,6 +51,7 @@ const JOBS: ((now: number) => Promise<void>)[] = [
   retryConsentRequests,
   screenMissedMessages,
   sendConsentConfirmations,
+  sendDelayedNotices,
   sendSelfieFormOutcomes,
   (now) => screenMissedDocuments(comments.ref, screenComment, now),
   (now) => screenMissedDocuments(reports.ref, mergeReport, now),

@@ -1,9 +1,10 @@
 import { COMMANDS } from '@/domain/commands';
 import { accounts } from '@/functions/src/accounts/collections';
 
-import { expectRefusal } from './helpers';
 import { callCommand, callCommandWithToken, getIdToken } from '../support/callServer';
 import { createChild, createCreator, createModerator, createPendingChild } from '../support/fixtures';
+
+import { expectRefusal } from './helpers';
 
 /** No command accepts it, so `invalidRequest` shows that the caller was authorized, and nothing changes. */
 const MALFORMED_REQUEST = 'malformed';

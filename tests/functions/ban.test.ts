@@ -5,7 +5,6 @@ import { findRendition } from '@/functions/src/media/mediaRecords';
 import { moderationCases } from '@/functions/src/moderation/cases';
 import { posts } from '@/functions/src/posts/collections';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import {
   createChild,
@@ -15,6 +14,8 @@ import {
   getParentEmail,
 } from '../support/fixtures';
 import { listEmails } from '../support/mailbox';
+
+import { expectRefusal } from './helpers';
 
 let moderator;
 let child;

@@ -6,9 +6,10 @@ import { blockUser, unblockUser } from '@/functions/src/friends/blockUser';
 import { follows } from '@/functions/src/friends/collections';
 import { declineFriendRequest, sendFriendRequest } from '@/functions/src/friends/friendRequests';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createCreator } from '../support/fixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 let child;
 let other;

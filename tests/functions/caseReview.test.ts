@@ -20,10 +20,11 @@ import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 import { reports } from '@/functions/src/reports/collections';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { createChild, createCreator, createModerator, createTextPost } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
 import { moveCaseToFront } from '../support/moderationSteps';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 const APPROVAL = { outcome: 'approved' };
 const REJECTION = { outcome: 'rejected', reason: 'unsafe' };

@@ -9,10 +9,11 @@ import { posts } from '@/functions/src/posts/collections';
 import { removePost, removePostsByAuthor } from '@/functions/src/posts/removePost';
 import { screenPost } from '@/functions/src/posts/screenPost';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createCreator, createModerator } from '../support/fixtures';
 import { createBareChild, createBareUpload, createChallenge } from '../support/playFixtures';
+
+import { expectRefusal } from './helpers';
 
 let challengeId;
 let child;

@@ -9,9 +9,10 @@ import {
 } from '@/functions/src/challenges/dailyChallenge';
 import { auditLog } from '@/functions/src/moderation/auditLog';
 
-import { expectRefusal } from './helpers';
 import { createModerator } from '../support/fixtures';
 import { createChallenge } from '../support/playFixtures';
+
+import { expectRefusal } from './helpers';
 
 /** Daylight saving starts in New York on this date, so it has 23 hours. */
 const DATE = '2100-03-14';

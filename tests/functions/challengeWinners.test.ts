@@ -13,7 +13,6 @@ import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 import { screenPost } from '@/functions/src/posts/screenPost';
 
-import { expectRefusal } from './helpers';
 import { createModerator } from '../support/fixtures';
 import {
   createBareChild,
@@ -22,6 +21,8 @@ import {
   createChallenge,
   endChallenge,
 } from '../support/playFixtures';
+
+import { expectRefusal } from './helpers';
 
 let moderator;
 let challengeId;

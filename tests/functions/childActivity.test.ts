@@ -11,10 +11,11 @@ import { getChildWeek } from '@/functions/src/parents/getChildWeek';
 import { posts } from '@/functions/src/posts/collections';
 import { quizAttempts } from '@/functions/src/quizzes/collections';
 
-import { expectRefusal } from './helpers';
 import { createChild, createModerator, createPendingDrawing, createTextPost } from '../support/fixtures';
 import { createTestGroup, GROUP_CONTENT } from '../support/groupFixtures';
 import { createGame } from '../support/playFixtures';
+
+import { expectRefusal } from './helpers';
 
 let child;
 let context;

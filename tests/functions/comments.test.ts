@@ -15,10 +15,11 @@ import { screenMissedDocuments } from '@/functions/src/moderation/screening';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createModerator, createTextPost } from '../support/fixtures';
 import { waitUntil } from '../support/waitUntil';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 const AT_RISK_TEXT = 'i want to hurt myself';
 

@@ -7,11 +7,12 @@ import { eraseUnansweredAccounts } from '@/functions/src/consent/decideConsent';
 import { resendConsentRequest } from '@/functions/src/consent/resendConsentRequest';
 import { auth } from '@/functions/src/core/firebase';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createPendingChild, generateEmail, getParentEmail } from '../support/fixtures';
 import { extractLink, listEmails, waitForEmail } from '../support/mailbox';
 import { submitPageForm } from '../support/parentFixtures';
+
+import { expectRefusal } from './helpers';
 
 async function requestConsent(parentEmail = generateEmail()) {
   const child = await createPendingChild({ parentEmail });

@@ -9,9 +9,10 @@ import {
 import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createCreator, createModerator } from '../support/fixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 const APPROVAL_TIME = Date.parse('2100-01-01T12:00:00Z');
 

@@ -3,9 +3,10 @@ import { users } from '@/functions/src/accounts/collections';
 import { auditLog } from '@/functions/src/moderation/auditLog';
 import { posts } from '@/functions/src/posts/collections';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createModerator, createPendingDrawing } from '../support/fixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 const APPROVAL = { outcome: 'approved' };
 const REJECTION = { outcome: 'rejected', reason: 'realPerson' };
@@ -84,4 +85,10 @@ test('a post that its author deleted cannot be approved', async () => {
   await callCommand(author.id, 'deletePost', { postId });
 
   await expectRefusal(sendDecision(APPROVAL), 'notFound');
+});
+
+test('a decision on an earlier version of the case is refused', async () => {
+  const request = { caseId: `post_${postId}`, caseKey: `post_${postId}_0_0`, decision: APPROVAL };
+
+  await expectRefusal(callCommand(moderator.id, 'decideCase', request), 'caseChanged');
 });

@@ -17,7 +17,6 @@ import {
   startAccountDeletion,
 } from '@/functions/src/privacy/deleteChildAccount';
 
-import { expectRefusal } from './helpers';
 import { readPhoto } from '../fixtures/photos';
 import { callCommand } from '../support/callServer';
 import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
@@ -32,6 +31,8 @@ import {
   waitForErasure,
 } from '../support/privacyFixtures';
 import { listAttempts } from '../support/quizFixtures';
+
+import { expectRefusal } from './helpers';
 
 const SLOW_TIMEOUT_MS = 180_000;
 

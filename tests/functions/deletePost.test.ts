@@ -3,9 +3,10 @@ import { findRendition } from '@/functions/src/media/mediaRecords';
 import { moderationCases } from '@/functions/src/moderation/cases';
 import { posts } from '@/functions/src/posts/collections';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createPublishedDrawing, createTextPost } from '../support/fixtures';
+
+import { expectRefusal } from './helpers';
 
 test('deleting a post erases its text and its image', async () => {
   const author = await createChild();

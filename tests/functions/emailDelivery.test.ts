@@ -1,15 +1,24 @@
 import { subMinutes } from 'date-fns';
 
+import { banUser } from '@/functions/src/accounts/banUser';
 import { accounts } from '@/functions/src/accounts/collections';
 import { requestSignInCode } from '@/functions/src/accounts/signIn';
 import { resendConsentRequest } from '@/functions/src/consent/resendConsentRequest';
 import { retryConsentRequests } from '@/functions/src/consent/sendConsentRequest';
 import { sendEmail } from '@/functions/src/email/sendEmail';
+import { sendDelayedNotices } from '@/functions/src/staff/emailAccountContact';
 
-import { createAnonymousContext, expectRefusal } from './helpers';
-import { createPendingChild, generateEmail, getParentEmail } from '../support/fixtures';
+import {
+  createChild,
+  createModerator,
+  createPendingChild,
+  generateEmail,
+  getParentEmail,
+} from '../support/fixtures';
 import { extractLink, listEmails, waitForEmail } from '../support/mailbox';
 import { refuseConnection, refuseRecipient, runWithSmtpServer } from '../support/smtpServer';
+
+import { createAnonymousContext, expectRefusal } from './helpers';
 
 test('a sign-up during an SMTP outage keeps the account and reports the delay', async () => {
   const child = await runWithSmtpServer(refuseConnection, createPendingChild);
@@ -78,4 +87,15 @@ test('text stays text in an e-mail’s HTML part', async () => {
   const { html } = await waitForEmail(address);
   expect(html).toContain('&lt;i&gt;Subject&lt;/i&gt;');
   expect(html).toContain('&lt;b&gt;Paragraph&lt;/b&gt;');
+});
+
+test('the notice of a ban during an outage is sent afterwards', async () => {
+  const [child, moderator] = await Promise.all([createChild(), createModerator()]);
+  await runWithSmtpServer(refuseConnection, () =>
+    banUser({ account: moderator, now: Date.now() }, { userId: child.id, reason: 'Repeated bullying' }),
+  );
+
+  await sendDelayedNotices();
+
+  expect((await waitForEmail(await getParentEmail(child), /is closed/)).text).toContain('Repeated bullying');
 });

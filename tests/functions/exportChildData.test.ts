@@ -5,7 +5,6 @@ import { requestConfirmationCode } from '@/functions/src/privacy/confirmationCod
 import { startAccountDeletion } from '@/functions/src/privacy/deleteChildAccount';
 import { exportChildData } from '@/functions/src/privacy/exportChildData';
 
-import { expectRefusal } from './helpers';
 import { createChild } from '../support/fixtures';
 import {
   buildConfirmedRequest,
@@ -15,6 +14,8 @@ import {
   requestExportLink,
 } from '../support/privacyFixtures';
 import { refuseConnection, runWithSmtpServer } from '../support/smtpServer';
+
+import { expectRefusal } from './helpers';
 
 const SETUP_TIMEOUT_MS = 180_000;
 

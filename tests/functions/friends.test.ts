@@ -3,9 +3,10 @@ import { getFriendshipId } from '@/domain/friends/schema';
 import { accounts } from '@/functions/src/accounts/collections';
 import { friendships } from '@/functions/src/friends/collections';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createCreator, createPendingChild, findFreeUsername } from '../support/fixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 let sender;
 

@@ -8,9 +8,10 @@ import { decideCase } from '@/functions/src/moderation/decideCase';
 import { reports } from '@/functions/src/reports/collections';
 import { mergeReport } from '@/functions/src/reports/mergeReport';
 
-import { listNotifications } from './helpers';
 import { createModerator } from '../support/fixtures';
 import { createChildren, createTestGroup } from '../support/groupFixtures';
+
+import { listNotifications } from './helpers';
 
 const REVIEW_TEXT = 'where do you live?';
 const APPROVAL = { outcome: 'approved' };

@@ -6,10 +6,11 @@ import { groupMembers, groups } from '@/functions/src/groups/collections';
 import { createGroup } from '@/functions/src/groups/createGroup';
 import { joinGroup, leaveGroup } from '@/functions/src/groups/memberships';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createCreator } from '../support/fixtures';
 import { createChildren, createOwnedGroups, createTestGroup, GROUP_CONTENT } from '../support/groupFixtures';
+
+import { expectRefusal } from './helpers';
 
 function buildRequest(fields = {}) {
   return { groupId: randomUUID(), ...GROUP_CONTENT, ...fields };

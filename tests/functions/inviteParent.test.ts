@@ -3,11 +3,12 @@ import { accounts, usernames, users } from '@/functions/src/accounts/collections
 import { expireParentInvitations } from '@/functions/src/consent/decideConsent';
 import { findParentId } from '@/functions/src/parents/parentRecords';
 
-import { expectRefusal, signUpTeen } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, generateEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
 import { submitPageForm } from '../support/parentFixtures';
+
+import { expectRefusal, signUpTeen } from './helpers';
 
 let teen;
 let email;

@@ -1,9 +1,10 @@
 import { posts } from '@/functions/src/posts/collections';
 import { countLike, likes } from '@/functions/src/posts/countLike';
 
-import { listNotifications } from './helpers';
 import { createChild, createTextPost } from '../support/fixtures';
 import { waitUntil } from '../support/waitUntil';
+
+import { listNotifications } from './helpers';
 
 let author;
 let liker;

@@ -7,7 +7,6 @@ import { accounts } from '@/functions/src/accounts/collections';
 import { purgeUnattachedUploads } from '@/functions/src/media/mediaEndpoints';
 import { findRendition, media } from '@/functions/src/media/mediaRecords';
 
-import { createUpload, sendRequest } from './mediaHelpers';
 import { FUNCTIONS_URL, getAuthHeaders, getIdToken } from '../support/callServer';
 import {
   createChild,
@@ -15,6 +14,8 @@ import {
   createPendingDrawing,
   createPublishedDrawing,
 } from '../support/fixtures';
+
+import { createUpload, sendRequest } from './mediaHelpers';
 
 let child;
 let stranger;

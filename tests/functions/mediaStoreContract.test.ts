@@ -3,10 +3,11 @@ import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createEmptyArtwork } from '@/domain/artwork/schema';
 import { createMediaStore } from '@/services/mediaStore';
 
-import { expectRefusal } from './helpers';
-import { buildUpload } from './mediaHelpers';
 import { FUNCTIONS_URL, getIdToken } from '../support/callServer';
 import { createChild, TINY_ARTWORK } from '../support/fixtures';
+
+import { expectRefusal } from './helpers';
+import { buildUpload } from './mediaHelpers';
 
 async function createServerStore() {
   const idToken = await getIdToken((await createChild()).id);

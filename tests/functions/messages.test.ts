@@ -9,10 +9,11 @@ import { deleteMessage, purgeExpiredMessages } from '@/functions/src/messages/re
 import { screenMissedMessages, screenNewMessage } from '@/functions/src/messages/screenNewMessage';
 import { moderationCases } from '@/functions/src/moderation/cases';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
 import { waitUntil } from '../support/waitUntil';
+
+import { expectRefusal } from './helpers';
 
 const AT_RISK_TEXT = 'I want to hurt myself';
 

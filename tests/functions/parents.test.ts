@@ -5,9 +5,10 @@ import { authorizeCaller } from '@/functions/src/accounts/authorizeCaller';
 import { accounts } from '@/functions/src/accounts/collections';
 import { redeemSignInCode } from '@/functions/src/accounts/signInCodes';
 
-import { expectRefusal } from './helpers';
 import { callCommand, callCommandWithToken, getIdToken } from '../support/callServer';
 import { createChild, createPendingChild, getParentEmail } from '../support/fixtures';
+
+import { expectRefusal } from './helpers';
 
 let child;
 

@@ -2,9 +2,10 @@ import { likePost, makeFriends } from '@/dev/demo/actions';
 import { accounts, users } from '@/functions/src/accounts/collections';
 import { posts } from '@/functions/src/posts/collections';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createModerator, createTextPost } from '../support/fixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 let child;
 

@@ -7,11 +7,12 @@ import { isInQuietWindow } from '@/domain/accounts/quietHours';
 import { accounts } from '@/functions/src/accounts/collections';
 import { advanceQuietWindows, setQuietHours } from '@/functions/src/parents/quietHours';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createPendingDrawing } from '../support/fixtures';
 import { GROUP_CONTENT } from '../support/groupFixtures';
 import { buildCurrentQuietHours } from '../support/parentFixtures';
+
+import { expectRefusal } from './helpers';
 
 async function createQuietChild(now = Date.now()) {
   const { id: childId, parentId } = await createChild();

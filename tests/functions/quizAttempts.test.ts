@@ -8,10 +8,11 @@ import { shareQuizResult, submitQuizAttempt } from '@/functions/src/quizzes/atte
 import { quizAttempts } from '@/functions/src/quizzes/collections';
 import { withdrawQuiz } from '@/functions/src/quizzes/moderateQuiz';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
 import { createPendingQuiz, createPublishedQuiz, listAttempts } from '../support/quizFixtures';
+
+import { expectRefusal } from './helpers';
 
 const NOW = Date.now();
 

@@ -7,8 +7,9 @@ import { removePost } from '@/functions/src/posts/removePost';
 import { reports } from '@/functions/src/reports/collections';
 import { mergeReport } from '@/functions/src/reports/mergeReport';
 
-import { listNotifications } from './helpers';
 import { createChild, createModerator, createTextPost } from '../support/fixtures';
+
+import { listNotifications } from './helpers';
 
 const REMOVE = { outcome: 'rejected', reason: 'unkind' };
 const KEEP = { outcome: 'approved' };

@@ -15,13 +15,14 @@ import {
 } from '@/functions/src/privacy/deleteInactiveAccounts';
 import { purgeRejectedContent } from '@/functions/src/privacy/purgeRejectedContent';
 
-import { createAnonymousContext } from './helpers';
 import { getIdToken } from '../support/callServer';
 import { createChild, createModerator, createPendingDrawing, getParentEmail } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
 import { listEmails } from '../support/mailbox';
 import { createDocuments } from '../support/privacyFixtures';
 import { waitUntil } from '../support/waitUntil';
+
+import { createAnonymousContext } from './helpers';
 
 const NOW = Date.now();
 

@@ -8,10 +8,11 @@ import { quizzes } from '@/functions/src/quizzes/collections';
 import { withdrawQuiz } from '@/functions/src/quizzes/moderateQuiz';
 import { saveQuiz } from '@/functions/src/quizzes/saveQuiz';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createCreator, createModerator } from '../support/fixtures';
 import { createPendingQuiz, createPublishedQuiz } from '../support/quizFixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 const REJECTION = { outcome: 'rejected', reason: 'spam' };
 

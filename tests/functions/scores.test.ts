@@ -7,10 +7,11 @@ import { games } from '@/functions/src/games/collections';
 import { getLeaderboard } from '@/functions/src/games/leaderboard';
 import { submitScore } from '@/functions/src/games/submitScore';
 
-import { expectRefusal, listNotifications } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
 import { createBareChild, createGame } from '../support/playFixtures';
+
+import { expectRefusal, listNotifications } from './helpers';
 
 let gameId;
 

@@ -10,9 +10,10 @@ import { screenMissedDocuments } from '@/functions/src/moderation/screening';
 import { posts } from '@/functions/src/posts/collections';
 import { screenPost } from '@/functions/src/posts/screenPost';
 
-import { listNotifications } from './helpers';
 import { createChild, createPendingDrawing, createTextPost } from '../support/fixtures';
 import { waitUntil } from '../support/waitUntil';
+
+import { listNotifications } from './helpers';
 
 let author;
 

@@ -7,11 +7,12 @@ import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
 import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
 
-import { expectRefusal } from './helpers';
 import { readPhoto } from '../fixtures/photos';
 import { callCommand, FUNCTIONS_URL, getAuthHeaders, getIdToken } from '../support/callServer';
 import { createChild, createModerator, createPublishedDrawing, getParentEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
+
+import { expectRefusal } from './helpers';
 
 const APPROVAL = { outcome: 'approved' };
 const REJECTION = { outcome: 'rejected', reason: 'formUnreadable' };

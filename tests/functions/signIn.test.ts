@@ -3,7 +3,6 @@ import { addMinutes } from 'date-fns';
 import { signInCodes } from '@/functions/src/accounts/collections';
 import { issueSignInCode, redeemSignInCode } from '@/functions/src/accounts/signInCodes';
 
-import { expectRefusal, readClaims, signUpTeen } from './helpers';
 import { callCommand, exchangeCustomToken } from '../support/callServer';
 import {
   createChild,
@@ -15,6 +14,8 @@ import {
   getStaffEmail,
 } from '../support/fixtures';
 import { extractCode, listEmails, waitForEmail } from '../support/mailbox';
+
+import { expectRefusal, readClaims, signUpTeen } from './helpers';
 
 const WRONG_CODE = 'wrong';
 

@@ -3,10 +3,11 @@ import { addHours } from 'date-fns';
 import { accounts, recoveryCodes, usernames, users } from '@/functions/src/accounts/collections';
 import { signUp } from '@/functions/src/accounts/signUp';
 
-import { buildSignUpRequest, createAnonymousContext, expectRefusal, readClaims, signUpTeen } from './helpers';
 import { callCommand, exchangeCustomToken } from '../support/callServer';
 import { createPendingChild, generateEmail, getParentEmail } from '../support/fixtures';
 import { listEmails } from '../support/mailbox';
+
+import { buildSignUpRequest, createAnonymousContext, expectRefusal, readClaims, signUpTeen } from './helpers';
 
 async function getSignedInAccount({ token }) {
   return accounts.get(readClaims(await exchangeCustomToken(token)).sub);

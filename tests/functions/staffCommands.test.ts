@@ -4,7 +4,6 @@ import { accounts, users } from '@/functions/src/accounts/collections';
 import { auth } from '@/functions/src/core/firebase';
 import { auditLog } from '@/functions/src/moderation/auditLog';
 
-import { expectRefusal } from './helpers';
 import { callCommandWithToken, getIdToken } from '../support/callServer';
 import {
   createChild,
@@ -18,6 +17,8 @@ import {
 } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
 import { listEmails } from '../support/mailbox';
+
+import { expectRefusal } from './helpers';
 
 let moderator;
 let idToken;
@@ -73,7 +74,7 @@ test('lifting a ban restores the sign-in and an empty profile', async () => {
   expect(await users.get(child.id)).toMatchObject({ username: child.username, postCount: 0 });
 });
 
-test('lifting a ban does not skip a parent’s consent', async () => {
+test('a ban and its lifting do not skip a parent’s consent', async () => {
   const child = await createPendingChild();
   await sendAction('banUser', child);
 

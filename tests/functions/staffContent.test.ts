@@ -10,13 +10,14 @@ import { quizzes } from '@/functions/src/quizzes/collections';
 import { videos } from '@/functions/src/videos/collections';
 import { canServeVideoFile } from '@/functions/src/videos/videoAccess';
 
-import { expectRefusal } from './helpers';
 import { callCommand } from '../support/callServer';
 import { createChild, createModerator } from '../support/fixtures';
 import { createGame } from '../support/playFixtures';
 import { buildSampleGame } from '../support/playSamples';
 import { createPendingQuiz } from '../support/quizFixtures';
 import { createStaffQuiz, createVideo } from '../support/staffContentFixtures';
+
+import { expectRefusal } from './helpers';
 
 const WORD_SEARCH = { engine: 'wordSearch', durationSeconds: 120, difficulty: 'easy' };
 const WORDS = ['OWL', 'MOON', 'STAR', 'BAT', 'FOX', 'MOTH'];

@@ -7,10 +7,11 @@ import { createEmptyArtwork } from '@/domain/artwork/schema';
 import { MAX_UPLOAD_BYTES } from '@/domain/posts/media';
 import { findRendition, media } from '@/functions/src/media/mediaRecords';
 
-import { expectRefusal } from './helpers';
-import { buildUpload, createUpload, sendRequest } from './mediaHelpers';
 import { readPhoto } from '../fixtures/photos';
 import { createChild, createPendingChild, createTextPost, TINY_ARTWORK } from '../support/fixtures';
+
+import { expectRefusal } from './helpers';
+import { buildUpload, createUpload, sendRequest } from './mediaHelpers';
 
 // Only in this process: uploads over HTTP run the real face model.
 jest.mock('@/functions/src/media/countFaces', () => ({ countFaces: async () => 0 }));

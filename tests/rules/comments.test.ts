@@ -57,6 +57,13 @@ describe('creating', () => {
     );
   });
 
+  test('a child comments on a shared quiz result', async () => {
+    const postId = `quiz-${randomUUID()}`;
+    await seedDocument(`posts/${postId}`, { authorId: 'author', state: 'published', groupId: null });
+
+    await assertSucceeds(createComment(await createUser(), postId));
+  });
+
   test('a creator comments on a creator’s post', async () => {
     await assertSucceeds(
       createComment(await createCaller('a creator'), await seedPost({ author: { isCreator: true } })),

@@ -101,7 +101,7 @@ test('a child cannot report a target again under another id', async () => {
 
 test('repeating a report succeeds and keeps the first reason', async () => {
   const [{ id, firestore }, targetId] = await Promise.all([createUser(), seedPost()]);
-  await seedDocument(`reports/post_${targetId}_${id}`, { reporterId: id, reason: 'spam' });
+  await seedDocument(`reports/post_${targetId}_${id}`, { reporterId: id, reason: 'spam', state: 'open' });
 
   await createReport(firestore, id, { targetType: 'post', targetId, reason: 'other' });
 
@@ -119,4 +119,24 @@ test('a reporter cannot change their report', async () => {
   await seedDocument('reports/own', { reporterId: id, state: 'dismissed' });
 
   await expectDenied(updateDoc(doc(firestore, 'reports/own'), { state: 'open' }));
+});
+
+describe('reporting a target again', () => {
+  async function writeSecondReport(firstReport, reason) {
+    const [child, targetId] = await Promise.all([createUser(), seedPost()]);
+    await seedDocument(`reports/post_${targetId}_${child.id}`, { reporterId: child.id, ...firstReport });
+    return writeReport(child, 'post', targetId, { reason });
+  }
+
+  test('is allowed after a decision', async () => {
+    await assertSucceeds(writeSecondReport({ reason: 'spam', state: 'dismissed' }, 'spam'));
+  });
+
+  test('is allowed to raise an open report to urgent', async () => {
+    await assertSucceeds(writeSecondReport({ reason: 'spam', state: 'open' }, 'mayBeHurt'));
+  });
+
+  test('is denied while an urgent report is open', async () => {
+    await expectDenied(writeSecondReport({ reason: 'unsafeContact', state: 'open' }, 'mayBeHurt'));
+  });
 });

@@ -8,6 +8,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'challengePrompts',
   'consentLinks',
   'parentSessions',
+  'delayedNotices',
   'exportLinks',
   'inactivityWarnings',
   'jobRuns',

@@ -1,4 +1,3 @@
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
 import {
@@ -7,6 +6,8 @@ import {
   searchDiscover,
   serveSoundsFromDisk,
 } from '../support/quizSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 const DEVICES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
 

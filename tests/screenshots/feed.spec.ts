@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 /** Scrolls the list under the middle of the screen. */
 async function scrollBy(page: Page, distance: number) {

@@ -1,10 +1,11 @@
 import { submitMessage } from '@/dev/demo/groupActions';
 import { accounts } from '@/functions/src/accounts/collections';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
 import { createOwnedGroups, createTestGroup } from '../support/groupFixtures';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 const DEVICES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
 

@@ -1,6 +1,7 @@
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { pressButton, selectTab, test } from '../support/browser';
 import { openUserRecord } from '../support/moderationSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 async function captureQueue(page, queueLabel, name) {
   await page.getByRole('checkbox', { name: new RegExp(`^${queueLabel}`) }).click();

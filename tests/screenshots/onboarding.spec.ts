@@ -1,10 +1,11 @@
 import { accounts } from '@/functions/src/accounts/collections';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { expect, getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, createPendingChild, generateEmail, getParentEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
 import { enterAge } from '../support/signUpSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 test('welcome', async ({ openApp }) => {
   await capture(await openApp(null, SMALL_PHONE), 'welcome-small');

@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { createConsentLink } from '@/functions/src/consent/consentLinks';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { pressButton, test } from '../support/browser';
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
 import { buildCurrentQuietHours } from '../support/parentFixtures';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 function selectChip(page: Page, name: string) {
   return page.getByRole('checkbox', { name, exact: true }).click();

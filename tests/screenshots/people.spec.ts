@@ -3,9 +3,10 @@ import { toAlphanumericKey } from '@/domain/typedInput';
 import { blockUser } from '@/functions/src/friends/blockUser';
 import { sendFriendRequest } from '@/functions/src/friends/friendRequests';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 for (const [suffix, options] of [
   ['', {}],

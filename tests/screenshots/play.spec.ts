@@ -7,12 +7,13 @@ import { getConfig } from '@/functions/src/core/config';
 import { submitScore } from '@/functions/src/games/submitScore';
 import { removePost } from '@/functions/src/posts/removePost';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { playBubblePop } from '../pages/games';
 import { getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { createChild } from '../support/fixtures';
 import { createBareChild } from '../support/playFixtures';
 import { openDailyChallenge, openGame, startGame } from '../support/playSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 const SIZES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
 

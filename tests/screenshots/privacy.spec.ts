@@ -1,8 +1,9 @@
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, getParentEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
 import { enterConfirmationCode } from '../support/privacySteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 test('export', async ({ openApp }) => {
   const child = await createChild();

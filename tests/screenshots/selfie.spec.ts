@@ -1,6 +1,7 @@
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, test } from '../support/browser';
 import { denyPermission, openSelfie, takeSamplePhoto } from '../support/selfieSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 for (const [suffix, options] of [
   ['', {}],

@@ -1,6 +1,7 @@
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { fillField, openContent, writeWordSearch } from '../support/staffContentSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 const SIZES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
 

@@ -6,10 +6,11 @@ import { getContext, makeFriends } from '@/dev/demo/actions';
 import { DEMO_DRAWINGS } from '@/dev/demo/drawings';
 import { createGroup } from '@/functions/src/groups/createGroup';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
 import { getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, createPendingChild } from '../support/fixtures';
 import { pressPublish } from '../support/studioSteps';
+
+import { capture, SMALL_PHONE, TABLET } from './capture';
 
 const WHALE = { ...DEMO_DRAWINGS.rainbowWhale, caption: 'Meet Bubbles!' };
 

@@ -16,6 +16,7 @@ jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn() };
   return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
 });
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),

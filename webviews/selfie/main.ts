@@ -5,6 +5,7 @@ import { FRAME_SIZE } from '@/domain/selfie/findFaces';
 import type { SelfieAppMessage, SelfiePageMessage } from '@/domain/selfie/messages';
 
 import { sendToApp, subscribeToApp } from '../bridge';
+
 import { loadImage } from './canvas';
 import { detectFaces } from './detectFaces';
 import { renderSprite } from './drawDisguise';

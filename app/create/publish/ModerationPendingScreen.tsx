@@ -14,8 +14,9 @@ import type { Draft } from '@/domain/drafts/schema';
 import { useFeedback } from '@/hooks/useFeedback';
 import { type RootState, useAppSelector } from '@/store';
 
-import { RefusalNotice } from './RefusalNotice';
 import { DraftLoader } from '../DraftLoader';
+
+import { RefusalNotice } from './RefusalNotice';
 
 const BEING_CHECKED: StatusPillProps = { label: 'Being checked', icon: 'time', tint: 'yellow' };
 const WAITING_TO_SEND: StatusPillProps = { label: 'Waiting to send', icon: 'cloud-upload', tint: 'blue' };

@@ -16,14 +16,15 @@ import { canShareDraft } from '@/domain/drafts/sharing';
 import { POST_LIMITS, type TextStyle } from '@/domain/posts/schema';
 import { buildDraft } from '@/store/draftThunks';
 
+import { DraftLoader } from '../DraftLoader';
+import { useDiscardIfBlank } from '../useDiscardIfBlank';
+
 import { FramedPreview } from './FramedPreview';
 import { PrivateDraftNotice } from './PrivateDraftNotice';
 import { TagFields } from './TagFields';
 import { TargetPicker } from './TargetPicker';
 import { TextStylePicker } from './TextStylePicker';
 import { usePublishForm } from './usePublishForm';
-import { DraftLoader } from '../DraftLoader';
-import { useDiscardIfBlank } from '../useDiscardIfBlank';
 
 const INITIAL_TEXT_STYLE: TextStyle = { gradient: 'blue', pictureId: 'speechBubble' };
 

@@ -19,8 +19,9 @@ import { useTextScreening } from '@/hooks/useTextScreening';
 import { useAppDispatch } from '@/store';
 import { enqueueDraft } from '@/store/draftThunks';
 
-import { useReplaceFlow } from './useReplaceFlow';
 import { useAutosave } from '../useAutosave';
+
+import { useReplaceFlow } from './useReplaceFlow';
 
 const CAPTION_ERRORS: Record<CaptionProblem, string> = {
   empty: 'Write something first.',

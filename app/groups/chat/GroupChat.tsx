@@ -15,11 +15,12 @@ import { getFeatureDenial } from '@/domain/accounts/permissions';
 import type { Group } from '@/domain/groups/schema';
 import { useCountMembersAmongQuery } from '@/store/groupsApi';
 
-import { ChatComposer } from './ChatComposer';
-import { MessageList } from './MessageList';
 import { formatCount } from '../formatCount';
 import { GroupIcon } from '../GroupIcon';
 import { GroupMenuButton } from '../GroupMenuButton';
+
+import { ChatComposer } from './ChatComposer';
+import { MessageList } from './MessageList';
 
 function ChatHeader({ group, onOpenPage }: { group: Group; onOpenPage: () => void }): ReactNode {
   const styles = useStyles();

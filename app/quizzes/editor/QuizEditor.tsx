@@ -19,13 +19,14 @@ import type { QuizDefinition } from '@/domain/quizzes/schema';
 import { useStoredDraft } from '@/hooks/useStoredDraft';
 import { getQuizDraftStorage, type QuizDraft } from '@/services/quizzesDrafts';
 
+import { QuizPreview } from '../player/QuizPreview';
+
 import { AboutSection } from './AboutSection';
 import { QuestionSection } from './QuestionSection';
 import { ResultsSection } from './ResultsSection';
 import { hasSectionErrors, listSections, type SectionId, type SectionProps } from './sections';
 import { SectionTabs } from './SectionTabs';
 import { useQuizSubmission } from './useQuizSubmission';
-import { QuizPreview } from '../player/QuizPreview';
 
 function createDraft(quiz?: Quiz): QuizDraft {
   return quiz

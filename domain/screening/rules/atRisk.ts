@@ -1,4 +1,5 @@
 import type { NormalizedText } from '../normalizeText';
+
 import { containsAbuse } from './risk/abuse';
 import { containsSelfHarm } from './risk/selfHarm';
 import { containsSuicidalThought } from './risk/suicidalThoughts';

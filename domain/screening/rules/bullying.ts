@@ -1,4 +1,5 @@
 import type { NormalizedText } from '../normalizeText';
+
 import { containsExclusion } from './hostility/exclusion';
 import { hasHostileTone } from './hostility/hostileTone';
 import { containsInsult } from './hostility/insults';

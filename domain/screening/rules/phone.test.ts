@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { normalizeText } from '../normalizeText';
+
 import { containsPhoneNumber } from './phone';
 
 const PARAMETERS = { seed: 20270111, numRuns: 500 };

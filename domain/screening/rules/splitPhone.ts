@@ -1,6 +1,7 @@
 import { areRoundNumbers, getDigitGroups, isCounting } from '../digitGroups';
 import type { NormalizedText } from '../normalizeText';
 import { createPhraseMatcher, matchAny } from '../phrases';
+
 import { getNumericText, hasCallingContext, MIN_PHONE_DIGIT_COUNT } from './phone';
 
 const CONNECTING_WORD =

@@ -1,4 +1,5 @@
 import type { NormalizedText } from '../normalizeText';
+
 import { containsGrooming } from './contact/grooming';
 import { proposesMeeting } from './contact/meetings';
 import { asksPersonalQuestion } from './contact/personalQuestions';

@@ -1,7 +1,8 @@
-import type { BadgeId } from '@/domain/accounts/badges';
-import { type Account, type accountSchema, toAuthor } from '@/domain/accounts/schema';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+
+import type { BadgeId } from '@/domain/accounts/badges';
+import { type Account, type accountSchema, toAuthor } from '@/domain/accounts/schema';
 
 import { users } from './collections';
 

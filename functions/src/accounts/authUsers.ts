@@ -1,8 +1,10 @@
-import type { Account } from '@/domain/accounts/schema';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 
-import { accounts } from './collections';
+import type { Account } from '@/domain/accounts/schema';
+
 import { auth } from '../core/firebase';
+
+import { accounts } from './collections';
 
 function ignoreAuthError(code: string): (error: unknown) => void {
   return (error) => {

@@ -1,10 +1,12 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+
 import { type Feature, getFeatureDenial } from '@/domain/accounts/permissions';
 import type { Account, Role } from '@/domain/accounts/schema';
 import { CommandError } from '@/domain/errors';
-import type { DecodedIdToken } from 'firebase-admin/auth';
+
+import { renewParentSession } from '../parents/parentSessions';
 
 import { accounts } from './collections';
-import { renewParentSession } from '../parents/parentSessions';
 
 export interface AllowedCallers {
   roles: Role[];

@@ -1,13 +1,14 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
+import type { CommandContext } from '../commands/context';
+import { changeMemberStatus } from '../staff/changeMemberStatus';
+import { emailAccountContact } from '../staff/emailAccountContact';
+
 import { createProfile } from './accountRecords';
 import { syncAuthUser } from './authUsers';
 import { accounts } from './collections';
 import { removeUserContent } from './removeUserContent';
-import type { CommandContext } from '../commands/context';
-import { changeMemberStatus } from '../staff/changeMemberStatus';
-import { emailAccountContact } from '../staff/emailAccountContact';
 
 export async function banUser(
   context: CommandContext,
@@ -17,7 +18,8 @@ export async function banUser(
     userId,
     action: 'ban',
     detail: reason,
-    fromStatuses: ['pending_consent', 'active', 'muted'],
+    // A child who waits for consent can share nothing, and must stay due for erasure.
+    fromStatuses: ['active', 'muted'],
     writeChange: (transaction) =>
       transaction.update(accounts.doc(userId), {
         status: 'banned',
@@ -37,7 +39,7 @@ export async function banUser(
   await removeUserContent(userId);
 }
 
-/** Reopens the account with an empty profile. A child without a parent's consent waits for it again. */
+/** Reopens the account with an empty profile. */
 export async function unbanUser(
   context: CommandContext,
   { userId, reason }: CommandRequest<'unbanUser'>,
@@ -51,9 +53,8 @@ export async function unbanUser(
       if (bannedAccount.isContentRemovalPending) {
         throw new CommandError('writeRefused', `The content of account ${userId} is still being removed.`);
       }
-      const needsConsent = bannedAccount.parentId !== null && bannedAccount.consent === null;
-      transaction.update(accounts.doc(userId), { status: needsConsent ? 'pending_consent' : 'active' });
-      if (!needsConsent) createProfile(transaction, bannedAccount);
+      transaction.update(accounts.doc(userId), { status: 'active' });
+      createProfile(transaction, bannedAccount);
     },
   });
   await syncAuthUser(userId);

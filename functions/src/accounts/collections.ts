@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { accountSchema, userSchema } from '@/domain/accounts/schema';
 import { timestampSchema } from '@/domain/documents';
-import { z } from 'zod';
 
 import { defineCollection } from '../core/defineCollection';
 

@@ -1,7 +1,8 @@
-import { syncAuthUser } from './authUsers';
-import { accounts } from './collections';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
+
+import { syncAuthUser } from './authUsers';
+import { accounts } from './collections';
 
 export function expireMutes(now: number): Promise<void> {
   return forEachDocument(accounts.ref.where('mutedUntil', '<=', new Date(now)), async ({ id }) => {

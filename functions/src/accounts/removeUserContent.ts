@@ -1,5 +1,3 @@
-import { syncAuthUser } from './authUsers';
-import { accounts, users } from './collections';
 import { removeChallengesByAuthor } from '../challenges/creatorChallenges';
 import { removeEntriesByUser } from '../challenges/enterChallenge';
 import { removeCommentsByAuthor } from '../comments/removeComment';
@@ -10,6 +8,9 @@ import { removeUserFromGroups } from '../groups/memberships';
 import { removeMessagesByAuthor } from '../messages/removeMessage';
 import { removePostsByAuthor } from '../posts/removePost';
 import { withdrawQuizzesByAuthor } from '../quizzes/moderateQuiz';
+
+import { syncAuthUser } from './authUsers';
+import { accounts, users } from './collections';
 
 /** Each step is idempotent, so an interrupted run starts again from the first. */
 const REMOVAL_STEPS: ((userId: string) => Promise<unknown>)[] = [

@@ -1,11 +1,12 @@
 import type { AvatarId } from '@/domain/accounts/avatars';
 import { toAuthor } from '@/domain/accounts/schema';
 
+import { firestore } from '../core/firebase';
+import { writeAuditEntry } from '../moderation/auditLog';
+
 import { buildAccount, createProfile } from './accountRecords';
 import { syncAuthUser } from './authUsers';
 import { accounts, staff, users } from './collections';
-import { firestore } from '../core/firebase';
-import { writeAuditEntry } from '../moderation/auditLog';
 
 interface StaffMember {
   email: string;

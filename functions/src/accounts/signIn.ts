@@ -1,16 +1,18 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { type Login, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import { millisecondsInHour } from 'date-fns/constants';
 
-import { createSessionToken } from './authUsers';
-import { accounts, parents, staff, usernames } from './collections';
-import { isRecoveryCode, issueSignInCode, redeemSignInCode } from './signInCodes';
 import type { AnonymousContext } from '../commands/context';
 import { consumeRateLimit } from '../core/rateLimit';
 import { type Email, sendEmail, verifyEmailConnection } from '../email/sendEmail';
 import { findParentId } from '../parents/parentRecords';
+
+import { createSessionToken } from './authUsers';
+import { accounts, parents, staff, usernames } from './collections';
+import { isRecoveryCode, issueSignInCode, redeemSignInCode } from './signInCodes';
 
 // Limits count what was typed, whether or not it names an account, so they reveal nothing.
 const IP_LIMIT = { name: 'signInByIp', maxCount: 300, windowMs: millisecondsInHour };
@@ -73,7 +75,8 @@ export async function verifySignInCode(
   { login, code }: CommandRequest<'verifySignInCode'>,
 ): Promise<CommandResponse<'verifySignInCode'>> {
   await consumeRateLimit(IP_LIMIT, ipAddress, now);
-  await consumeRateLimit(VERIFY_LIMIT, JSON.stringify(login), now);
+  // Per address too, so that a stranger who knows a username cannot use up its attempts.
+  await consumeRateLimit(VERIFY_LIMIT, JSON.stringify([ipAddress, login]), now);
 
   const account = await findAccount(login);
   const isValid =

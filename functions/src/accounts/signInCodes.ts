@@ -1,12 +1,14 @@
 import { randomInt } from 'node:crypto';
 
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
-import { toAlphanumericKey } from '@/domain/typedInput';
 import { addMinutes } from 'date-fns';
 
-import { recoveryCodes, signInCodes } from './collections';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
+import { toAlphanumericKey } from '@/domain/typedInput';
+
 import { firestore } from '../core/firebase';
 import { hashSecret } from '../core/hashSecret';
+
+import { recoveryCodes, signInCodes } from './collections';
 
 const MAX_ATTEMPTS = 5;
 const RECOVERY_CODE_LENGTH = 12;

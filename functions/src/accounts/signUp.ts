@@ -1,19 +1,21 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getAgeBand } from '@/domain/accounts/age';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { toAlphanumericKey } from '@/domain/typedInput';
-import { millisecondsInHour } from 'date-fns/constants';
 
-import { buildAccount, createProfile } from './accountRecords';
-import { createSessionToken } from './authUsers';
-import { accounts, recoveryCodes, usernames } from './collections';
-import { deriveRecoveryCode, hashCode } from './signInCodes';
 import type { AnonymousContext } from '../commands/context';
 import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from '../consent/sendConsentRequest';
 import { firestore } from '../core/firebase';
 import { hashSecret } from '../core/hashSecret';
 import { consumeRateLimit, consumeRateLimitInTransaction } from '../core/rateLimit';
 import { findParentId, linkChildToParent } from '../parents/parentRecords';
+
+import { buildAccount, createProfile } from './accountRecords';
+import { createSessionToken } from './authUsers';
+import { accounts, recoveryCodes, usernames } from './collections';
+import { deriveRecoveryCode, hashCode } from './signInCodes';
 
 type SignUpRequest = CommandRequest<'signUp'>;
 

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { z } from 'zod';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { buildGame, type Game } from '@/domain/games/game';
 import { listGameTextFields } from '@/domain/games/gameText';
 import { type GameDefinition, gameDefinitionSchema } from '@/domain/games/schema';
 import { screenFields } from '@/domain/screening/screenFields';
-import { z } from 'zod';
 
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';

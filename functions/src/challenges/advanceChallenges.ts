@@ -1,7 +1,8 @@
-import { challenges } from './collections';
-import { openDailyChallenge } from './dailyChallenge';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
+
+import { challenges } from './collections';
+import { openDailyChallenge } from './dailyChallenge';
 
 /** Moves an open challenge to `judging` once `now` has reached its `closesAt`. Idempotent. */
 export function startJudging(challengeId: string, now: number): Promise<void> {

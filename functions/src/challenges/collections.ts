@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { challengeSchema } from '@/domain/challenges/challenge';
 import { challengePromptSchema } from '@/domain/challenges/prompts';
-import { z } from 'zod';
 
 import { defineCollection } from '../core/defineCollection';
 

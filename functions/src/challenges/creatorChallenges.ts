@@ -1,11 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { toAuthor } from '@/domain/accounts/schema';
 import { getChallengeWindow } from '@/domain/challenges/schedule';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { challenges } from './collections';
-import { screenPrompt } from './screenPrompt';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
 import { firestore } from '../core/firebase';
@@ -14,6 +13,9 @@ import { consumeRateLimitInTransaction } from '../core/rateLimit';
 import { getCaseId, moderationCases, openCase } from '../moderation/cases';
 import type { ModerationTarget } from '../moderation/targets';
 import { writeNotification } from '../notifications/writeNotification';
+
+import { challenges } from './collections';
+import { screenPrompt } from './screenPrompt';
 
 const SUBMISSION_LIMIT = { name: 'creatorChallenge', maxCount: 10, windowMs: millisecondsInDay };
 

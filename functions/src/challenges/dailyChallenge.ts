@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { UpcomingDay } from '@/domain/challenges/commands';
 import type { ChallengePrompt } from '@/domain/challenges/prompts';
 import {
@@ -8,14 +10,14 @@ import {
 } from '@/domain/challenges/schedule';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { challengePrompts, challenges, PROMPT_CATALOGUE_ID } from './collections';
-import { screenPrompt } from './screenPrompt';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
 import { firestore } from '../core/firebase';
 import { writeAuditEntry } from '../moderation/auditLog';
+
+import { challengePrompts, challenges, PROMPT_CATALOGUE_ID } from './collections';
+import { screenPrompt } from './screenPrompt';
 
 const SCHEDULE_DAY_COUNT = 14;
 

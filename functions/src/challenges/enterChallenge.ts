@@ -2,7 +2,6 @@ import { isCountedEntry } from '@/domain/challenges/challenge';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
-import { challengeEntries, challenges } from './collections';
 import { awardBadge } from '../accounts/accountRecords';
 import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
@@ -10,6 +9,8 @@ import { firestore } from '../core/firebase';
 import { deleteDocuments } from '../core/forEachDocument';
 import { media } from '../media/mediaRecords';
 import { posts } from '../posts/collections';
+
+import { challengeEntries, challenges } from './collections';
 
 /** Creates the pending post of an uploaded drawing; the post trigger then screens it like any other. */
 export function enterChallenge(

@@ -2,7 +2,6 @@ import type { Challenge } from '@/domain/challenges/challenge';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
-import { challengeEntries, challenges } from './collections';
 import { awardBadge } from '../accounts/accountRecords';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
@@ -10,6 +9,8 @@ import { forEachDocument } from '../core/forEachDocument';
 import { writeAuditEntry } from '../moderation/auditLog';
 import { writeNotification } from '../notifications/writeNotification';
 import { posts } from '../posts/collections';
+
+import { challengeEntries, challenges } from './collections';
 
 /** Each entrant takes two writes, and a transaction stays under 500. */
 export const NOTIFICATION_BATCH_SIZE = 200;

@@ -1,12 +1,14 @@
-import { type CommandName, COMMANDS } from '@/domain/commands';
-import { AUDIENCES, type CallableName } from '@/domain/commands/defineCommand';
-import { CommandError, parseRequest } from '@/domain/errors';
 import { type CallableRequest, HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { type CommandName, COMMANDS } from '@/domain/commands';
+import { AUDIENCES, type CallableName } from '@/domain/commands/defineCommand';
+import { CommandError, parseRequest } from '@/domain/errors';
+
+import { authorizeCaller } from '../accounts/authorizeCaller';
+
 import type { AnonymousContext, CommandContext } from './context';
 import { HANDLERS } from './handlers';
-import { authorizeCaller } from '../accounts/authorizeCaller';
 
 const envelopeSchema = z.object({
   name: z.enum(Object.keys(COMMANDS) as CommandName[]),

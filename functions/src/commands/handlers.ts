@@ -1,6 +1,5 @@
 import type { CommandName, CommandRequest, CommandResponse, COMMANDS } from '@/domain/commands';
 
-import type { AnonymousContext, CommandContext } from './context';
 import { banUser, unbanUser } from '../accounts/banUser';
 import { requestSignInCode, verifySignInCode } from '../accounts/signIn';
 import { signUp } from '../accounts/signUp';
@@ -54,6 +53,8 @@ import { muteUser, unmuteUser } from '../staff/muteUser';
 import { inviteStaff, revokeStaff } from '../staff/staffMembers';
 import { listUserContent, removeContent } from '../staff/userContent';
 import { findUsers, getUserRecord, listAuditEntries } from '../staff/userRecords';
+
+import type { AnonymousContext, CommandContext } from './context';
 
 type Handlers = {
   [Name in CommandName]: (

@@ -1,6 +1,7 @@
+import type { ReportTarget } from '../reports/reportTargets';
+
 import { comments } from './collections';
 import { rejectComment } from './publishComment';
-import type { ReportTarget } from '../reports/reportTargets';
 
 export const commentReportTarget: ReportTarget = {
   async findContent(transaction, commentId) {

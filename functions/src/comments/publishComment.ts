@@ -1,8 +1,8 @@
-import type { PostComment } from '@/domain/comments/schema';
-import type { RejectReason } from '@/domain/moderation/rejectReasons';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { comments } from './collections';
+import type { PostComment } from '@/domain/comments/schema';
+import type { RejectReason } from '@/domain/moderation/rejectReasons';
+
 import { awardBadge } from '../accounts/accountRecords';
 import { accounts } from '../accounts/collections';
 import type { ModerationTarget } from '../moderation/targets';
@@ -10,6 +10,8 @@ import { writeNotification } from '../notifications/writeNotification';
 import { canReadPost } from '../posts/canReadPost';
 import { posts } from '../posts/collections';
 import { resolveMentions } from '../posts/resolveMentions';
+
+import { comments } from './collections';
 
 /**
  * Erases the comment instead when its author has since lost access to the post. Reads and then writes,

@@ -1,12 +1,13 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
-import { comments } from './collections';
-import { uncountComment } from './publishComment';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { withdrawCases } from '../reports/reportCases';
+
+import { comments } from './collections';
+import { uncountComment } from './publishComment';
 
 /** Erases a comment's text. The emptied document stays, so that its id cannot be used again. */
 function removeComment(commentId: string): Promise<void> {

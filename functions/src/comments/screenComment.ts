@@ -1,12 +1,13 @@
 import { toAuthor } from '@/domain/accounts/schema';
 import { screenText } from '@/domain/screening/screenText';
 
-import { comments } from './collections';
-import { publishComment, rejectComment } from './publishComment';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { openCase } from '../moderation/cases';
 import { getBlockReason } from '../moderation/screening';
+
+import { comments } from './collections';
+import { publishComment, rejectComment } from './publishComment';
 
 /** Publishes clean text, rejects and erases blocked text, and sends the rest to a moderator. Idempotent. */
 export function screenComment(commentId: string, now: number): Promise<void> {

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Account } from '@/domain/accounts/schema';
-import { timestampSchema } from '@/domain/documents';
-import { CONSENT_LINK_LIFETIME_DAYS } from '@/domain/legal/consentNotice';
 import { addDays } from 'date-fns';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import type { Account } from '@/domain/accounts/schema';
+import { timestampSchema } from '@/domain/documents';
+import { CONSENT_LINK_LIFETIME_DAYS } from '@/domain/legal/consentNotice';
 
 import { accounts } from '../accounts/collections';
 import { getConfig } from '../core/config';

@@ -1,7 +1,8 @@
+import Handlebars from 'handlebars';
+
 import type { Account } from '@/domain/accounts/schema';
 import { NOTICE_SECTIONS } from '@/domain/legal/consentNotice';
 import { TOGGLE_LABELS } from '@/domain/parents/toggleLabels';
-import Handlebars from 'handlebars';
 
 import { renderParentPage } from '../core/renderParentPage';
 

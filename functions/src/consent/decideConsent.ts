@@ -1,8 +1,16 @@
+import { addDays, subDays } from 'date-fns';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Toggles } from '@/domain/accounts/schema';
 import { NOTICE_VERSION, UNANSWERED_ACCOUNT_LIFETIME_DAYS } from '@/domain/legal/consentNotice';
 import { toAlphanumericKey } from '@/domain/typedInput';
-import { addDays, subDays } from 'date-fns';
-import type { Transaction } from 'firebase-admin/firestore';
+
+import { buildAccount, createProfile } from '../accounts/accountRecords';
+import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
+import { accounts, parents, recoveryCodes, usernames } from '../accounts/collections';
+import { firestore } from '../core/firebase';
+import { forEachDocument } from '../core/forEachDocument';
+import { unlinkChildFromParent } from '../parents/parentRecords';
 
 import {
   deleteConsentLinks,
@@ -11,12 +19,6 @@ import {
   type PendingChild,
   toPendingChild,
 } from './consentLinks';
-import { buildAccount, createProfile } from '../accounts/accountRecords';
-import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
-import { accounts, parents, recoveryCodes, usernames } from '../accounts/collections';
-import { firestore } from '../core/firebase';
-import { forEachDocument } from '../core/forEachDocument';
-import { unlinkChildFromParent } from '../parents/parentRecords';
 
 /** Activates the child whom `token` names, or links the teenager. Returns null when the link is not valid. */
 export async function approveConsent(

@@ -1,5 +1,6 @@
-import { CommandError } from '@/domain/errors';
 import sharp from 'sharp';
+
+import { CommandError } from '@/domain/errors';
 
 import { normalizePhoto } from '../media/normalizePhoto';
 

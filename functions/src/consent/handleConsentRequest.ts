@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import type { HttpRequest, HttpResponse } from '../core/http';
+import { startAccountDeletion } from '../privacy/deleteChildAccount';
+
 import { resolveConsentLink } from './consentLinks';
 import {
   renderApprovedPage,
@@ -11,8 +14,6 @@ import {
 } from './consentPages';
 import { approveConsent, declineConsent } from './decideConsent';
 import { renderSelfieFormPage } from './selfieFormPage';
-import type { HttpRequest, HttpResponse } from '../core/http';
-import { startAccountDeletion } from '../privacy/deleteChildAccount';
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-store',

@@ -1,16 +1,18 @@
+import { addDays } from 'date-fns';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { UNANSWERED_ACCOUNT_LIFETIME_DAYS } from '@/domain/legal/consentNotice';
-import { addDays } from 'date-fns';
 
-import { RESEND_LIMIT } from './resendConsentRequest';
-import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from './sendConsentRequest';
 import { accounts, parents } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimit, consumeRateLimitInTransaction } from '../core/rateLimit';
 import { verifyEmailConnection } from '../email/sendEmail';
 import { findParentId, linkChildToParent, unlinkChildFromParent } from '../parents/parentRecords';
+
+import { RESEND_LIMIT } from './resendConsentRequest';
+import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from './sendConsentRequest';
 
 /** Sends the consent request for a teenager. Another address replaces the earlier one and voids its links. */
 export async function inviteParent(

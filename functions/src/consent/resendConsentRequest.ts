@@ -1,16 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { MAX_CONSENT_RESENDS_PER_DAY } from '@/domain/accounts/commands';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { deleteConsentLinks, isPendingChild } from './consentLinks';
-import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from './sendConsentRequest';
 import { accounts, parents } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimit, consumeRateLimitInTransaction, type RateLimit } from '../core/rateLimit';
 import { verifyEmailConnection } from '../email/sendEmail';
 import { findParentId, linkChildToParent, unlinkChildFromParent } from '../parents/parentRecords';
+
+import { deleteConsentLinks, isPendingChild } from './consentLinks';
+import { CONSENT_RECIPIENT_LIMIT, sendConsentRequest } from './sendConsentRequest';
 
 export const RESEND_LIMIT: RateLimit = {
   name: 'consentResend',

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import type { Decision } from '@/domain/moderation/commands';
 import { getMediaId } from '@/domain/posts/media';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';

@@ -1,5 +1,6 @@
-import type { Account } from '@/domain/accounts/schema';
 import Handlebars from 'handlebars';
+
+import type { Account } from '@/domain/accounts/schema';
 
 import { renderParentPage } from '../core/renderParentPage';
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { getMediaUrl } from '@/domain/posts/media';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { createConsentLink, LINK_LIFETIME_DAYS } from './consentLinks';
-import { eraseFormPhoto } from './selfieFormDecisions';
 import { accounts, parents } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
@@ -18,6 +17,9 @@ import { getCaseId, moderationCases, openCase } from '../moderation/cases';
 import { getOwnChild } from '../parents/children';
 import { posts } from '../posts/collections';
 import { removePost } from '../posts/removePost';
+
+import { createConsentLink, LINK_LIFETIME_DAYS } from './consentLinks';
+import { eraseFormPhoto } from './selfieFormDecisions';
 
 const EMAIL_LIMIT = { name: 'selfieFormEmail', maxCount: 5, windowMs: millisecondsInDay };
 const UPLOAD_LIMIT = { name: 'selfieFormUpload', maxCount: 10, windowMs: millisecondsInDay };

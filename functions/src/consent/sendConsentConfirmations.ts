@@ -1,8 +1,9 @@
 import { NOTICE_SECTIONS } from '@/domain/legal/consentNotice';
 
-import { createConsentLink, LINK_LIFETIME_DAYS } from './consentLinks';
 import { accounts } from '../accounts/collections';
 import { emailDueParents } from '../parents/emailDueParents';
+
+import { createConsentLink, LINK_LIFETIME_DAYS } from './consentLinks';
 
 /** The second step of e-mail consent: a later message gives the real parent a chance to undo it. */
 export function sendConsentConfirmations(now: number): Promise<void> {

@@ -1,12 +1,14 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { accountSchema } from '@/domain/accounts/schema';
 import { parseDocument } from '@/domain/documents';
 import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from '@/domain/legal/consentNotice';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { createConsentLink, toPendingChild } from './consentLinks';
 import { accounts, parents } from '../accounts/collections';
 import { forEachDocument } from '../core/forEachDocument';
 import { sendEmail, verifyEmailConnection } from '../email/sendEmail';
+
+import { createConsentLink, toPendingChild } from './consentLinks';
 
 /** Keeps many sign-ups from flooding one address. */
 export const CONSENT_RECIPIENT_LIMIT = {

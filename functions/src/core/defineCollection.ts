@@ -1,7 +1,8 @@
-import { parseDocument } from '@/domain/documents';
-import { CommandError } from '@/domain/errors';
 import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+
+import { parseDocument } from '@/domain/documents';
+import { CommandError } from '@/domain/errors';
 
 import { firestore } from './firebase';
 

@@ -1,9 +1,11 @@
-import type { Account } from '@/domain/accounts/schema';
-import { CommandError, type ErrorCode } from '@/domain/errors';
 import type { HttpsFunction } from 'firebase-functions/https';
 
-import { auth } from './firebase';
+import type { Account } from '@/domain/accounts/schema';
+import { CommandError, type ErrorCode } from '@/domain/errors';
+
 import { type AllowedCallers, authorizeCaller } from '../accounts/authorizeCaller';
+
+import { auth } from './firebase';
 
 export type HttpRequest = Parameters<HttpsFunction>[0];
 export type HttpResponse = Parameters<HttpsFunction>[1];

@@ -1,7 +1,8 @@
-import { timestampSchema } from '@/domain/documents';
-import { CommandError, type ErrorCode } from '@/domain/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
+import { CommandError, type ErrorCode } from '@/domain/errors';
 
 import { defineCollection } from './defineCollection';
 import { firestore } from './firebase';

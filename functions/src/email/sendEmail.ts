@@ -2,8 +2,9 @@ import { logger } from 'firebase-functions';
 import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
 
-import { type Email, renderEmail } from './renderEmail';
 import { getConfig } from '../core/config';
+
+import { type Email, renderEmail } from './renderEmail';
 
 export type { Email };
 

@@ -1,14 +1,16 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { authorSchema } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { getBlockId, getFollowId, getFriendshipId } from '@/domain/friends/schema';
-import { FieldValue } from 'firebase-admin/firestore';
 
-import { blocks, follows, friendships } from './collections';
-import { deleteFriendship } from './friendshipRecords';
 import { accounts, users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
+
+import { blocks, follows, friendships } from './collections';
+import { deleteFriendship } from './friendshipRecords';
 
 export async function blockUser(
   { account, now }: CommandContext,

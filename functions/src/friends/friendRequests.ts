@@ -1,16 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { getFriendshipId, MAX_FRIENDS } from '@/domain/friends/schema';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { friendships } from './collections';
-import { deleteFriendship, deleteRequestNotification, startFriendship } from './friendshipRecords';
 import { accounts, usernames } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimit } from '../core/rateLimit';
 import { writeNotification } from '../notifications/writeNotification';
+
+import { friendships } from './collections';
+import { deleteFriendship, deleteRequestNotification, startFriendship } from './friendshipRecords';
 
 /** Failed attempts count too, so that usernames cannot be enumerated. */
 const REQUEST_LIMIT = { name: 'friendRequest', maxCount: 30, windowMs: millisecondsInDay };

@@ -1,11 +1,13 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import { CommandError } from '@/domain/errors';
 import { type Friendship, getFriendshipId, MAX_FRIENDS } from '@/domain/friends/schema';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { friendships } from './collections';
 import { accounts } from '../accounts/collections';
 import { getNotificationId, notifications, writeNotification } from '../notifications/writeNotification';
+
+import { friendships } from './collections';
 
 /** An answered request no longer invites an answer. */
 export function deleteRequestNotification(

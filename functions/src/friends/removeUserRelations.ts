@@ -1,8 +1,9 @@
-import { follows, friendships } from './collections';
-import { deleteFriendship } from './friendshipRecords';
 import { firestore } from '../core/firebase';
 import { deleteDocuments } from '../core/forEachDocument';
 import { notifications } from '../notifications/writeNotification';
+
+import { follows, friendships } from './collections';
+import { deleteFriendship } from './friendshipRecords';
 
 /** Deletes the friendships, requests and follows of `userId`, and the notifications that name them. */
 export async function removeUserRelations(userId: string): Promise<void> {

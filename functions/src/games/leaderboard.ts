@@ -1,3 +1,6 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
 import { type Account, userSchema } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { parseDocument } from '@/domain/documents';
@@ -8,13 +11,12 @@ import {
   type Score,
   scoreSchema,
 } from '@/domain/games/scores';
-import type { DocumentReference } from 'firebase-admin/firestore';
-import type { z } from 'zod';
 
-import { scores } from './collections';
 import { users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
+
+import { scores } from './collections';
 
 export type RankedScore = Score & LeaderboardRow;
 

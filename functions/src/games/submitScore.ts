@@ -1,16 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import type { Game } from '@/domain/games/game';
 import { getScoreId, listPassedScores, type Score } from '@/domain/games/scores';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { games, scores } from './collections';
-import { listRankedScores, toLeaderboardRow } from './leaderboard';
 import { awardBadge } from '../accounts/accountRecords';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { deleteDocuments } from '../core/forEachDocument';
 import { getNotificationId, notifications, writeNotification } from '../notifications/writeNotification';
+
+import { games, scores } from './collections';
+import { listRankedScores, toLeaderboardRow } from './leaderboard';
 
 /** A child hears at most once in this time that they were passed in one game. */
 const NOTIFICATION_INTERVAL_MS = millisecondsInDay;

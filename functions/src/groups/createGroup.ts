@@ -1,17 +1,19 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { screenGroupText } from '@/domain/groups/screenGroupText';
 import { buildSearchPrefixes } from '@/domain/groups/search';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import { groups } from './collections';
-import { canOwnAnotherGroup, createMembership, formatGroupText } from './groupRecords';
 import { awardBadge } from '../accounts/accountRecords';
 import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimitInTransaction } from '../core/rateLimit';
 import { openCase } from '../moderation/cases';
+
+import { groups } from './collections';
+import { canOwnAnotherGroup, createMembership, formatGroupText } from './groupRecords';
 
 /** Leaving a Group frees a slot, so the ownership limit alone does not bound creations. */
 const CREATE_LIMIT = { name: 'createGroup', maxCount: 15, windowMs: millisecondsInDay };

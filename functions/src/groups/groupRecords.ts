@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { type Account, toAuthor } from '@/domain/accounts/schema';
 import {
   getMembershipId,
@@ -6,7 +8,6 @@ import {
   type GroupMember,
   OWNED_GROUP_STATES,
 } from '@/domain/groups/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { groupMembers, groups } from './collections';
 
@@ -43,7 +44,7 @@ export function createMembership(
   });
 }
 
-/** Deletes every membership, which ends all access to the Group's chat and posts. */
+/** Erases the Group's text and deletes every membership, which ends all access to its chat and posts. */
 export function closeGroup(
   transaction: Transaction,
   groupId: string,
@@ -51,5 +52,5 @@ export function closeGroup(
   state: 'archived' | 'removed',
 ): void {
   for (const { id } of members) transaction.delete(groupMembers.doc(id));
-  transaction.update(groups.doc(groupId), { state, ownerId: null, memberCount: 0 });
+  transaction.update(groups.doc(groupId), { state, ownerId: null, memberCount: 0, ...ERASED_GROUP_TEXT });
 }

@@ -1,7 +1,13 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { getMembershipId, GROUP_LIMITS, type GroupMember } from '@/domain/groups/schema';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { accounts } from '../accounts/collections';
+import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+import { forEachDocument } from '../core/forEachDocument';
 
 import { groupMembers, groups } from './collections';
 import {
@@ -11,10 +17,6 @@ import {
   ERASED_GROUP_TEXT,
   listMembers,
 } from './groupRecords';
-import { accounts } from '../accounts/collections';
-import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
-import { forEachDocument } from '../core/forEachDocument';
 
 export function joinGroup(
   { account, now }: CommandContext,

@@ -1,9 +1,10 @@
-import { groups } from './collections';
-import { closeGroup, ERASED_GROUP_TEXT, formatGroupText, listMembers } from './groupRecords';
 import { awardBadge } from '../accounts/accountRecords';
 import type { ModerationTarget } from '../moderation/targets';
 import { writeNotification } from '../notifications/writeNotification';
 import type { ReportTarget } from '../reports/reportTargets';
+
+import { groups } from './collections';
+import { closeGroup, formatGroupText, listMembers } from './groupRecords';
 
 /** Applies a moderator's decision to a pending Group. Its owner keeps a rejected one, to read the reason. */
 export const applyGroupDecision: ModerationTarget = async (transaction, groupId, decision) => {
@@ -28,7 +29,6 @@ export const groupReportTarget: ReportTarget = {
     const group = await groups.find(groupId, transaction);
     if (!group) return;
     closeGroup(transaction, groupId, await listMembers(transaction, groupId), 'removed');
-    transaction.update(groups.doc(groupId), ERASED_GROUP_TEXT);
     if (group.ownerId !== null) {
       writeNotification(
         transaction,

@@ -1,5 +1,6 @@
-import { composePhoto, readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
+
+import { composePhoto, readPhoto } from '@/tests/fixtures/photos';
 
 import { countFaces } from './countFaces';
 import { normalizePhoto } from './normalizePhoto';

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+
+import { readPhoto } from '@/tests/fixtures/photos';
 
 import { hasQrCode } from './hasQrCode';
 

@@ -4,12 +4,13 @@ import { idSchema } from '@/domain/documents';
 import { CommandError, parseRequest } from '@/domain/errors';
 import { getMediaId, MAX_UPLOAD_BYTES, mediaUploadSchema, renditionSchema } from '@/domain/posts/media';
 
-import { eraseMedia, findRendition, media } from './mediaRecords';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { authorizeRequest, type HttpRequest, type HttpResponse } from '../core/http';
 import { canReadPost } from '../posts/canReadPost';
 import { posts } from '../posts/collections';
+
+import { eraseMedia, findRendition, media } from './mediaRecords';
 
 export async function uploadMedia(request: HttpRequest, response: HttpResponse): Promise<void> {
   const account = await authorizeRequest(request, AUDIENCES.member);
@@ -44,7 +45,9 @@ export async function serveMedia(request: HttpRequest, response: HttpResponse): 
   ]);
   if (!isReadable || !bytes) throw new CommandError('notFound');
 
-  response.vary('Authorization').set('Cache-Control', 'private, max-age=3600').type('webp').send(bytes);
+  // The photo of a signed form is erased after review, so no cache may keep it.
+  const cacheControl = mediaId.startsWith('form-') ? 'no-store' : 'private, max-age=3600';
+  response.vary('Authorization').set('Cache-Control', cacheControl).type('webp').send(bytes);
 }
 
 /** `DELETE /<mediaId>`: discards the caller's upload. An image on a post goes with the post instead. */

@@ -1,8 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { gifPlacementSchema } from '@/domain/artwork/schema';
 import { timestampSchema } from '@/domain/documents';
 import { type Rendition, renditionSchema } from '@/domain/posts/media';
-import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { defineCollection } from '../core/defineCollection';
 

@@ -1,5 +1,6 @@
-import { readPhoto } from '@/tests/fixtures/photos';
 import sharp from 'sharp';
+
+import { readPhoto } from '@/tests/fixtures/photos';
 
 import { normalizePhoto } from './normalizePhoto';
 

@@ -1,6 +1,7 @@
+import sharp from 'sharp';
+
 import { createRandomGenerator } from '@/domain/artwork/random';
 import { createEmptyArtwork, TOOL_IDS } from '@/domain/artwork/schema';
-import sharp from 'sharp';
 
 import { renderArtwork } from './renderArtwork';
 

@@ -1,10 +1,11 @@
+import type { Sharp } from 'sharp';
+import sharp from 'sharp';
+
 import { getBackgroundShapes } from '@/domain/artwork/backgrounds';
 import { getStrokeShapes } from '@/domain/artwork/brushes';
 import { ARTWORK_SIZE } from '@/domain/artwork/schema';
 import type { Artwork } from '@/domain/artwork/schema';
 import type { Shape } from '@/domain/artwork/shapes';
-import type { Sharp } from 'sharp';
-import sharp from 'sharp';
 
 import { createShapesSvg, createStickersSvg } from './renderArtworkSvg';
 

@@ -1,10 +1,11 @@
+import sharp from 'sharp';
+
 import { GRAIN_TILE } from '@/domain/artwork/brushes';
 import { ARTWORK_SIZE } from '@/domain/artwork/schema';
 import type { StickerPlacement } from '@/domain/artwork/schema';
 import { getPathAttributes } from '@/domain/artwork/shapes';
 import type { Shape } from '@/domain/artwork/shapes';
 import { getPictureModulePath } from '@/domain/pictures';
-import sharp from 'sharp';
 
 function wrapInSvg(elements: string[]): Buffer {
   const size = `width="${ARTWORK_SIZE}" height="${ARTWORK_SIZE}"`;

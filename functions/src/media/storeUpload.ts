@@ -1,19 +1,21 @@
+import { addHours } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getGifPlacements } from '@/domain/artwork/schema';
 import { CommandError } from '@/domain/errors';
 import { getMediaUrl, type MediaUpload } from '@/domain/posts/media';
-import { addHours } from 'date-fns';
-import { millisecondsInHour } from 'date-fns/constants';
+
+import { assertFeatureAllowed } from '../accounts/authorizeCaller';
+import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+import { consumeRateLimit } from '../core/rateLimit';
+import { posts } from '../posts/collections';
 
 import { countFaces } from './countFaces';
 import { hasQrCode } from './hasQrCode';
 import { media, writeRenditions } from './mediaRecords';
 import { normalizePhoto } from './normalizePhoto';
 import { renderArtwork } from './renderArtwork';
-import { assertFeatureAllowed } from '../accounts/authorizeCaller';
-import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
-import { consumeRateLimit } from '../core/rateLimit';
-import { posts } from '../posts/collections';
 
 const UPLOAD_LIMIT = { name: 'upload', maxCount: 30, windowMs: millisecondsInHour };
 const UNATTACHED_LIFETIME_HOURS = 24;

@@ -1,8 +1,9 @@
 import { EMPTY_MESSAGE_CONTENT, formatMessageContent } from '@/domain/messages/schema';
 
-import { messages } from './collections';
 import type { ModerationTarget } from '../moderation/targets';
 import type { ReportTarget } from '../reports/reportTargets';
+
+import { messages } from './collections';
 
 /** Applies a moderator's decision to a pending message. */
 export const applyMessageDecision: ModerationTarget = async (transaction, messageId, decision) => {

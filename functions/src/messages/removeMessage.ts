@@ -1,13 +1,15 @@
+import { subDays } from 'date-fns';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { EMPTY_MESSAGE_CONTENT } from '@/domain/messages/schema';
-import { subDays } from 'date-fns';
 
-import { messages } from './collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { deleteDocuments, forEachDocument } from '../core/forEachDocument';
 import { withdrawCases } from '../reports/reportCases';
+
+import { messages } from './collections';
 
 const RETENTION_DAYS = 90;
 

@@ -1,3 +1,5 @@
+import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
+
 import { type Account, toAuthor } from '@/domain/accounts/schema';
 import { parseDocument } from '@/domain/documents';
 import { FLOOD_LIMIT, getFloodPauseMs } from '@/domain/messages/flooding';
@@ -10,13 +12,13 @@ import {
 import type { RejectReason } from '@/domain/moderation/rejectReasons';
 import type { ScreeningResult } from '@/domain/screening/categories';
 import { screenMessage } from '@/domain/screening/screenMessage';
-import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
 
-import { messages } from './collections';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { openCase } from '../moderation/cases';
 import { getBlockReason, screenMissedDocuments } from '../moderation/screening';
+
+import { messages } from './collections';
 
 /** The author's preceding messages in the same Group, oldest first. */
 async function listPreviousMessages({ groupId, authorId, sentAt }: Message): Promise<Message[]> {

@@ -3,13 +3,14 @@ import { CommandError } from '@/domain/errors';
 import { canAppealPost } from '@/domain/moderation/cases';
 import { screenPostText } from '@/domain/posts/screenPostText';
 
-import { getCaseId, moderationCases, openCase } from './cases';
-import { isReplacedEntry } from './reopenContent';
 import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { posts } from '../posts/collections';
 import { findCaseImage } from '../posts/screenPost';
+
+import { getCaseId, moderationCases, openCase } from './cases';
+import { isReplacedEntry } from './reopenContent';
 
 /** Returns the caller's rejected post to `pending`, once, and reopens its case as an appeal. */
 export async function appealPost(

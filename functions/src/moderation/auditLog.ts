@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { type AuditEntry, auditEntrySchema } from '@/domain/moderation/audit';
 import type { AuthorHistory } from '@/domain/moderation/history';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { defineCollection } from '../core/defineCollection';
 

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { type Account, toAuthor } from '@/domain/accounts/schema';
 import { type ModerationCase, moderationCaseSchema, type TargetType } from '@/domain/moderation/schema';
 import type { ScreeningResult } from '@/domain/screening/categories';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { defineCollection } from '../core/defineCollection';
 

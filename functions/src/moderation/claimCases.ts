@@ -2,12 +2,13 @@ import type { CommandRequest } from '@/domain/commands';
 import { type ClaimedCase, MAX_QUEUE_COUNT, type QueueSummary } from '@/domain/moderation/cases';
 import { type ModerationCase, QUEUE_IDS, type QueueId } from '@/domain/moderation/schema';
 
+import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+
 import { getAuthorHistory } from './auditLog';
 import { getCaseContext } from './caseContext';
 import { moderationCases } from './cases';
 import { buildLease, isLeasable, isRecused, LEASE_DURATION_MS, NO_LEASE } from './leases';
-import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
 
 /** Enough that the next case is loaded while earlier decisions are still in flight. */
 const BUFFER_SIZE = 4;

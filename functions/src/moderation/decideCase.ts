@@ -1,19 +1,21 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
+import { getCaseKey } from '@/domain/moderation/cases';
 import { screenText } from '@/domain/screening/screenText';
+
+import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+import { writeNotification } from '../notifications/writeNotification';
 
 import { writeAuditEntry } from './auditLog';
 import { moderationCases } from './cases';
 import { isRecused, NO_LEASE } from './leases';
 import { MODERATION_TARGETS } from './targets';
-import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
-import { writeNotification } from '../notifications/writeNotification';
 
 /** Decides a case once. Repeating the same outcome changes nothing; the opposite one is refused. */
 export async function decideCase(
   { account, now }: CommandContext,
-  { caseId, decision }: CommandRequest<'decideCase'>,
+  { caseId, caseKey, decision }: CommandRequest<'decideCase'>,
 ): Promise<void> {
   const { reason = '', note = '' } = decision.outcome === 'rejected' ? decision : {};
   if (screenText(note).verdict === 'block')
@@ -24,6 +26,8 @@ export async function decideCase(
     const { state, targetType, targetId, authorId } = moderationCase;
     if (state === decision.outcome) return;
     if (state !== 'open') throw new CommandError('alreadyDecided', `Case ${caseId} is already ${state}.`);
+    if (caseKey !== undefined && caseKey !== getCaseKey(moderationCase))
+      throw new CommandError('caseChanged');
     if (await isRecused(moderationCase, account.id)) {
       throw new CommandError('forbidden', `Case ${caseId} appeals the caller's own decision.`);
     }

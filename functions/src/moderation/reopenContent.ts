@@ -1,7 +1,8 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import type { TargetType } from '@/domain/moderation/schema';
 import type { NotificationType } from '@/domain/notifications';
 import type { Post } from '@/domain/posts/schema';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { users } from '../accounts/collections';
 import { challenges } from '../challenges/collections';

@@ -1,7 +1,8 @@
-import type { RejectReason } from '@/domain/moderation/rejectReasons';
-import type { BlockCategory } from '@/domain/screening/categories';
 import { subMinutes } from 'date-fns';
 import type { Query } from 'firebase-admin/firestore';
+
+import type { RejectReason } from '@/domain/moderation/rejectReasons';
+import type { BlockCategory } from '@/domain/screening/categories';
 
 import { forEachDocument } from '../core/forEachDocument';
 

@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Decision } from '@/domain/moderation/commands';
 import type { TargetType } from '@/domain/moderation/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { applyChallengeDecision } from '../challenges/creatorChallenges';
 import { applyCommentDecision } from '../comments/publishComment';

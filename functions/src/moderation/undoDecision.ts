@@ -2,12 +2,13 @@ import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { canUndoDecision } from '@/domain/moderation/cases';
 
+import type { CommandContext } from '../commands/context';
+import { firestore } from '../core/firebase';
+
 import { writeAuditEntry } from './auditLog';
 import { moderationCases } from './cases';
 import { buildLease } from './leases';
 import { CONTENT_REOPENERS, deleteNotifications } from './reopenContent';
-import type { CommandContext } from '../commands/context';
-import { firestore } from '../core/firebase';
 
 /** Takes back the caller's decision: the content is `pending` again, and its case is leased to them. */
 export function undoDecision(

@@ -1,7 +1,8 @@
-import { type Account, toAuthor } from '@/domain/accounts/schema';
-import { notificationSchema } from '@/domain/notifications';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+
+import { type Account, toAuthor } from '@/domain/accounts/schema';
+import { notificationSchema } from '@/domain/notifications';
 
 import { defineCollection } from '../core/defineCollection';
 

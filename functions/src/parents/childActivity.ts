@@ -2,17 +2,6 @@ import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { activityPageSchema, type ActivitySection } from '@/domain/parents/activity';
 
-import {
-  describeAttempt,
-  describeComment,
-  describeMembership,
-  describeMessage,
-  describePost,
-  describeScore,
-  type ItemFields,
-} from './activityItems';
-import { getOwnChild } from './children';
-import { listSanctions } from './listSanctions';
 import { users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { comments } from '../comments/collections';
@@ -24,6 +13,18 @@ import { messages } from '../messages/collections';
 import { posts } from '../posts/collections';
 import { deletePost } from '../posts/removePost';
 import { quizAttempts } from '../quizzes/collections';
+
+import {
+  describeAttempt,
+  describeComment,
+  describeMembership,
+  describeMessage,
+  describePost,
+  describeScore,
+  type ItemFields,
+} from './activityItems';
+import { getOwnChild } from './children';
+import { listSanctions } from './listSanctions';
 
 /** Small, because each post carries its image. */
 const PAGE_SIZE = 12;

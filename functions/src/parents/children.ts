@@ -1,8 +1,9 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { childSummarySchema } from '@/domain/parents/commands';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { accounts, signInCodes } from '../accounts/collections';
 import { issueSignInCode } from '../accounts/signInCodes';

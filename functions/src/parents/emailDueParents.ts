@@ -1,6 +1,7 @@
+import type { Query } from 'firebase-admin/firestore';
+
 import { type Account, accountSchema } from '@/domain/accounts/schema';
 import { parseDocument } from '@/domain/documents';
-import type { Query } from 'firebase-admin/firestore';
 
 import { parents } from '../accounts/collections';
 import { forEachDocument } from '../core/forEachDocument';

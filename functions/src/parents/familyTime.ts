@@ -1,7 +1,8 @@
-import type { QuietHours, QuietWindow } from '@/domain/accounts/quietHours';
-import { CommandError } from '@/domain/errors';
 import { TZDate } from '@date-fns/tz';
 import { isValid } from 'date-fns';
+
+import type { QuietHours, QuietWindow } from '@/domain/accounts/quietHours';
+import { CommandError } from '@/domain/errors';
 
 /** Returns the instant at which clocks in `timeZone` show `minuteOfDay`, `dayOffset` days after `now`. */
 export function getLocalTime(now: number, timeZone: string, dayOffset: number, minuteOfDay = 0): number {

@@ -1,16 +1,18 @@
-import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import type { Query } from 'firebase-admin/firestore';
 
-import { getOwnChild } from './children';
-import { getLocalTime } from './familyTime';
+import type { CommandRequest, CommandResponse } from '@/domain/commands';
+
 import type { CommandContext } from '../commands/context';
 import { comments } from '../comments/collections';
 import { friendships } from '../friends/collections';
 import { messages } from '../messages/collections';
 import { posts } from '../posts/collections';
+
+import { getOwnChild } from './children';
+import { getLocalTime } from './familyTime';
 
 /** Returns the times of the documents in `collection` that `authorId` wrote from `startTime` on. */
 async function listTimes(

@@ -1,8 +1,9 @@
 import { REJECT_REASONS, rejectReasonSchema } from '@/domain/moderation/rejectReasons';
 
-import type { ItemFields } from './activityItems';
 import { auditLog } from '../moderation/auditLog';
 import { getCaseId } from '../moderation/cases';
+
+import type { ItemFields } from './activityItems';
 
 const MAX_SANCTION_COUNT = 100;
 

@@ -1,9 +1,10 @@
-import { timestampSchema } from '@/domain/documents';
-import { CommandError } from '@/domain/errors';
-import { PARENT_IDLE_TIMEOUT_MINUTES } from '@/domain/parents/commands';
 import { addMinutes, fromUnixTime } from 'date-fns';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
+import { CommandError } from '@/domain/errors';
+import { PARENT_IDLE_TIMEOUT_MINUTES } from '@/domain/parents/commands';
 
 import { defineCollection } from '../core/defineCollection';
 

@@ -1,12 +1,13 @@
 import type { QuietHours } from '@/domain/accounts/quietHours';
 import type { CommandRequest } from '@/domain/commands';
 
-import { getOwnChild } from './children';
-import { getQuietWindow } from './familyTime';
 import { accounts } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
+
+import { getOwnChild } from './children';
+import { getQuietWindow } from './familyTime';
 
 function buildStoredWindow(
   quietHours: QuietHours | null,

@@ -1,13 +1,15 @@
-import { timestampSchema } from '@/domain/documents';
-import { getLikeId } from '@/domain/posts/schema';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { posts } from './collections';
+import { timestampSchema } from '@/domain/documents';
+import { getLikeId } from '@/domain/posts/schema';
+
 import { accounts } from '../accounts/collections';
 import { defineCollection } from '../core/defineCollection';
 import { firestore } from '../core/firebase';
 import { writeGroupedNotification } from '../notifications/writeNotification';
+
+import { posts } from './collections';
 
 const likeSchema = z.object({ postId: z.string(), userId: z.string() });
 

@@ -1,8 +1,9 @@
+import { writeNotification } from '../notifications/writeNotification';
+import type { ReportTarget } from '../reports/reportTargets';
+
 import { posts } from './collections';
 import { erasePost } from './removePost';
 import { findCaseImage } from './screenPost';
-import { writeNotification } from '../notifications/writeNotification';
-import type { ReportTarget } from '../reports/reportTargets';
 
 export const postReportTarget: ReportTarget = {
   async findContent(transaction, postId) {

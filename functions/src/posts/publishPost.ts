@@ -1,14 +1,16 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { toAuthor } from '@/domain/accounts/schema';
 import type { RejectReason } from '@/domain/moderation/rejectReasons';
 import type { Post } from '@/domain/posts/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { posts } from './collections';
-import { resolveMentions } from './resolveMentions';
 import { awardBadge } from '../accounts/accountRecords';
 import { accounts, users } from '../accounts/collections';
 import type { ModerationTarget } from '../moderation/targets';
 import { writeNotification } from '../notifications/writeNotification';
+
+import { posts } from './collections';
+import { resolveMentions } from './resolveMentions';
 
 const TEN_POSTS_BADGE_COUNT = 10;
 

@@ -1,15 +1,17 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import type { Post } from '@/domain/posts/schema';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { posts } from './collections';
 import { users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { eraseMedia } from '../media/mediaRecords';
 import { withdrawCases } from '../reports/reportCases';
+
+import { posts } from './collections';
 
 /**
  * Erases a post's content and image. The emptied document stays, so that its id cannot be used again.

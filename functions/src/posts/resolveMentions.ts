@@ -1,10 +1,12 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import { parseMentionKeys } from '@/domain/posts/mentions';
 import { type MentionedUser, POST_LIMITS } from '@/domain/posts/schema';
-import type { Transaction } from 'firebase-admin/firestore';
+
+import { accounts, usernames } from '../accounts/collections';
 
 import { isInAudience } from './canReadPost';
-import { accounts, usernames } from '../accounts/collections';
 
 /**
  * Returns the accepted friends of `author` whom `text` mentions; with a `groupId`, only that Group's

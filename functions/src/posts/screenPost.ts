@@ -1,17 +1,19 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { toAuthor } from '@/domain/accounts/schema';
 import type { ModerationCase } from '@/domain/moderation/schema';
 import { getMediaUrl } from '@/domain/posts/media';
 import { hasImage, type Post } from '@/domain/posts/schema';
 import { screenPostText } from '@/domain/posts/screenPostText';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { posts } from './collections';
-import { publishPost, rejectPost } from './publishPost';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { media } from '../media/mediaRecords';
 import { openCase } from '../moderation/cases';
 import { getBlockReason } from '../moderation/screening';
+
+import { posts } from './collections';
+import { publishPost, rejectPost } from './publishPost';
 
 export const POST_KIND_LABELS: Record<Post['kind'], string> = {
   art: 'Drawing',

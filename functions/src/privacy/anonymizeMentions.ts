@@ -1,11 +1,13 @@
+import type { DocumentData } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import { buildSearchPrefixes } from '@/domain/groups/search';
 import type { MentionedUser } from '@/domain/posts/schema';
-import type { DocumentData } from 'firebase-admin/firestore';
 
-import { readPages } from './batches';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
+
+import { readPages } from './batches';
 
 const REPLACEMENT = 'someone';
 

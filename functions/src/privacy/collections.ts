@@ -1,5 +1,6 @@
-import { timestampSchema } from '@/domain/documents';
 import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
 
 import { defineCollection } from '../core/defineCollection';
 

@@ -1,7 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
 import type { Account } from '@/domain/accounts/schema';
 import { CommandError } from '@/domain/errors';
-import { millisecondsInHour } from 'date-fns/constants';
 
 import { parents } from '../accounts/collections';
 import { issueSignInCode, redeemSignInCode } from '../accounts/signInCodes';

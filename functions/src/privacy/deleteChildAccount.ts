@@ -1,16 +1,20 @@
-import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { addMinutes } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { accountDeletions } from './collections';
-import { confirmChildRequest } from './confirmationCode';
-import { eraseAccount, hideContent } from './eraseAccount';
+import type { CommandRequest, CommandResponse } from '@/domain/commands';
+
 import { accounts, parents, signInCodes } from '../accounts/collections';
 import type { AnonymousContext, CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
+import { consumeRateLimit } from '../core/rateLimit';
 import { sendEmail } from '../email/sendEmail';
 import { unlinkChildFromParent } from '../parents/parentRecords';
+
+import { accountDeletions } from './collections';
+import { confirmChildRequest } from './confirmationCode';
+import { eraseAccount, hideContent } from './eraseAccount';
 
 /** Longer than the timeout of any function that runs a deletion, so two runs never overlap. */
 const LEASE_MINUTES = 10;
@@ -104,10 +108,13 @@ export async function deleteChildAccount(
   return { isParentDeleted: (await accounts.find(context.account.id)) === null };
 }
 
+const DELETION_CHECK_LIMIT = { name: 'deletionCheckByIp', maxCount: 100, windowMs: millisecondsInHour };
+
 export async function isAccountDeleted(
-  _context: AnonymousContext,
+  { ipAddress, now }: AnonymousContext,
   { userId }: CommandRequest<'isAccountDeleted'>,
 ): Promise<boolean> {
+  await consumeRateLimit(DELETION_CHECK_LIMIT, ipAddress, now);
   const account = await accounts.find(userId);
   return account === null || account.status === 'deleted';
 }

@@ -1,13 +1,15 @@
-import type { Account } from '@/domain/accounts/schema';
 import { subDays, subMonths } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { inactivityWarnings, jobRuns } from './collections';
-import { startAccountDeletion } from './deleteChildAccount';
+import type { Account } from '@/domain/accounts/schema';
+
 import { findLastSessionTime } from '../accounts/authUsers';
 import { accounts, parents } from '../accounts/collections';
 import { forEachDocument } from '../core/forEachDocument';
 import { sendEmail } from '../email/sendEmail';
+
+import { inactivityWarnings, jobRuns } from './collections';
+import { startAccountDeletion } from './deleteChildAccount';
 
 const JOB_NAME = 'deleteInactiveAccounts';
 const INACTIVITY_MONTHS = 12;

@@ -1,11 +1,7 @@
-import { toAlphanumericKey } from '@/domain/typedInput';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { anonymizeMentions } from './anonymizeMentions';
-import { deleteInBatches, readPages, updateInBatches } from './batches';
-import { accountDeletions } from './collections';
-import { deleteWithCases } from './deleteWithCases';
-import { MESSAGES_SOURCE, POSTS_SOURCE, queryUserData, USER_DATA_SOURCES } from './userData';
+import { toAlphanumericKey } from '@/domain/typedInput';
+
 import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
 import { accounts, recoveryCodes, signInCodes, usernames } from '../accounts/collections';
 import { removeUserContent } from '../accounts/removeUserContent';
@@ -22,6 +18,12 @@ import { parentSessions } from '../parents/parentSessions';
 import { countLike, likeCounts, likes } from '../posts/countLike';
 import { reports } from '../reports/collections';
 import { parseSubjectKey } from '../reports/reportCases';
+
+import { anonymizeMentions } from './anonymizeMentions';
+import { deleteInBatches, readPages, updateInBatches } from './batches';
+import { accountDeletions } from './collections';
+import { deleteWithCases } from './deleteWithCases';
+import { MESSAGES_SOURCE, POSTS_SOURCE, queryUserData, USER_DATA_SOURCES } from './userData';
 
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_IN_VALUES = 30;

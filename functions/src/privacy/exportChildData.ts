@@ -1,16 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 
+import { addHours } from 'date-fns';
+import { z } from 'zod';
+
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { EXPORT_LINK_LIFETIME_HOURS } from '@/domain/privacy/commands';
-import { addHours } from 'date-fns';
-import { z } from 'zod';
 
-import { exportLinks } from './collections';
-import { confirmChildRequest, sendParentEmail } from './confirmationCode';
-import { streamArchive } from './streamArchive';
 import { accounts } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
@@ -18,6 +16,10 @@ import { hashSecret } from '../core/hashSecret';
 import type { HttpRequest, HttpResponse } from '../core/http';
 import { renderParentPage } from '../core/renderParentPage';
 import { verifyEmailConnection } from '../email/sendEmail';
+
+import { exportLinks } from './collections';
+import { confirmChildRequest, sendParentEmail } from './confirmationCode';
+import { streamArchive } from './streamArchive';
 
 const PAGE_HEADERS = { 'Cache-Control': 'no-store', 'Referrer-Policy': 'no-referrer' };
 

@@ -1,9 +1,11 @@
-import type { Account } from '@/domain/accounts/schema';
 import { type DocumentData, Timestamp } from 'firebase-admin/firestore';
+
+import type { Account } from '@/domain/accounts/schema';
+
+import { accounts, parents, users } from '../accounts/collections';
 
 import { readPages } from './batches';
 import { queryUserData, type UserDataSource } from './userData';
-import { accounts, parents, users } from '../accounts/collections';
 
 const OMITTED_ACCOUNT_FIELDS = [
   'parentId',

@@ -1,24 +1,24 @@
 import { subDays } from 'date-fns';
 import type { Query } from 'firebase-admin/firestore';
 
-import { deleteInBatches } from './batches';
-import { deleteWithCases } from './deleteWithCases';
 import { comments } from '../comments/collections';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { groups } from '../groups/collections';
-import { closeGroup, ERASED_GROUP_TEXT, listMembers } from '../groups/groupRecords';
+import { closeGroup, listMembers } from '../groups/groupRecords';
 import { messages } from '../messages/collections';
 import { moderationCases } from '../moderation/cases';
 import { posts } from '../posts/collections';
 import { removePost } from '../posts/removePost';
+
+import { deleteInBatches } from './batches';
+import { deleteWithCases } from './deleteWithCases';
 
 const RETENTION_DAYS = 30;
 
 function eraseGroup(groupId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     closeGroup(transaction, groupId, await listMembers(transaction, groupId), 'removed');
-    transaction.update(groups.doc(groupId), ERASED_GROUP_TEXT);
   });
 }
 

@@ -1,11 +1,13 @@
-import type { Account } from '@/domain/accounts/schema';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+import type { Account } from '@/domain/accounts/schema';
+
+import { findRendition, media } from '../media/mediaRecords';
 
 import { readPages } from './batches';
 import { buildExportedAccount, formatJson, readRecords } from './exportRecords';
 import { getImagePath, streamSummary } from './streamSummary';
 import { USER_DATA_SOURCES, type UserDataSource } from './userData';
-import { findRendition, media } from '../media/mediaRecords';
 
 /** The number of images that are in memory at once. */
 const IMAGE_PAGE_SIZE = 20;

@@ -1,11 +1,13 @@
-import { formatMessageContent } from '@/domain/messages/schema';
-import { hasImage, type Post } from '@/domain/posts/schema';
 import type { DocumentData, Timestamp } from 'firebase-admin/firestore';
 import Handlebars from 'handlebars';
 
+import { formatMessageContent } from '@/domain/messages/schema';
+import { hasImage, type Post } from '@/domain/posts/schema';
+
+import { getOperatorSignature } from '../email/renderEmail';
+
 import { type ExportedAccount, readRecords } from './exportRecords';
 import { COMMENTS_SOURCE, MESSAGES_SOURCE, POSTS_SOURCE, type UserDataSource } from './userData';
-import { getOperatorSignature } from '../email/renderEmail';
 
 interface SummaryItem {
   text: string;

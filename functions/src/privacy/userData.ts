@@ -95,6 +95,7 @@ export const USER_DATA_SOURCES: UserDataSource[] = [
   },
   { collection: 'notifications', ownerField: 'actorId' },
   { collection: 'consentLinks', ownerField: 'childId' },
+  { collection: 'delayedNotices', ownerField: 'userId' },
   { collection: 'exportLinks', ownerField: 'childId' },
   { collection: 'inactivityWarnings', ownerField: 'childId', exportedFields: ['warnedAt'] },
 ];

@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { toAuthor } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { accounts, users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';

@@ -1,13 +1,13 @@
+import { hoursToMilliseconds } from 'date-fns';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { TOPIC_GRADIENTS } from '@/domain/catalogue/topicGradients';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { describeOutcome } from '@/domain/quizzes/describeOutcome';
 import type { Quiz } from '@/domain/quizzes/quiz';
 import { scoreQuiz } from '@/domain/quizzes/scoreQuiz';
-import { hoursToMilliseconds } from 'date-fns';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { quizAttempts, quizzes } from './collections';
 import { awardBadge } from '../accounts/accountRecords';
 import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
@@ -15,6 +15,8 @@ import { firestore } from '../core/firebase';
 import { consumeRateLimitInTransaction, type RateLimit } from '../core/rateLimit';
 import { posts } from '../posts/collections';
 import { screenPost } from '../posts/screenPost';
+
+import { quizAttempts, quizzes } from './collections';
 
 const ATTEMPT_LIMIT: RateLimit = { name: 'quizAttempts', maxCount: 120, windowMs: hoursToMilliseconds(1) };
 const SHARE_LIMIT: RateLimit = { name: 'quizShares', maxCount: 10, windowMs: hoursToMilliseconds(1) };

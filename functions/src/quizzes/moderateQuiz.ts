@@ -1,8 +1,8 @@
-import type { CommandRequest } from '@/domain/commands';
-import { CommandError } from '@/domain/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { quizzes } from './collections';
+import type { CommandRequest } from '@/domain/commands';
+import { CommandError } from '@/domain/errors';
+
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
@@ -10,6 +10,8 @@ import { writeAuditEntry } from '../moderation/auditLog';
 import { getCaseId, moderationCases } from '../moderation/cases';
 import type { ModerationTarget } from '../moderation/targets';
 import { writeNotification } from '../notifications/writeNotification';
+
+import { quizzes } from './collections';
 
 /** Applies a moderator's decision to a creator's pending quiz. */
 export const applyQuizDecision: ModerationTarget = async (transaction, quizId, decision, now) => {

@@ -1,21 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { hoursToMilliseconds } from 'date-fns';
+import { z } from 'zod';
+
 import { type Account, toAuthor } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 import { isEditableByCreator, type Quiz } from '@/domain/quizzes/quiz';
 import { formatQuizTranscript, listTextFields } from '@/domain/quizzes/quizText';
 import { screenFields } from '@/domain/screening/screenFields';
-import { hoursToMilliseconds } from 'date-fns';
-import { z } from 'zod';
 
-import { quizzes } from './collections';
 import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimitInTransaction, type RateLimit } from '../core/rateLimit';
 import { writeAuditEntry } from '../moderation/auditLog';
 import { openCase } from '../moderation/cases';
+
+import { quizzes } from './collections';
 
 const SUBMISSION_LIMIT: RateLimit = {
   name: 'quizSubmissions',

@@ -1,8 +1,9 @@
+import type { ModerationTarget } from '../moderation/targets';
+import { writeNotification } from '../notifications/writeNotification';
+
 import { reports } from './collections';
 import { parseSubjectKey } from './reportCases';
 import { REPORT_TARGETS } from './reportTargets';
-import type { ModerationTarget } from '../moderation/targets';
-import { writeNotification } from '../notifications/writeNotification';
 
 /** The outcome is about the reported content: `rejected` removes it, and `approved` keeps it. */
 export const applyReportDecision: ModerationTarget = async (transaction, subjectKey, decision, now) => {

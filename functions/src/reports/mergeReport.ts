@@ -2,12 +2,13 @@ import { toAuthor } from '@/domain/accounts/schema';
 import type { QueueId } from '@/domain/moderation/schema';
 import { REPORT_REASONS, type ReportTargetType } from '@/domain/reports/schema';
 
-import { reports } from './collections';
-import { formatSubjectKey, getReportCaseId } from './reportCases';
-import { REPORT_TARGETS } from './reportTargets';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { moderationCases } from '../moderation/cases';
+
+import { reports } from './collections';
+import { formatSubjectKey, getReportCaseId } from './reportCases';
+import { REPORT_TARGETS } from './reportTargets';
 
 const REPORT_QUEUES: Record<ReportTargetType, QueueId> = {
   comment: 'text',

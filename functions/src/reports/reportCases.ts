@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { TargetType } from '@/domain/moderation/schema';
 import { reportSchema, type ReportSubject, type ReportTargetType } from '@/domain/reports/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCaseId, moderationCases } from '../moderation/cases';
 

@@ -1,13 +1,15 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { RejectReason } from '@/domain/moderation/rejectReasons';
 import type { ModerationCase } from '@/domain/moderation/schema';
 import type { ReportTargetType } from '@/domain/reports/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 
-import { userReportTarget } from './userReportTarget';
 import { commentReportTarget } from '../comments/commentReportTarget';
 import { groupReportTarget } from '../groups/moderateGroup';
 import { messageReportTarget } from '../messages/moderateMessage';
 import { postReportTarget } from '../posts/postReportTarget';
+
+import { userReportTarget } from './userReportTarget';
 
 type ReportedContent = Pick<ModerationCase, 'authorId' | 'text'> &
   Partial<Pick<ModerationCase, 'tags' | 'image'>>;

@@ -1,5 +1,6 @@
-import type { ReportTarget } from './reportTargets';
 import { users } from '../accounts/collections';
+
+import type { ReportTarget } from './reportTargets';
 
 export const userReportTarget: ReportTarget = {
   async findContent(transaction, userId) {

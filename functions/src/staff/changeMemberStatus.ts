@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import { CommandError } from '@/domain/errors';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { accounts } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';

@@ -1,12 +1,14 @@
-import type { CommandRequest } from '@/domain/commands';
-import { MUTE_DURATIONS } from '@/domain/moderation/userCommands';
 import { addHours } from 'date-fns';
 
-import { changeMemberStatus } from './changeMemberStatus';
-import { emailAccountContact } from './emailAccountContact';
+import type { CommandRequest } from '@/domain/commands';
+import { MUTE_DURATIONS } from '@/domain/moderation/userCommands';
+
 import { syncAuthUser } from '../accounts/authUsers';
 import { accounts } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
+
+import { changeMemberStatus } from './changeMemberStatus';
+import { emailAccountContact } from './emailAccountContact';
 
 export async function muteUser(
   context: CommandContext,

@@ -2,7 +2,6 @@ import type { CommandRequest } from '@/domain/commands';
 import { formatMessageContent } from '@/domain/messages/schema';
 import type { UserContent } from '@/domain/moderation/userCommands';
 
-import { listPage, type Page } from './listPage';
 import type { CommandContext } from '../commands/context';
 import { comments } from '../comments/collections';
 import type { Collection } from '../core/defineCollection';
@@ -14,6 +13,8 @@ import { writeAuditEntry } from '../moderation/auditLog';
 import { posts } from '../posts/collections';
 import { formatSubjectKey } from '../reports/reportCases';
 import { REPORT_TARGETS } from '../reports/reportTargets';
+
+import { listPage, type Page } from './listPage';
 
 /** Returns what other users can see of `userId`, newest first. */
 export function listUserContent(

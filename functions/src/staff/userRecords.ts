@@ -4,11 +4,12 @@ import { CommandError } from '@/domain/errors';
 import type { UserRecord, UserSummary } from '@/domain/moderation/userCommands';
 import { toAlphanumericKey } from '@/domain/typedInput';
 
-import { listPage } from './listPage';
 import { accounts, staff } from '../accounts/collections';
 import { findUserId } from '../accounts/signIn';
 import type { CommandContext } from '../commands/context';
 import { auditLog, getAuthorHistory } from '../moderation/auditLog';
+
+import { listPage } from './listPage';
 
 function toSummary({ id, username, avatarId, role, status, mutedUntil, createdAt }: Account): UserSummary {
   return { id, username, avatarId, role, status, mutedUntil, createdAt };

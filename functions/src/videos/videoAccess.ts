@@ -2,8 +2,9 @@ import { timingSafeEqual } from 'node:crypto';
 
 import { minutesToMilliseconds } from 'date-fns';
 
-import { videos } from './collections';
 import { hashSecret } from '../core/hashSecret';
+
+import { videos } from './collections';
 
 const PREVIEW_LIFETIME_MS = minutesToMilliseconds(30);
 

@@ -1,4 +1,5 @@
 import { type OlloPose, readOlloSvg } from '../assetFiles';
+
 import {
   type Animation,
   COLORS,

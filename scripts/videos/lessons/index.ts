@@ -1,4 +1,5 @@
 import type { Lesson } from '../lesson';
+
 import { CUPCAKE_LESSON } from './cupcake';
 import { DINOSAUR_LESSON } from './dinosaur';
 import { KITTEN_LESSON } from './kitten';

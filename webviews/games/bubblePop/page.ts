@@ -1,11 +1,12 @@
 import type { EngineSettings } from '@/domain/games/schema';
 
-import { advanceBubbles, createBubbleState, POINTS_PER_TARGET, popBubble, type Bubble } from './rules';
 import { createElement, createPicture, getCenter, getPictureName, setVariables } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
 import { addPressListener } from '../shared/input';
 import { runGamePage } from '../shared/runGamePage';
 import { createScene, createSpriteRenderer } from '../shared/scene';
+
+import { advanceBubbles, createBubbleState, POINTS_PER_TARGET, popBubble, type Bubble } from './rules';
 
 import './style.css';
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { advanceBubbles, createBubbleState, popBubble, type BubbleState } from './rules';
 import { createRandom } from '../shared/random';
+
+import { advanceBubbles, createBubbleState, popBubble, type BubbleState } from './rules';
 
 const random = createRandom(1);
 

@@ -1,6 +1,14 @@
 import type { EngineSettings } from '@/domain/games/schema';
 import type { PictureId } from '@/domain/pictures';
 
+import { createProgressBar } from '../shared/board';
+import { createElement, createPicture, getCenter } from '../shared/dom';
+import type { Game, GameContext } from '../shared/game';
+import { addDragListener } from '../shared/input';
+import { getCyclicItem, type Point } from '../shared/math';
+import { runGamePage } from '../shared/runGamePage';
+import { createScene, createSpriteRenderer } from '../shared/scene';
+
 import {
   advanceCatch,
   CATCHER_Y,
@@ -13,13 +21,6 @@ import {
   type CatchEvent,
   type FallingItem,
 } from './rules';
-import { createProgressBar } from '../shared/board';
-import { createElement, createPicture, getCenter } from '../shared/dom';
-import type { Game, GameContext } from '../shared/game';
-import { addDragListener } from '../shared/input';
-import { getCyclicItem, type Point } from '../shared/math';
-import { runGamePage } from '../shared/runGamePage';
-import { createScene, createSpriteRenderer } from '../shared/scene';
 
 import './style.css';
 

@@ -1,3 +1,5 @@
+import { createRandom } from '../shared/random';
+
 import {
   advanceCatch,
   createCatchState,
@@ -6,7 +8,6 @@ import {
   type CatchState,
   type FallingItem,
 } from './rules';
-import { createRandom } from '../shared/random';
 
 function resolveItem(item: Partial<FallingItem>, overrides: Partial<CatchState> = {}) {
   const items: FallingItem[] = [{ id: 1, kind: 'treat', x: 0.5, y: 0.8, ...item }];

@@ -1,6 +1,13 @@
 import type { EngineSettings } from '@/domain/games/schema';
 import type { PictureId } from '@/domain/pictures';
 
+import { createBoardFrame, createProgressBar } from '../shared/board';
+import { createElement, createPicture, getCenter, getPictureName, setVariables } from '../shared/dom';
+import type { Game, GameContext } from '../shared/game';
+import { getCyclicItem } from '../shared/math';
+import { playRounds, type Round } from '../shared/rounds';
+import { runGamePage } from '../shared/runGamePage';
+
 import {
   closeMismatch,
   dealCards,
@@ -9,12 +16,6 @@ import {
   ROUND_PAIR_COUNTS,
   type MemoryState,
 } from './rules';
-import { createBoardFrame, createProgressBar } from '../shared/board';
-import { createElement, createPicture, getCenter, getPictureName, setVariables } from '../shared/dom';
-import type { Game, GameContext } from '../shared/game';
-import { getCyclicItem } from '../shared/math';
-import { playRounds, type Round } from '../shared/rounds';
-import { runGamePage } from '../shared/runGamePage';
 
 import './style.css';
 

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { STICKER_IDS } from '@/domain/pictures';
 
-import { dealCards, flipCard, isBoardCleared, type MemoryState } from './rules';
 import { createRandom } from '../shared/random';
+
+import { dealCards, flipCard, isBoardCleared, type MemoryState } from './rules';
 
 const BOARD: MemoryState = {
   cards: ['cat', 'dog', 'fox', 'cat', 'dog', 'fox'],

@@ -1,7 +1,5 @@
 import type { EngineSettings } from '@/domain/games/schema';
 
-import { createArtwork } from './artwork';
-import { countLockedTiles, isLocked, ROUND_GRID_SIZES, scrambleTiles, swapTiles } from './rules';
 import { createBoardFrame, createProgressBar } from '../shared/board';
 import { createElement, getCenter, setVariables } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
@@ -11,6 +9,9 @@ import { clamp, createRange, getCyclicItem, type Point } from '../shared/math';
 import { shuffleItems } from '../shared/random';
 import { playRounds, type Round } from '../shared/rounds';
 import { runGamePage } from '../shared/runGamePage';
+
+import { createArtwork } from './artwork';
+import { countLockedTiles, isLocked, ROUND_GRID_SIZES, scrambleTiles, swapTiles } from './rules';
 
 import './style.css';
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { countLockedTiles, scrambleTiles, swapTiles } from './rules';
 import { createRandom } from '../shared/random';
+
+import { countLockedTiles, scrambleTiles, swapTiles } from './rules';
 
 const scrambledTiles = fc
   .tuple(fc.integer({ min: 3, max: 5 }), fc.integer())

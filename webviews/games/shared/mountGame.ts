@@ -1,6 +1,8 @@
 import { ENGINES } from '@/domain/games/engines';
 import type { GameToAppMessage, StartGameMessage } from '@/domain/games/messages';
 
+import { sendToApp } from '../../bridge';
+
 import { createElement } from './dom';
 import { createEffects } from './effects';
 import type { Game, GameContext } from './game';
@@ -15,7 +17,6 @@ import {
   solvePuzzle,
   type Session,
 } from './session';
-import { sendToApp } from '../../bridge';
 
 /** Bounds an engine's step, so that a slow frame does not move an object past a collision. */
 const MAX_STEP_SECONDS = 0.05;

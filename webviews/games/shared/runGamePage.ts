@@ -5,10 +5,11 @@ import './effects.css';
 import type { AppToGameMessage, GameToAppMessage } from '@/domain/games/messages';
 import type { EngineId, EngineSettings, GameSettings } from '@/domain/games/schema';
 
+import { sendToApp, subscribeToApp } from '../../bridge';
+
 import type { GameFactory } from './game';
 import { createLoop } from './loop';
 import { mountGame, type MountedGame } from './mountGame';
-import { sendToApp, subscribeToApp } from '../../bridge';
 
 function isForEngine<Engine extends EngineId>(
   settings: GameSettings,

@@ -1,6 +1,5 @@
 import type { EngineSettings } from '@/domain/games/schema';
 
-import { advanceTower, createTowerState, dropBlock, type Block } from './rules';
 import { createProgressBar } from '../shared/board';
 import { createElement, createPicture, getCenter, getTint, setVariables } from '../shared/dom';
 import { removeAfterAnimation } from '../shared/effects';
@@ -9,6 +8,8 @@ import { addPressListener } from '../shared/input';
 import { getCyclicItem } from '../shared/math';
 import { runGamePage } from '../shared/runGamePage';
 import { createScene } from '../shared/scene';
+
+import { advanceTower, createTowerState, dropBlock, type Block } from './rules';
 
 import './style.css';
 

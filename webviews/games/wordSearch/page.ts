@@ -3,8 +3,6 @@ import type { EngineSettings } from '@/domain/games/schema';
 import type { StickerId } from '@/domain/pictures';
 import { STICKER_PACKS } from '@/domain/pictures/catalogue';
 
-import { snapLine } from './lines';
-import { createWordPuzzle, findWord, type HiddenWord } from './rules';
 import { createBoardFrame, createProgressBar } from '../shared/board';
 import { createElement, createPicture, getCenter, getTint, setVariables } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
@@ -12,6 +10,9 @@ import { getCellIndex, getCellLabel, getCellPosition } from '../shared/grid';
 import { addCellPairListener } from '../shared/input';
 import { getCyclicItem } from '../shared/math';
 import { runGamePage } from '../shared/runGamePage';
+
+import { snapLine } from './lines';
+import { createWordPuzzle, findWord, type HiddenWord } from './rules';
 
 import './style.css';
 

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 
 import { screenText } from '@/domain/screening/screenText';
 
+import { createRandom } from '../shared/random';
+
 import { FULL_LINES, readLine, snapLine } from './lines';
 import { createWordPuzzle, findWord } from './rules';
-import { createRandom } from '../shared/random';
 
 const WORD_POOL = ['PANDA', 'KOALA', 'FROG', 'TIGER', 'LION', 'RABBIT', 'MONKEY', 'ZEBRA'];
 const CAT = { text: 'CAT', line: [0, 1, 2] };

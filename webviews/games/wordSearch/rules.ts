@@ -1,9 +1,10 @@
 import type { GameDifficulty } from '@/domain/games/schema';
 
-import { SAFE_LETTER, spellsBlockedText } from './blockedText';
-import { CELL_INDEXES, DOWN, DOWN_RIGHT, getLine, readLine, RIGHT, UP_RIGHT } from './lines';
 import type { Point } from '../shared/math';
 import { shuffleItems, type Random } from '../shared/random';
+
+import { SAFE_LETTER, spellsBlockedText } from './blockedText';
+import { CELL_INDEXES, DOWN, DOWN_RIGHT, getLine, readLine, RIGHT, UP_RIGHT } from './lines';
 
 const WORD_COUNT = 6;
 const EMPTY_CELL = ' ';

@@ -1,6 +1,7 @@
-import { READERS_ATTRIBUTE } from './vocabulary';
 import { createPhraseMatcher, matchAny } from '../../phrases';
 import { INTENSIFIER } from '../../vocabulary/sharedPhrases';
+
+import { READERS_ATTRIBUTE } from './vocabulary';
 
 const AFFECTION_VERB = matchAny(`
   likes, like, loves, love, wants, want, cares about, needs, miss, would miss

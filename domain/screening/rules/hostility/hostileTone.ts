@@ -1,7 +1,8 @@
-import { HARSH_ADJECTIVE, INSULTING_NOUN, MODIFIERS, READERS_ATTRIBUTE } from './vocabulary';
 import type { NormalizedText } from '../../normalizeText';
 import { createPhraseMatcher, matchAny } from '../../phrases';
 import { hasFictionalContext } from '../../vocabulary/sharedPhrases';
+
+import { HARSH_ADJECTIVE, INSULTING_NOUN, MODIFIERS, READERS_ATTRIBUTE } from './vocabulary';
 
 const ATTACK_VERB = matchAny(`
   kill, hurt, punch, stab, strangle, kick, slap, smack, shoot

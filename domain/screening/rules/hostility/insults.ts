@@ -1,6 +1,7 @@
-import { INSULTING_ADJECTIVE, INSULTING_NOUN, MODIFIERS, READERS_ATTRIBUTE } from './vocabulary';
 import { createPhraseMatcher, excludeAfter, matchAny } from '../../phrases';
 import { CLAUSE_END, INTENSIFIER } from '../../vocabulary/sharedPhrases';
+
+import { INSULTING_ADJECTIVE, INSULTING_NOUN, MODIFIERS, READERS_ATTRIBUTE } from './vocabulary';
 
 /** Insults only when said of the reader. */
 const DEMEANING_NOUN = matchAny(`

@@ -1,5 +1,6 @@
-import { INTENTION } from './vocabulary';
 import { createPhraseMatcher, matchAny } from '../../phrases';
+
+import { INTENTION } from './vocabulary';
 
 const ADULT = matchAny(`
   dad, mom, parents, stepdad, stepmom, stepfather, uncle, aunt, grandpa, grandma, coach, teacher,

@@ -1,7 +1,8 @@
-import { DEATH, DISTRESS, FIRST_PERSON, INTENTION } from './vocabulary';
 import type { NormalizedText } from '../../normalizeText';
 import { createPhraseMatcher, excludeAfter, matchAny } from '../../phrases';
 import { CLAUSE_END, hasFictionalContext, INTENSIFIER } from '../../vocabulary/sharedPhrases';
+
+import { DEATH, DISTRESS, FIRST_PERSON, INTENTION } from './vocabulary';
 
 const INJURE = matchAny(`
   hurt, hurting, harm, harming, harmed, cut, cutting, burn, burning, burned, burnt, scratch, scratching,

@@ -1,6 +1,7 @@
-import { DEATH, DISTRESS, FIRST_PERSON, INTENTION } from './vocabulary';
 import { createPhraseMatcher, matchAny } from '../../phrases';
 import { CLAUSE_END, GAME_TITLE, INTENSIFIER } from '../../vocabulary/sharedPhrases';
+
+import { DEATH, DISTRESS, FIRST_PERSON, INTENTION } from './vocabulary';
 
 /** A stated wish counts even beside game talk or "lol", unless one of these follows it. */
 const HARMLESS_CONTINUATION = matchAny(`

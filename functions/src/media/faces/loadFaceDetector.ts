@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { createFaceDetector, HUMAN_CONFIG, type FaceDetector } from '@/domain/selfie/faceDetector';
 import type * as HumanModule from '@vladmandic/human';
+
+import { createFaceDetector, HUMAN_CONFIG, type FaceDetector } from '@/domain/selfie/faceDetector';
 
 import { HUMAN_WASM_BUILD_PATH, MODEL_DIRECTORY, WASM_DIRECTORY } from './packagePaths';
 

@@ -1,6 +1,7 @@
+import sharp from 'sharp';
+
 import { FRAME_SIZE } from '@/domain/selfie/findFaces';
 import type { Frame } from '@/domain/selfie/sampleRegion';
-import sharp from 'sharp';
 
 /** Decodes `image` upright and letterboxed to a square. */
 export async function readFrame(image: Buffer): Promise<Frame> {
