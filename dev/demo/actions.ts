@@ -60,8 +60,8 @@ export async function makeFriends(sender: Account, recipient: Account, now = Dat
   await acceptFriendRequest(await getContext(recipient.id, now), { userId: sender.id });
 }
 
-/** Writes the document that the app writes, screens it, and returns the post's id. */
-export async function submitPost(
+/** Writes the upload and the document that the app writes, and returns the post's id. */
+export async function writePost(
   author: Account,
   { artwork, textStyle, caption = '', tags = [], groupId = null }: NewPost,
   now = Date.now(),
@@ -85,6 +85,12 @@ export async function submitPost(
     isScreened: false,
     createdAt: new Date(now),
   });
+  return postId;
+}
+
+/** Writes a post and screens it at `now`, without the trigger. */
+export async function submitPost(author: Account, post: NewPost, now = Date.now()): Promise<string> {
+  const postId = await writePost(author, post, now);
   await screenPost(postId, now);
   return postId;
 }

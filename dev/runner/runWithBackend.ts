@@ -57,7 +57,8 @@ runMain(async () => {
   const runSuite = SUITES[suiteName];
   if (!runSuite) throw new SetupError(`The suite must be one of: ${Object.keys(SUITES).join(', ')}.`);
 
-  process.env.CHALLENGE_TIME_ZONE = getMiddayTimeZone();
+  // The server suite chooses its own times, in the default zone.
+  if (suiteName !== 'server') process.env.CHALLENGE_TIME_ZONE = getMiddayTimeZone();
   await startBackend({ host: LOOPBACK_HOST, isPersistent: false, hasBareTrigger: suiteName === 'benchmark' });
   await runSuite(extraArguments);
   await checkIndexes();

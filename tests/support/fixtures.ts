@@ -3,15 +3,18 @@ import '@/dev/backendEnvironment';
 
 import { randomUUID } from 'node:crypto';
 
-import { approveChild, decidePost, signUpChild, submitPost } from '@/dev/demo/actions';
+import { approveChild, decidePost, signUpChild, writePost } from '@/dev/demo/actions';
 import type { Account } from '@/domain/accounts/schema';
 import { generateUsername } from '@/domain/accounts/usernames';
 import { type Artwork, createEmptyArtwork } from '@/domain/artwork/schema';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { accounts, parents, staff, usernames } from '@/functions/src/accounts/collections';
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
+import { posts } from '@/functions/src/posts/collections';
 
-type PostFields = Parameters<typeof submitPost>[1];
+import { waitUntil } from './waitUntil';
+
+type PostFields = Parameters<typeof writePost>[1];
 
 export const TINY_ARTWORK: Artwork = {
   ...createEmptyArtwork(),
@@ -19,6 +22,15 @@ export const TINY_ARTWORK: Artwork = {
     { tool: 'pen', color: '#FF8C42', size: 60, isMirrored: false, points: [200, 700, 540, 300, 880, 700] },
   ],
 };
+
+let previousCreation: Promise<unknown> = Promise.resolve();
+
+/** In the emulator, two transactions that query one collection wait on each other until a lock times out. */
+function createInTurn<Result>(create: () => Promise<Result>): Promise<Result> {
+  const creation = previousCreation.then(create, create);
+  previousCreation = creation;
+  return creation;
+}
 
 export function generateEmail(): string {
   return `${randomUUID()}@test.example`;
@@ -34,7 +46,9 @@ export async function createPendingChild({
   parentEmail = generateEmail(),
   now = Date.now(),
 } = {}): Promise<Account> {
-  return signUpChild({ username: await findFreeUsername(), avatarId: 'koala', parentEmail }, now);
+  return createInTurn(async () =>
+    signUpChild({ username: await findFreeUsername(), avatarId: 'koala', parentEmail }, now),
+  );
 }
 
 /** Returns a consented child with every toggle on. `overrides.toggles` may name only some toggles. */
@@ -47,7 +61,7 @@ export async function createChild(overrides: object = {}): Promise<Account> {
 
 async function createStaffMember(role: 'moderator' | 'creator', displayName: string): Promise<Account> {
   const member = { email: generateEmail(), role, displayName, avatarId: 'owl' } as const;
-  return accounts.get(await setAccountRole(member, null, Date.now()));
+  return accounts.get(await createInTurn(() => setAccountRole(member, null, Date.now())));
 }
 
 export function createModerator(): Promise<Account> {
@@ -67,14 +81,21 @@ export async function getStaffEmail({ id }: Account): Promise<string> {
   return (await staff.get(id)).email;
 }
 
+/** Leaves the screening to the trigger: racing it would cost an emulator lock timeout. */
+async function createScreenedPost(author: Account, fields: PostFields): Promise<string> {
+  const postId = await writePost(author, fields);
+  await waitUntil(async () => (await posts.get(postId)).isScreened, `the screening of post ${postId}`);
+  return postId;
+}
+
 /** Returns the id of a screened text post, which is published if its text is clean. */
 export function createTextPost(author: Account, fields: PostFields = {}): Promise<string> {
   const textStyle = { gradient: 'peach', pictureId: 'koala' } as const;
-  return submitPost(author, { caption: 'I love drawing rainbows', textStyle, ...fields });
+  return createScreenedPost(author, { caption: 'I love drawing rainbows', textStyle, ...fields });
 }
 
 export function createPendingDrawing(author: Account, fields: PostFields = {}): Promise<string> {
-  return submitPost(author, { caption: 'A big orange hill', artwork: TINY_ARTWORK, ...fields });
+  return createScreenedPost(author, { caption: 'A big orange hill', artwork: TINY_ARTWORK, ...fields });
 }
 
 export async function createPublishedDrawing(author: Account, fields: PostFields = {}): Promise<string> {

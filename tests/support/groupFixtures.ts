@@ -14,11 +14,8 @@ export const GROUP_CONTENT = {
   iconId: 'rainbow',
 } as const;
 
-/** One at a time: on the emulator, simultaneous sign-ups wait seconds for each other's locks. */
-export async function createChildren(childCount: number): Promise<Account[]> {
-  const children = [];
-  while (children.length < childCount) children.push(await createChild());
-  return children;
+export function createChildren(childCount: number): Promise<Account[]> {
+  return Promise.all(Array.from({ length: childCount }, () => createChild()));
 }
 
 /** Returns the id of a Group that `members` joined in their order. It is active if its text is clean. */

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 40;
 const TIMEOUT_MS = 30_000;
 
 type Falsy = false | null | undefined;
