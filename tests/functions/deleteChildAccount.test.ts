@@ -199,6 +199,19 @@ test('the job resumes an interrupted run once its lease has expired', async () =
   await waitForErasure(child);
 });
 
+test('a resumed search for mentions continues after its last page', async () => {
+  const [child, other] = await Promise.all([createChild(), createChild()]);
+  const caption = `Hello ${child.username}`;
+  const postIds = [await createTextPost(other, { caption }), await createTextPost(other, { caption })].sort();
+  const startTime = await startLeasedDeletion(child);
+  await accountDeletions.doc(child.id).update({ 'lastScannedIds.posts': postIds[0] });
+
+  await runAccountDeletion(child.id, startTime);
+
+  const captions = await Promise.all(postIds.map(async (postId) => (await posts.get(postId)).caption));
+  expect(captions).toEqual([caption, 'Hello someone']);
+});
+
 test('a run does not start while another holds the lease', async () => {
   const child = await createChild();
   const startTime = await startLeasedDeletion(child);

@@ -1,4 +1,4 @@
-import type { DocumentData } from 'firebase-admin/firestore';
+import { type DocumentData, FieldPath } from 'firebase-admin/firestore';
 
 import type { Account } from '@/domain/accounts/schema';
 import { buildSearchPrefixes } from '@/domain/groups/search';
@@ -8,8 +8,10 @@ import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 
 import { readPages } from './batches';
+import { accountDeletions } from './collections';
 
 const REPLACEMENT = 'someone';
+const PAGE_SIZE = 2000;
 
 interface TextSource {
   collection: string;
@@ -59,10 +61,18 @@ function listMatchingFields(data: DocumentData, { textFields }: TextSource, user
   return textFields.filter((field) => String(data[field]).toLowerCase().includes(username.toLowerCase()));
 }
 
-async function anonymizeSource(source: TextSource, { id, username }: Account): Promise<void> {
-  const query = firestore.collection(source.collection).select(...source.textFields);
+/** Starts after `lastScannedId`, and records its progress, so that a run that times out is not repeated. */
+async function anonymizeSource(
+  source: TextSource,
+  { id, username }: Account,
+  lastScannedId?: string,
+): Promise<void> {
+  const query = firestore
+    .collection(source.collection)
+    .select(...source.textFields)
+    .orderBy(FieldPath.documentId());
 
-  for await (const page of readPages(query)) {
+  for await (const page of readPages(lastScannedId ? query.startAfter(lastScannedId) : query, PAGE_SIZE)) {
     const matches = page.filter(
       (snapshot) => listMatchingFields(snapshot.data(), source, username).length > 0,
     );
@@ -78,6 +88,9 @@ async function anonymizeSource(source: TextSource, { id, username }: Account): P
         transaction.update(ref, { ...texts, ...source.deriveFields?.({ ...data, ...texts }, id) });
       });
     }
+    const lastOfFullPage = page[PAGE_SIZE - 1];
+    if (lastOfFullPage)
+      await accountDeletions.doc(id).update({ [`lastScannedIds.${source.collection}`]: lastOfFullPage.id });
   }
 }
 
@@ -87,5 +100,8 @@ async function anonymizeSource(source: TextSource, { id, username }: Account): P
  */
 export async function anonymizeMentions(childId: string): Promise<void> {
   const child = await accounts.get(childId);
-  await Promise.all(TEXT_SOURCES.map((source) => anonymizeSource(source, child)));
+  const { lastScannedIds } = await accountDeletions.get(childId);
+  await Promise.all(
+    TEXT_SOURCES.map((source) => anonymizeSource(source, child, lastScannedIds[source.collection])),
+  );
 }

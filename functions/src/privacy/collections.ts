@@ -12,6 +12,8 @@ export const accountDeletions = defineCollection(
     deletedParentId: z.string().nullable(),
     /** No other run may start before this time. */
     leaseExpiresAt: timestampSchema,
+    /** By collection, the id up to which `anonymizeMentions` has finished. */
+    lastScannedIds: z.record(z.string(), z.string()).default({}),
   }),
 );
 
