@@ -20,6 +20,11 @@ const usageSchema = z.object({
   ),
 });
 
+/** Group search has only equality filters, one per typed word; Firestore merges single-field indexes for those. */
+function isGroupSearch(fields: { fieldPath: string }[]): boolean {
+  return fields.some(({ fieldPath }) => fieldPath.startsWith('searchPrefixes.'));
+}
+
 /** Returns each needed index as it is written in firestore.indexes.json. */
 async function fetchNeededIndexes(): Promise<string[]> {
   const { reports } = usageSchema.parse(await (await fetch(USAGE_URL)).json());
@@ -29,7 +34,7 @@ async function fetchNeededIndexes(): Promise<string[]> {
       queryScope,
       fields: fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
     }))
-    .filter(({ fields }) => fields.length > 1)
+    .filter(({ fields }) => fields.length > 1 && !isGroupSearch(fields))
     .map((index) => JSON.stringify(index));
 }
 
