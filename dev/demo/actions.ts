@@ -22,6 +22,8 @@ import { posts } from '@/functions/src/posts/collections';
 import { countLike, likes } from '@/functions/src/posts/countLike';
 import { screenPost } from '@/functions/src/posts/screenPost';
 
+import { completeScreening } from './triggers';
+
 export interface ChildDetails {
   username: string;
   avatarId: AvatarId;
@@ -60,8 +62,8 @@ export async function makeFriends(sender: Account, recipient: Account, now = Dat
   await acceptFriendRequest(await getContext(recipient.id, now), { userId: sender.id });
 }
 
-/** Writes the upload and the document that the app writes, and returns the post's id. */
-export async function writePost(
+/** Writes the upload and the document that the app writes, and returns the screened post's id. */
+export async function submitPost(
   author: Account,
   { artwork, textStyle, caption = '', tags = [], groupId = null }: NewPost,
   now = Date.now(),
@@ -85,13 +87,7 @@ export async function writePost(
     isScreened: false,
     createdAt: new Date(now),
   });
-  return postId;
-}
-
-/** Writes a post and screens it at `now`, without the trigger. */
-export async function submitPost(author: Account, post: NewPost, now = Date.now()): Promise<string> {
-  const postId = await writePost(author, post, now);
-  await screenPost(postId, now);
+  await completeScreening(posts.doc(postId), () => screenPost(postId, now));
   return postId;
 }
 

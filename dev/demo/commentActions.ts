@@ -8,6 +8,8 @@ import { posts } from '@/functions/src/posts/collections';
 import { reports } from '@/functions/src/reports/collections';
 import { mergeReport } from '@/functions/src/reports/mergeReport';
 
+import { completeScreening } from './triggers';
+
 /** Returns the id of the screened comment. */
 export async function submitComment(
   authorId: string,
@@ -26,7 +28,7 @@ export async function submitComment(
     isScreened: false,
     createdAt: new Date(now),
   });
-  await screenComment(commentId, now);
+  await completeScreening(comments.doc(commentId), () => screenComment(commentId, now));
   return commentId;
 }
 
@@ -36,6 +38,6 @@ export async function submitReport(reporterId: string, report: NewReport, now = 
   await reports
     .doc(reportId)
     .create({ ...report, reporterId, state: 'open', isScreened: false, createdAt: new Date(now) });
-  await mergeReport(reportId, now);
+  await completeScreening(reports.doc(reportId), () => mergeReport(reportId, now));
   return reportId;
 }

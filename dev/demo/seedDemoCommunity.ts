@@ -2,8 +2,6 @@ import { firestore } from '@/functions/src/core/firebase';
 import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 import { DEFAULT_CONTENT_DIRECTORY, importCatalogue } from '@/scripts/catalogue/importCatalogue';
 
-import { LOOPBACK_HOST, PORTS } from '../endpoints';
-
 import { seedAccounts } from './demoAccounts';
 import { seedChallenges } from './seedChallenges';
 import { seedFeeds } from './seedFeeds';
@@ -13,13 +11,24 @@ import { seedPeople } from './seedPeople';
 import { seedPosts } from './seedPosts';
 import { seedQuizzes } from './seedQuizzes';
 import { seedScores } from './seedScores';
+import { runWithTriggersPaused } from './triggers';
 
 const seedMarker = firestore.doc('development/demoCommunity');
 
-async function setBackgroundTriggers(action: 'enable' | 'disable'): Promise<void> {
-  const url = `http://${LOOPBACK_HOST}:${PORTS.emulatorHub}/functions/${action}BackgroundTriggers`;
-  const response = await fetch(url, { method: 'PUT' });
-  if (!response.ok) throw new Error(`PUT ${url} answered with status ${response.status}.`);
+async function runSeeds(): Promise<void> {
+  const now = Date.now();
+  await importCatalogue(DEFAULT_CONTENT_DIRECTORY, now);
+  const accounts = await seedAccounts(now);
+  const postIds = await seedPosts(accounts, now);
+  await seedFeeds(accounts, postIds, now);
+  await seedGroups(accounts, now);
+  await seedQuizzes(accounts, now);
+  await seedChallenges(accounts, now);
+  await seedScores(accounts, now);
+  await seedModeration(accounts, now);
+  await runScheduledJobs(Date.now());
+  // Last, because it chooses which notifications stay unread.
+  await seedPeople(accounts, now);
 }
 
 /** Fills the emulators with the demo community, unless an earlier start did. */
@@ -33,20 +42,6 @@ export async function seedDemoCommunity(): Promise<void> {
 
   console.log('Creating the demo community…');
   await seedMarker.set({ isComplete: false });
-  // The seeds call the triggers' functions themselves, and would wait on the triggers' locks.
-  await setBackgroundTriggers('disable');
-  const now = Date.now();
-  await importCatalogue(DEFAULT_CONTENT_DIRECTORY, now);
-  const accounts = await seedAccounts(now);
-  const postIds = await seedPosts(accounts, now);
-  await seedFeeds(accounts, postIds, now);
-  await seedGroups(accounts, now);
-  await seedQuizzes(accounts, now);
-  await seedChallenges(accounts, now);
-  await seedScores(accounts, now);
-  await seedModeration(accounts, now);
-  await runScheduledJobs(Date.now());
-  await seedPeople(accounts, now);
-  await setBackgroundTriggers('enable');
+  await runWithTriggersPaused(runSeeds);
   await seedMarker.set({ isComplete: true });
 }

@@ -3,18 +3,15 @@ import '@/dev/backendEnvironment';
 
 import { randomUUID } from 'node:crypto';
 
-import { approveChild, decidePost, signUpChild, writePost } from '@/dev/demo/actions';
+import { approveChild, decidePost, signUpChild, submitPost } from '@/dev/demo/actions';
 import type { Account } from '@/domain/accounts/schema';
 import { generateUsername } from '@/domain/accounts/usernames';
 import { type Artwork, createEmptyArtwork } from '@/domain/artwork/schema';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { accounts, parents, staff, usernames } from '@/functions/src/accounts/collections';
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
-import { posts } from '@/functions/src/posts/collections';
 
-import { waitUntil } from './waitUntil';
-
-type PostFields = Parameters<typeof writePost>[1];
+type PostFields = Parameters<typeof submitPost>[1];
 
 export const TINY_ARTWORK: Artwork = {
   ...createEmptyArtwork(),
@@ -81,21 +78,14 @@ export async function getStaffEmail({ id }: Account): Promise<string> {
   return (await staff.get(id)).email;
 }
 
-/** Leaves the screening to the trigger: racing it would cost an emulator lock timeout. */
-async function createScreenedPost(author: Account, fields: PostFields): Promise<string> {
-  const postId = await writePost(author, fields);
-  await waitUntil(async () => (await posts.get(postId)).isScreened, `the screening of post ${postId}`);
-  return postId;
-}
-
 /** Returns the id of a screened text post, which is published if its text is clean. */
 export function createTextPost(author: Account, fields: PostFields = {}): Promise<string> {
   const textStyle = { gradient: 'peach', pictureId: 'koala' } as const;
-  return createScreenedPost(author, { caption: 'I love drawing rainbows', textStyle, ...fields });
+  return submitPost(author, { caption: 'I love drawing rainbows', textStyle, ...fields });
 }
 
 export function createPendingDrawing(author: Account, fields: PostFields = {}): Promise<string> {
-  return createScreenedPost(author, { caption: 'A big orange hill', artwork: TINY_ARTWORK, ...fields });
+  return submitPost(author, { caption: 'A big orange hill', artwork: TINY_ARTWORK, ...fields });
 }
 
 export async function createPublishedDrawing(author: Account, fields: PostFields = {}): Promise<string> {

@@ -1,0 +1,37 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { LOOPBACK_HOST, PORTS } from '../endpoints';
+
+let areTriggersPaused = false;
+
+async function setBackgroundTriggers(action: 'enable' | 'disable'): Promise<void> {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.emulatorHub}/functions/${action}BackgroundTriggers`;
+  const response = await fetch(url, { method: 'PUT' });
+  if (!response.ok) throw new Error(`PUT ${url} answered with status ${response.status}.`);
+  areTriggersPaused = action === 'disable';
+}
+
+/** Lets `action` backdate documents, by screening them itself at a time of its choice. */
+export async function runWithTriggersPaused(action: () => Promise<void>): Promise<void> {
+  await setBackgroundTriggers('disable');
+  await action();
+  await setBackgroundTriggers('enable');
+}
+
+/**
+ * Resolves once a new document is screened: by `screenDirectly` while the triggers are paused, and
+ * otherwise by its trigger. Doing both would cost an emulator lock timeout.
+ */
+export function completeScreening(
+  reference: Pick<DocumentReference, 'onSnapshot'>,
+  screenDirectly: () => Promise<void>,
+): Promise<void> {
+  if (areTriggersPaused) return screenDirectly();
+  return new Promise((resolve, reject) => {
+    const unsubscribe = reference.onSnapshot((snapshot) => {
+      if (!snapshot.get('isScreened')) return;
+      unsubscribe();
+      resolve();
+    }, reject);
+  });
+}
