@@ -61,5 +61,6 @@ runMain(async () => {
   if (suiteName !== 'server') process.env.CHALLENGE_TIME_ZONE = getMiddayTimeZone();
   await startBackend({ host: LOOPBACK_HOST, isPersistent: false, hasBareTrigger: suiteName === 'benchmark' });
   await runSuite(extraArguments);
-  await checkIndexes();
+  // A benchmark also queries collections of its own.
+  if (suiteName !== 'benchmark') await checkIndexes();
 });
