@@ -6,8 +6,11 @@ export const TABLET = { viewport: { width: 820, height: 1180 } };
 const SETTLE_MS = 600;
 
 /** Saves `screenshots/<name>.png` once the screen's data and pictures have loaded. */
-export async function capture(page: Page, name: string, { isLoading = false } = {}) {
+export async function capture(page: Page, name: string, { isLoading = false, showsWelcome = false } = {}) {
   await page.addStyleTag({ content: '[data-testid="dev-bar"] { display: none }' });
+  await page.locator('button, h1').filter({ visible: true }).first().waitFor();
+  // Welcome shows until the sign-in from the URL has finished.
+  if (!showsWelcome) await page.getByRole('button', { name: 'Let’s go!' }).waitFor({ state: 'hidden' });
   if (!isLoading) {
     await page
       .getByRole('progressbar', { name: /^(Loading|Opening Doodlecove)$/ })

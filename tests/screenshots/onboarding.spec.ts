@@ -8,12 +8,12 @@ import { enterAge } from '../support/signUpSteps';
 import { capture, SMALL_PHONE, TABLET } from './capture';
 
 test('welcome', async ({ openApp }) => {
-  await capture(await openApp(null, SMALL_PHONE), 'welcome-small');
-  await capture(await openApp(null, TABLET), 'welcome-tablet');
+  await capture(await openApp(null, SMALL_PHONE), 'welcome-small', { showsWelcome: true });
+  await capture(await openApp(null, TABLET), 'welcome-tablet', { showsWelcome: true });
   const page = await openApp();
-  await capture(page, 'welcome');
+  await capture(page, 'welcome', { showsWelcome: true });
   await page.getByText('A kind and safe cove').scrollIntoViewIfNeeded();
-  await capture(page, 'welcome-last-slide');
+  await capture(page, 'welcome-last-slide', { showsWelcome: true });
 });
 
 test('sign-up of a child', async ({ openApp }) => {
@@ -89,5 +89,5 @@ test('a ban', async ({ openApp }) => {
   const page = await openApp(child);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await accounts.doc(child.id).update({ status: 'banned' });
-  await capture(page, 'signed-out-banned');
+  await capture(page, 'signed-out-banned', { showsWelcome: true });
 });

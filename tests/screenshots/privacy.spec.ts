@@ -28,7 +28,7 @@ test('deletion on a small phone', async ({ openApp }) => {
   await capture(page, 'privacy-delete-code-small');
   await pressButton(page, 'Delete forever');
   await getVisibleText(page, 'Account deleted').waitFor();
-  await capture(page, 'privacy-deleted-small');
+  await capture(page, 'privacy-deleted-small', { showsWelcome: true });
 });
 
 test('deletion on a tablet', async ({ openApp }) => {
