@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CatalogueCard, CatalogueCardsSkeleton } from '@/components/catalogue/CatalogueCard';
 import { QueryList } from '@/components/lists/QueryList';
+import { TopicFilter } from '@/components/TopicFilter';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Gradient } from '@/components/ui/Gradient';
 import { Gutter } from '@/components/ui/Gutter';
 import { StackHeader } from '@/components/ui/Header';
@@ -13,7 +13,7 @@ import { Picture } from '@/components/ui/Picture';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { TOPIC_IDS, type TopicId, TOPICS } from '@/domain/topics';
+import { TOPIC_IDS, type TopicId } from '@/domain/topics';
 import { useAppSelector } from '@/store';
 
 import { CATALOGUE_KINDS } from './catalogueKinds';
@@ -48,19 +48,7 @@ export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode 
           />
         )}
       </Gutter>
-      {topicIds.length > 0 && (
-        <ChipRow>
-          <Chip label="All" isSelected={topicId === null} onPress={() => setTopicId(null)} />
-          {topicIds.map((id) => (
-            <Chip
-              key={id}
-              {...TOPICS[id]}
-              isSelected={id === topicId}
-              onPress={() => setTopicId(id === topicId ? null : id)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {topicIds.length > 0 && <TopicFilter topicIds={topicIds} selectedId={topicId} onSelect={setTopicId} />}
     </View>
   );
 

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 
 import { DailyChallengeBanner } from '@/components/challenges/DailyChallengeBanner';
 import { FeedList } from '@/components/posts/FeedList';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { TopicFilter } from '@/components/TopicFilter';
 import { Gutter } from '@/components/ui/Gutter';
-import { TOPIC_IDS, type TopicId, TOPICS } from '@/domain/topics';
+import { TOPIC_IDS, type TopicId } from '@/domain/topics';
 
 import { FeedHeader } from './FeedHeader';
 
@@ -21,22 +21,7 @@ export function ForYouFeed({ isActive }: { isActive: boolean }): ReactNode {
           <Gutter>
             <DailyChallengeBanner />
           </Gutter>
-          <ChipRow>
-            <Chip
-              label="All"
-              pictureId="sparkles"
-              isSelected={topicId === null}
-              onPress={() => setTopicId(null)}
-            />
-            {TOPIC_IDS.map((id) => (
-              <Chip
-                key={id}
-                {...TOPICS[id]}
-                isSelected={id === topicId}
-                onPress={() => setTopicId(id === topicId ? null : id)}
-              />
-            ))}
-          </ChipRow>
+          <TopicFilter topicIds={TOPIC_IDS} selectedId={topicId} onSelect={setTopicId} />
         </FeedHeader>
       }
       empty={{
