@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { INTERFACE_PICTURES, STICKER_PACKS } from './catalogue';
 
+export { getPictureLabel } from './label';
 export { STICKER_PACKS };
 
 const STICKER_CODE_POINTS = {
@@ -33,9 +34,4 @@ export const stickerIdSchema = z.enum(STICKER_IDS);
 /** Returns the module path of the picture's 256 px WebP file. */
 export function getPictureModulePath(pictureId: PictureId): string {
   return `@lobehub/fluent-emoji-3d/assets/${PICTURE_CODE_POINTS[pictureId]}.webp`;
-}
-
-/** Returns the picture's name for search and screen readers: `polarBear` becomes "polar bear". */
-export function getPictureLabel(pictureId: PictureId): string {
-  return pictureId.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 }

@@ -1,6 +1,7 @@
 import type { EngineSettings } from '@/domain/games/schema';
+import { getPictureLabel } from '@/domain/pictures/label';
 
-import { createElement, createPicture, getCenter, getPictureName, setVariables } from '../shared/dom';
+import { createElement, createPicture, getCenter, setVariables } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
 import { addPressListener } from '../shared/input';
 import { runGamePage } from '../shared/runGamePage';
@@ -20,7 +21,7 @@ function createBubblePop(settings: EngineSettings<'bubblePop'>, context: GameCon
 
   function renderTarget(): void {
     const picture = createPicture(state.targetPictureId);
-    picture.alt = getPictureName(state.targetPictureId);
+    picture.alt = getPictureLabel(state.targetPictureId);
     context.status.replaceChildren(createElement('div', 'target tile', 'Pop', picture));
   }
 
@@ -51,7 +52,7 @@ function createBubblePop(settings: EngineSettings<'bubblePop'>, context: GameCon
   function createBubbleButton({ id, pictureId }: Bubble): HTMLElement {
     const body = createElement('span', 'bubble-body', createPicture(pictureId));
     const button = createElement('button', 'bubble sprite', body);
-    button.setAttribute('aria-label', `${getPictureName(pictureId)} bubble`);
+    button.setAttribute('aria-label', `${getPictureLabel(pictureId)} bubble`);
     setVariables(button, { phase: id % 7 });
     addPressListener(button, () => pressBubble(id, body));
     return button;

@@ -1,8 +1,9 @@
 import type { EngineSettings } from '@/domain/games/schema';
 import type { PictureId } from '@/domain/pictures';
+import { getPictureLabel } from '@/domain/pictures/label';
 
 import { createBoardFrame, createProgressBar } from '../shared/board';
-import { createElement, createPicture, getCenter, getPictureName, setVariables } from '../shared/dom';
+import { createElement, createPicture, getCenter, setVariables } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
 import { getCyclicItem } from '../shared/math';
 import { playRounds, type Round } from '../shared/rounds';
@@ -39,7 +40,7 @@ function startRound(initialState: MemoryState, round: Round, context: GameContex
     buttons.forEach((button, cardIndex) => {
       const isMatched = state.matchedIndexes.includes(cardIndex);
       const isFaceUp = isMatched || state.openIndexes.includes(cardIndex);
-      const name = isFaceUp ? getPictureName(getCyclicItem(cards, cardIndex)) : 'face down';
+      const name = isFaceUp ? getPictureLabel(getCyclicItem(cards, cardIndex)) : 'face down';
       button.classList.toggle('is-face-up', isFaceUp);
       button.classList.toggle('is-matched', isMatched);
       button.setAttribute('aria-label', `Card ${cardIndex + 1}, ${name}${isMatched ? ', matched' : ''}`);

@@ -50,8 +50,3 @@ export function getTint(index: number): { tint: string; 'tint-strong': string } 
   const tintNumber = (index % 6) + 1;
   return { tint: `var(--tint-${tintNumber})`, 'tint-strong': `var(--tint-strong-${tintNumber})` };
 }
-
-/** Returns the accessible name of a picture. `getPictureLabel` would bring zod into the page. */
-export function getPictureName(pictureId: PictureId): string {
-  return pictureId.replace(/[A-Z]/g, ' $&').toLowerCase();
-}
