@@ -8,7 +8,6 @@ export const LIME = '#A5DE5B';
 export const GREEN = '#45C07A';
 export const FOREST = '#23865F';
 export const MINT = '#7BF0D2';
-export const SKY = '#CDEBFF';
 export const BLUE = '#44B0F7';
 export const INDIGO = '#5578F5';
 export const NAVY = '#1F1B54';
