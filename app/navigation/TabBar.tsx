@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets, icons, onCreate }: TabBarPro
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View style={styles.row}>
         <View role="tablist" style={styles.tabs}>
           {onCreate ? (

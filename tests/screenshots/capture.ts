@@ -1,12 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { findSeriousViolations } from '../support/accessibility';
+
+import { setTextScale } from './textScale';
 
 export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 export const TABLET = { viewport: { width: 820, height: 1180 } };
 
-const SETTLE_MS = 600;
+const LARGE_TEXT_SCALE = 1.3;
+const SETTLE_MS = 500;
 
-/** Saves `screenshots/<name>.png` once the screen's data and pictures have loaded. */
-export async function capture(page: Page, name: string, { isLoading = false, showsWelcome = false } = {}) {
+async function waitForScreen(page: Page, { isLoading = false, showsWelcome = false }) {
   await page.addStyleTag({ content: '[data-testid="dev-bar"] { display: none }' });
   await page.locator('button, h1').filter({ visible: true }).first().waitFor();
   // Welcome shows until the sign-in from the URL has finished.
@@ -28,5 +32,36 @@ export async function capture(page: Page, name: string, { isLoading = false, sho
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `screenshots/${name}.png` });
+}
+
+function saveScreenshot(page: Page, name: string) {
+  return page.screenshot({ path: `screenshots/${name}.png` });
+}
+
+/** Saves `screenshots/<name>.png` once the screen has loaded. A serious axe violation fails the test. */
+export async function capture(page: Page, name: string, options = {}) {
+  await waitForScreen(page, options);
+  await saveScreenshot(page, name);
+  expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+}
+
+/** Also saves the screen on a tablet, on a small phone, and on a small phone with 130% text. */
+export async function captureLayouts(page: Page, name: string, options = {}) {
+  await capture(page, name, options);
+  const originalViewport = page.viewportSize();
+
+  await page.setViewportSize(TABLET.viewport);
+  await waitForScreen(page, options);
+  await saveScreenshot(page, `${name}-tablet`);
+
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await waitForScreen(page, options);
+  await saveScreenshot(page, `${name}-small`);
+
+  await setTextScale(page, LARGE_TEXT_SCALE);
+  await page.waitForTimeout(SETTLE_MS);
+  await saveScreenshot(page, `${name}-large-text`);
+
+  await setTextScale(page, 1);
+  await page.setViewportSize(originalViewport);
 }

@@ -1,6 +1,12 @@
 import '@/dev/backendEnvironment';
 
-import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import {
+  test as base,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  expect,
+  type Page,
+} from '@playwright/test';
 
 import { findDemoUserId } from '@/dev/demo/demoAccounts';
 import { TEST_LOGINS, type TestLoginName } from '@/dev/testLogins';
@@ -33,8 +39,18 @@ function getTerminateUrl(requestUrl: string) {
   return `${origin}${pathname}?${new URLSearchParams(query)}`;
 }
 
+/** Chromium itself logs each refused or offline request; that line does not come from the app. */
+function isAppErrorOrWarning(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) && !message.text().startsWith('Failed to load resource:')
+  );
+}
+
 export const test = base.extend<{
-  /** Opens the app on a device of its own, signed in as `user`. An uncaught error fails the test. */
+  /**
+   * Opens the app on a device of its own, signed in as `user`. An uncaught error, or an error or
+   * warning in the console, fails the test.
+   */
   openApp: (user?: User, options?: BrowserContextOptions) => Promise<Page>;
 }>({
   openApp: async ({ browser }, provide) => {
@@ -49,6 +65,7 @@ export const test = base.extend<{
       await context.routeWebSocket(/\/(hot|message)\b/, () => {});
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.message));
+      page.on('console', (message) => isAppErrorOrWarning(message) && pageErrors.push(message.text()));
       await page.goto(await getEntryUrl(user));
       return page;
     });
