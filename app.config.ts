@@ -13,6 +13,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.doodlecove',
     supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
     config: { usesNonExemptEncryption: false },
   },
   android: {

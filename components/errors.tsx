@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/constants/errorMessages';
 import { getErrorCode, isTransientError } from '@/domain/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { MascotNote } from './ui/MascotNote';
 import { MessageState } from './ui/MessageState';
@@ -13,7 +14,9 @@ export function showErrorToast(error: unknown): void {
 
 /** A failed action, beside the form that caused it. Renders nothing without an error. */
 export function ErrorNote({ error }: { error: unknown }): ReactNode {
-  return error ? <MascotNote pose="oops" tint="pink" {...getErrorMessage(error)} /> : null;
+  const errorMessage = error ? getErrorMessage(error) : null;
+  useAnnouncement(errorMessage && [errorMessage.title, errorMessage.message].join(' '));
+  return errorMessage && <MascotNote pose="oops" tint="pink" {...errorMessage} />;
 }
 
 /** Fills the screen when its content cannot be shown: a failed load, or a feature that is turned off. */

@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/
 import { createStyles, useColors } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -69,11 +70,7 @@ export function TextField({
           {...inputProps}
         />
       </View>
-      {!!error && (
-        <AppText role="alert" variant="secondary" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }
