@@ -30,6 +30,7 @@ export function StickerImage({ stickerId }: { stickerId: StickerId }): ReactNode
   return (
     <Image
       source={PICTURE_SOURCES[stickerId]}
+      accessibilityLabel=""
       allowDownscaling={false}
       contentFit="contain"
       style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import { searchStickers } from './stickerSearch';
+import { searchGifs, searchStickers } from './stickerSearch';
 
 test.each([
   ['  PoLaR   bear ', 'polarBear'],
@@ -18,4 +18,8 @@ test('a pack name finds its stickers', () => {
 
 test.each(['zzzz', '???'])('"%s" finds nothing', (query) => {
   expect(searchStickers(query)).toEqual([]);
+});
+
+test('a GIF is found by a word of its name', () => {
+  expect(searchGifs(' ROCKETS ')).toEqual(['flyingRocket']);
 });

@@ -1,5 +1,5 @@
-import { getPictureLabel, STICKER_PACKS } from '../pictures';
-import type { StickerId, StickerPackId } from '../pictures';
+import { getGifLabel, GIF_IDS, type GifId } from '../gifs';
+import { getPictureLabel, STICKER_PACKS, type StickerId, type StickerPackId } from '../pictures';
 
 export const STICKER_PACK_IDS = Object.keys(STICKER_PACKS) as StickerPackId[];
 
@@ -59,4 +59,9 @@ export function searchStickers(query: string): StickerId[] {
     ...stickers.filter(({ packId }) => packId.startsWith(queryWords.join(' '))),
   ];
   return [...new Set(matches.map(({ id }) => id))];
+}
+
+export function searchGifs(query: string): GifId[] {
+  const queryWords = splitWords(query);
+  return queryWords.length === 0 ? [] : GIF_IDS.filter((id) => matchesWords(getGifLabel(id), queryWords));
 }

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackdrop } from '@/components/artwork/BackdropShapes';
+import { StickerSheet } from '@/components/artwork/StickerSheet';
 import { SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { addGif, addSticker, getFreeItemCount, type ItemKey } from '@/domain/artwork/items';
@@ -19,7 +20,6 @@ import { showLowInkNotice, showNoRoomNotice } from './limitNotices';
 import { PaperSheet } from './PaperSheet';
 import { SizePreview } from './SizePreview';
 import { type SaveStatus, STATUS_LINE_HEIGHT, StatusLine } from './StatusLine';
-import { StickerSheet } from './StickerSheet';
 import { getToolLayout, type SheetName, ToolPanel } from './ToolPanel';
 import type { ToolLayout } from './ToolPicker';
 import { useArtworkHistory } from './useArtworkHistory';
@@ -144,9 +144,9 @@ export function ArtworkEditor({
       )}
       {sheetName === 'stickers' && (
         <StickerSheet
-          packId={packId}
+          initialPackId={packId}
           onPackChange={setPackId}
-          onSelect={(stickerId) => addItem('stickers', (current) => addSticker(current, stickerId))}
+          onSelectSticker={(stickerId) => addItem('stickers', (current) => addSticker(current, stickerId))}
           onClose={closeSheet}
         />
       )}

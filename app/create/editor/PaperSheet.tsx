@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBackdrop } from '@/components/artwork/BackdropShapes';
 import { BackdropLayer } from '@/components/artwork/DrawingLayers';
+import { TileGrid } from '@/components/artwork/TileGrid';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,7 +13,6 @@ import { PAPER_COLORS } from '@/domain/artwork/palette';
 import { type Artwork, type Background, PATTERN_IDS, type PatternId } from '@/domain/artwork/schema';
 
 import { SwatchGrid } from './Swatch';
-import { TileGrid } from './TileGrid';
 import type { ApplyEdit } from './useArtworkHistory';
 
 const PATTERN_LABELS: Record<PatternId, string> = {

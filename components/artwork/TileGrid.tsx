@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
+
+import { Touchable } from '../ui/Touchable';
 
 const GAP = SPACING.sm;
 /** A sheet's content on a common phone; it applies until the grid is measured. */
 const TYPICAL_WIDTH = 350;
 
-export interface Tile {
+interface Tile {
   label: string;
   /** Fills the tile. */
   image: ReactNode;
