@@ -33,6 +33,10 @@ const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   muted: { title: 'You’re on a sharing break', message: 'You can still look around, draw and play.' },
   consentPending: { title: 'Waiting for your grown-up', message: 'You can share once they say yes.' },
+  parentMissing: {
+    title: 'Link a grown-up first',
+    message: 'They can allow Group chat and selfie sharing.',
+  },
   postingOff: { title: 'Posting is turned off by your grown-up', message: ASK_GROWN_UP },
   chatOff: { title: 'Chat is turned off by your grown-up', message: ASK_GROWN_UP },
   filtersOff: { title: 'Selfies are turned off by your grown-up', message: ASK_GROWN_UP },

@@ -15,6 +15,7 @@ export const errorCodeSchema = z.enum([
   'banned',
   'muted',
   'consentPending',
+  'parentMissing',
   'postingOff',
   'chatOff',
   'filtersOff',
