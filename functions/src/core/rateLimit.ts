@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { timestampSchema } from '@/domain/documents';
@@ -44,4 +44,9 @@ export function consumeRateLimit(limit: RateLimit, subject: string, now: number)
   return firestore.runTransaction((transaction) =>
     consumeRateLimitInTransaction(transaction, limit, subject, now),
   );
+}
+
+/** Removes the request that `subject` made at `now` from the count. */
+export async function refundRateLimit({ name }: RateLimit, subject: string, now: number): Promise<void> {
+  await rateLimits.doc(hashSecret(name, subject)).update({ requestTimes: FieldValue.arrayRemove(now) });
 }
