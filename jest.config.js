@@ -3,21 +3,18 @@ const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/dev/.data', '<roo
 
 const backendOptions = { setupFiles: ['<rootDir>/dev/backendEnvironment.ts'] };
 
-const ES_MODULE_PACKAGES = [
+/** These need Expo's Babel preset. */
+const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
   'expo',
   '@expo',
-  '@?firebase',
   '@lobehub',
-  '@reduxjs',
   '@shopify',
-  'immer',
-  'react-redux',
-  'standard-navigation',
-  'uuid',
 ];
+/** These only need their ES modules converted, which SWC does many times faster than Babel. */
+const ES_MODULE_PACKAGES = ['@?firebase', '@reduxjs', 'immer', 'react-redux', 'standard-navigation', 'uuid'];
 
 function createNodeProject(displayName, testMatch, options = {}) {
   return {
@@ -33,7 +30,6 @@ function createNodeProject(displayName, testMatch, options = {}) {
 }
 
 function createPlatformProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -43,8 +39,8 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpScreenTests.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    transform: { [`/node_modules/(${ES_MODULE_PACKAGES.join('|')})/`]: '@swc/jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${[...NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`],
   };
 }
 
