@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 export interface FirebaseClient {
@@ -14,6 +14,9 @@ export interface FirebaseSettings {
   /** The origin that serves the functions, with no trailing slash. */
   functionsUrl: string;
 }
+
+// Firestore logs each lost connection as an error. Being offline is normal here, and the screens show it.
+setLogLevel('silent');
 
 /** Each `name` is a Firebase app with a sign-in of its own. */
 export function createFirebaseClient(
