@@ -1,6 +1,8 @@
 // What users do in Groups, through the product's own server functions. The demo and the tests share these.
 import { randomUUID } from 'node:crypto';
 
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import type { Account } from '@/domain/accounts/schema';
 import type { GroupContent } from '@/domain/groups/schema';
 import { EMPTY_MESSAGE_CONTENT, type MessageContent } from '@/domain/messages/schema';
@@ -24,23 +26,36 @@ export async function submitGroup(
   return groupId;
 }
 
-/** Writes the document that the app writes, screens it, and returns the message's id. */
-export async function submitMessage(
+/** Stores the document that the app writes, in a way that does not start the trigger's screening. */
+export async function storeUnscreenedMessage(
   author: Account,
   groupId: string,
   content: Partial<MessageContent>,
   now = Date.now(),
-): Promise<string> {
+): Promise<DocumentSnapshot> {
   const reference = messages.doc(randomUUID());
+  // The trigger skips a message that is created with `isScreened` true, so it holds no lock on it.
   await reference.create({
     ...EMPTY_MESSAGE_CONTENT,
     ...content,
     groupId,
     authorId: author.id,
     state: 'pending',
-    isScreened: false,
+    isScreened: true,
     sentAt: new Date(now),
   });
-  await screenNewMessage(await reference.get(), now);
-  return reference.id;
+  await reference.update({ isScreened: false });
+  return reference.get();
+}
+
+/** Stores a message, screens it, and returns its id. */
+export async function submitMessage(
+  author: Account,
+  groupId: string,
+  content: Partial<MessageContent>,
+  now = Date.now(),
+): Promise<string> {
+  const snapshot = await storeUnscreenedMessage(author, groupId, content, now);
+  await screenNewMessage(snapshot, now);
+  return snapshot.id;
 }

@@ -1,5 +1,5 @@
-import { subDays } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
 
 import type { GroupContent } from '@/domain/groups/schema';
 import type { MessageContent } from '@/domain/messages/schema';

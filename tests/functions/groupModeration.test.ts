@@ -1,15 +1,15 @@
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitMessage } from '@/dev/demo/groupActions';
 import { getReportId } from '@/domain/reports/schema';
 import { banUser } from '@/functions/src/accounts/banUser';
 import { groups } from '@/functions/src/groups/collections';
 import { messages } from '@/functions/src/messages/collections';
 import { moderationCases } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { reports } from '@/functions/src/reports/collections';
-import { mergeReport } from '@/functions/src/reports/mergeReport';
 
 import { createModerator } from '../support/fixtures';
 import { createChildren, createTestGroup } from '../support/groupFixtures';
+import { waitUntil } from '../support/waitUntil';
 
 import { listNotifications } from './helpers';
 
@@ -34,7 +34,7 @@ async function reportContent(targetType, targetId) {
   const reportId = getReportId({ targetType, targetId }, member.id);
   const report = { reporterId: member.id, targetType, targetId, reason: 'unkind', state: 'open' };
   await reports.doc(reportId).create({ ...report, isScreened: false, createdAt: new Date() });
-  await mergeReport(reportId, Date.now());
+  await waitUntil(async () => (await reports.get(reportId)).isScreened, 'handleReportWritten');
   return `report_${targetType}_${targetId}`;
 }
 
@@ -54,7 +54,7 @@ test.each([
 ])('the decision %j makes a pending Group %j', async (decision, expected) => {
   const groupId = await createTestGroup(owner, [], { description: REVIEW_TEXT });
 
-  await decideCase(moderatorContext, { caseId: `group_${groupId}`, decision });
+  await decideCurrentCase(moderatorContext, { caseId: `group_${groupId}`, decision });
 
   expect(await groups.get(groupId)).toMatchObject(expected);
 });
@@ -65,7 +65,7 @@ test.each([
 ])('the decision %j makes a pending message %j', async (decision, expected) => {
   const messageId = await submitMessage(owner, await createTestGroup(owner), { text: REVIEW_TEXT });
 
-  await decideCase(moderatorContext, { caseId: `message_${messageId}`, decision });
+  await decideCurrentCase(moderatorContext, { caseId: `message_${messageId}`, decision });
 
   expect(await messages.get(messageId)).toMatchObject(expected);
 });
@@ -73,7 +73,7 @@ test.each([
 test('an upheld report erases a message and gives its author the reason', async () => {
   const messageId = await submitMessage(owner, await createTestGroup(owner, [member]), { text: 'Hello' });
 
-  await decideCase(moderatorContext, {
+  await decideCurrentCase(moderatorContext, {
     caseId: await reportContent('message', messageId),
     decision: REJECTION,
   });
@@ -88,7 +88,10 @@ test('an upheld report erases a message and gives its author the reason', async 
 test('an upheld report removes a Group and gives its owner the reason', async () => {
   const groupId = await createTestGroup(owner, [member]);
 
-  await decideCase(moderatorContext, { caseId: await reportContent('group', groupId), decision: REJECTION });
+  await decideCurrentCase(moderatorContext, {
+    caseId: await reportContent('group', groupId),
+    decision: REJECTION,
+  });
 
   expect(await groups.get(groupId)).toMatchObject({ state: 'removed', name: '', memberCount: 0 });
   expect(await listNotifications(owner.id, 'groupRemoved')).toMatchObject([{ rejectReason: 'unsafe' }]);

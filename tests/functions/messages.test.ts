@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes, subDays } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
 
 import { getContext } from '@/dev/demo/actions';
-import { submitMessage } from '@/dev/demo/groupActions';
+import { storeUnscreenedMessage, submitMessage } from '@/dev/demo/groupActions';
+import { EMPTY_MESSAGE_CONTENT } from '@/domain/messages/schema';
 import { messages } from '@/functions/src/messages/collections';
 import { deleteMessage, purgeExpiredMessages } from '@/functions/src/messages/removeMessage';
 import { screenMissedMessages, screenNewMessage } from '@/functions/src/messages/screenNewMessage';
@@ -31,41 +33,42 @@ beforeEach(() => {
 /** Sends the texts one second apart, and returns the last message. */
 async function sendTexts(texts: string[]) {
   const startTime = Date.now();
-  let messageId;
-  for (const [index, text] of texts.entries()) {
-    messageId = await submitMessage(child, groupId, { text }, startTime + index * 1000);
-  }
-  return messages.get(messageId);
-}
-
-/** Stores a pending message. The trigger skips one that is created with `isScreened` true. */
-async function storeMessage({ isScreened }) {
-  const reference = messages.doc(randomUUID());
-  const content = { text: 'Hello', stickerId: null, gifId: null };
-  await reference.create({
-    groupId,
-    authorId: child.id,
-    ...content,
-    state: 'pending',
-    isScreened,
-    sentAt: new Date(),
-  });
-  return reference;
-}
-
-async function storeMissedMessage() {
-  const reference = await storeMessage({ isScreened: true });
-  await reference.update({ isScreened: false });
-  return reference;
+  const snapshots = await Promise.all(
+    texts.map((text, index) => storeUnscreenedMessage(child, groupId, { text }, startTime + index * 1000)),
+  );
+  for (const snapshot of snapshots) await screenNewMessage(snapshot, startTime);
+  return messages.get(snapshots.at(-1).id);
 }
 
 test('the trigger publishes a clean message with its author’s name', async () => {
-  const { id } = await storeMessage({ isScreened: false });
+  const id = randomUUID();
 
-  await waitUntil(async () => (await messages.get(id)).isScreened);
+  await messages.doc(id).create({
+    ...EMPTY_MESSAGE_CONTENT,
+    text: 'Hello',
+    groupId,
+    authorId: child.id,
+    state: 'pending',
+    isScreened: false,
+    sentAt: new Date(),
+  });
 
+  await waitUntil(async () => (await messages.get(id)).isScreened, 'handleMessageCreated');
   expect(await messages.get(id)).toMatchObject({ state: 'published', author: { username: child.username } });
 });
+
+test.each(['Hello', 'call me 5551234567', AT_RISK_TEXT])(
+  'a repeated delivery of %j changes nothing',
+  async (text) => {
+    const snapshot = await storeUnscreenedMessage(child, groupId, { text });
+    await screenNewMessage(snapshot, Date.now());
+    const { updateTime } = await snapshot.ref.get();
+
+    await screenNewMessage(snapshot, Date.now());
+
+    expect((await snapshot.ref.get()).updateTime).toEqual(updateTime);
+  },
+);
 
 test('blocked text is rejected and erased', async () => {
   expect(await sendTexts(['call me 5551234567'])).toMatchObject({
@@ -115,7 +118,7 @@ test('a child at risk reaches a moderator even while flooding', async () => {
 });
 
 test('a late trigger does not publish a deleted message', async () => {
-  const snapshot = await (await storeMissedMessage()).get();
+  const snapshot = await storeUnscreenedMessage(child, groupId, { text: 'Hello' });
   await deleteMessage(await getContext(child.id), { messageId: snapshot.id });
 
   await screenNewMessage(snapshot, Date.now());
@@ -123,8 +126,17 @@ test('a late trigger does not publish a deleted message', async () => {
   expect((await messages.get(snapshot.id)).state).toBe('removed');
 });
 
+test('a late trigger ignores a message that was erased', async () => {
+  const snapshot = await storeUnscreenedMessage(child, groupId, { text: 'Hello' });
+  await snapshot.ref.delete();
+
+  await screenNewMessage(snapshot, Date.now());
+
+  expect(await messages.find(snapshot.id)).toBeNull();
+});
+
 test('the scheduled job screens a message whose trigger was missed', async () => {
-  const { id } = await storeMissedMessage();
+  const { id } = await storeUnscreenedMessage(child, groupId, { text: 'Hello' });
 
   await screenMissedMessages(addMinutes(Date.now(), 2).getTime());
 
@@ -154,8 +166,7 @@ test('deleting a message leaves its urgent case open', async () => {
 });
 
 test('messages are kept for 90 days', async () => {
-  const reference = await storeMessage({ isScreened: true });
-  await reference.update({ sentAt: subDays(Date.now(), 91) });
+  await submitMessage(child, groupId, { text: 'Hello' }, subDays(Date.now(), 91).getTime());
   const keptId = await submitMessage(child, groupId, { text: 'Hello' }, subDays(Date.now(), 89).getTime());
 
   await purgeExpiredMessages(Date.now());

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { makeFriends } from '@/dev/demo/actions';
 import { accounts, users } from '@/functions/src/accounts/collections';
