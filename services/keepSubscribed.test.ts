@@ -40,6 +40,16 @@ test('returning to the foreground resubscribes', () => {
   expect(liveQuery).toHaveBeenCalledTimes(2);
 });
 
+test('several failures of one subscription resubscribe once', () => {
+  const { liveQuery, failListener } = subscribe();
+
+  failListener();
+  failListener();
+  jest.advanceTimersByTime(60_000);
+
+  expect(liveQuery).toHaveBeenCalledTimes(2);
+});
+
 test('stopping cancels a pending retry', () => {
   const { liveQuery, failListener, stop } = subscribe();
   failListener();

@@ -11,6 +11,7 @@ export function keepSubscribed<Value>(liveQuery: LiveQuery<Value>, observer: Obs
 
   function stopListener(): void {
     clearTimeout(retryTimer);
+    retryTimer = undefined;
     unsubscribe?.();
   }
 
@@ -22,7 +23,8 @@ export function keepSubscribed<Value>(liveQuery: LiveQuery<Value>, observer: Obs
         observer.onData(value);
       },
       onError: (error, isFinal) => {
-        if (isFinal) retryTimer = setTimeout(restartListener, getRetryDelayMs(++failureCount));
+        // A combined query reports one error for each of its listeners.
+        if (isFinal) retryTimer ??= setTimeout(restartListener, getRetryDelayMs(++failureCount));
         observer.onError(error, isFinal);
       },
     });
