@@ -47,9 +47,22 @@ function convertLookalikes(token: string): string {
   return /\d/.test(token) ? token.replace(/o/g, '0').replace(/[li]/g, '1') : token;
 }
 
+/** Restores the zeros of a spelled number: "5 million 1 hundred 4 thousand 9" becomes "5,104,009". */
+function expandMagnitudes(text: string): string {
+  return text
+    .replace(
+      /\b(\d) hundred(?: (?:and )?(\d\d?)\b)?/g,
+      (_match, hundreds: string, rest: string = '') => hundreds + rest.padStart(2, '0'),
+    )
+    .replace(
+      /(?<=\d) (?:billion|million|thousand),? (?:and )?(\d{1,3})\b/g,
+      (_match, group: string) => `,${group.padStart(3, '0')}`,
+    );
+}
+
 /** Rewrites spelled and disguised numbers in `characters` with digits. */
 export function convertToDigits(characters: string): string {
-  return characters
+  const digitText = characters
     .replace(/~/g, '-')
     .replace(/\b[\doli]+\b/g, convertLookalikes)
     .replace(/[a-z]+/g, convertNumberWord)
@@ -58,6 +71,7 @@ export function convertToDigits(characters: string): string {
       digit.replace('o', '0').repeat(word === 'double' ? 2 : 3),
     )
     .replace(HOMOPHONE, (word) => DIGITS_BY_HOMOPHONE[word] ?? word);
+  return expandMagnitudes(digitText);
 }
 
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
@@ -65,6 +79,8 @@ const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
 const HISTORICAL_YEAR = '1[4-9]\\d\\d';
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
+/** Times with any minutes can carry a number, as in "5:55 12:34". */
+const QUARTER_HOUR = '(?:1?\\d|2[0-3]):(?:00|15|30|45)';
 const DATE_AND_TIME_FORMATS = [
   `${MONTH}[/.-]${DAY}[/.-]${YEAR}`,
   `${DAY}[/.-]${MONTH}[/.-]${YEAR}`,
@@ -73,29 +89,31 @@ const DATE_AND_TIME_FORMATS = [
   `${MONTH_NAME} ${DAY}(?: ?- ?${DAY})?,? ${YEAR}`,
   `${YEAR}(?:(?: ?[-–/] ?|,? )${YEAR}){1,9}`,
   `${HISTORICAL_YEAR} ?[-–] ?${HISTORICAL_YEAR}`,
-  '[012]?\\d:[0-5]\\d(?:[:.]\\d\\d)?(?: ?[-–] ?[012]?\\d:[0-5]\\d)?',
+  `${QUARTER_HOUR}(?: ?[-–] ?${QUARTER_HOUR})?`,
 ];
 /** A date that touches more digits, as in "5-12-2025-77", is not evident. */
 const DATE_OR_TIME = new RegExp(`(?<!\\d[/.:-]?)(?:${DATE_AND_TIME_FORMATS.join('|')})(?![/.:-]?\\d)`, 'g');
 
-/** Replaces evident dates, years in sequence and clock times with a word. */
+/** Replaces evident dates, years in sequence and times on a quarter hour with a word. */
 export function maskDatesAndTimes(text: string): string {
   return text.replace(DATE_OR_TIME, ' date ');
 }
 
+const MAX_COUNTED_VALUE = 1000;
+
+/** "1,000,000" is one group. */
 export function getDigitGroups(text: string): string[] {
-  return text.match(/\d+/g) ?? [];
+  return text.replace(/(?<=\d),(?=\d{3}(?!\d))/g, '').match(/\d+/g) ?? [];
 }
 
-/** Whether at least three `groups` mostly rise or fall by one constant step. */
+/** Whether at least three `groups` rise or fall by one constant step, which leaves no digit free. */
 export function isCounting(groups: string[]): boolean {
-  const steps = groups.slice(1).map((group, index) => Math.abs(Number(group) - Number(groups[index])));
-  const medianStep = [...steps].sort((a, b) => a - b)[Math.floor(steps.length / 2)];
-  const regularStepCount = steps.filter((step) => step === medianStep).length;
-  return steps.length >= 2 && medianStep !== 0 && regularStepCount >= steps.length * 0.8;
+  const steps = groups.slice(1).map((group, index) => Number(group) - Number(groups[index]));
+  const areShort = groups.every((group) => Number(group) <= MAX_COUNTED_VALUE);
+  return areShort && steps.length >= 2 && steps[0] !== 0 && steps.every((step) => step === steps[0]);
 }
 
-/** Whether every one of `groups` is a round number, as scores and prices often are. */
+/** Whether each of `groups` is one or two digits followed by two or more zeros. */
 export function areRoundNumbers(groups: string[]): boolean {
-  return groups.length >= 2 && groups.every((group) => /^[1-9]\d{0,4}0$/.test(group));
+  return groups.every((group) => /^[1-9]\d?0{2,}$/.test(group));
 }

@@ -5,7 +5,10 @@ const PRIVACY_HINT = 'Let’s keep it private. Take it out and try again.';
 export const BLOCK_MESSAGES: Record<BlockCategory, { title: string; hint: string }> = {
   email: { title: 'That looks like an email', hint: PRIVACY_HINT },
   link: { title: 'That looks like a link', hint: 'We don’t share websites here. Take it out and try again.' },
-  phone: { title: 'That looks like a phone number', hint: PRIVACY_HINT },
+  phone: {
+    title: 'That looks like a phone number',
+    hint: 'We keep long numbers private. Take it out and try again.',
+  },
   address: { title: 'That looks like where someone lives', hint: PRIVACY_HINT },
   school: { title: 'That looks like a school’s name', hint: PRIVACY_HINT },
   fullName: {

@@ -72,6 +72,13 @@ describe('createGroup', () => {
     );
   });
 
+  test('a phone number split over the fields is refused', async () => {
+    await expectRefusal(
+      createTestGroup(await createChild(), [], { name: 'Club 555', topic: '123', description: '4567' }),
+      'textBlocked',
+    );
+  });
+
   test.each([{ name: 'a'.repeat(41) }, { description: ' ' }, { iconId: 'unknown' }])(
     '%j is refused',
     async (fields) => {

@@ -46,11 +46,15 @@ export function completesPhoneNumber(texts: NormalizedText[]): boolean {
 
   const groups = messages.flatMap((message) => message.groups);
   const areFragments = messages.every(({ isFragment }) => isFragment);
-  const hasPhoneGrouping = groups.map((group) => group.length).join('-') === '3-4';
+  const grouping = groups.map((group) => group.length).join('-');
+  const hasPhoneGrouping = grouping === '3-4';
   if (!areFragments && !hasPhoneGrouping) return false;
 
   const hasLeadingZero = groups.some((group) => /^0\d/.test(group));
   if (hasLeadingZero || texts.some(hasCallingContext)) return true;
-  if (!areFragments || texts.some(hasScoreContext)) return false;
-  return !isCounting(groups) && !areRoundNumbers(groups) && groups.some((group) => group.length < 4);
+  if (isCounting(groups) || areRoundNumbers(groups)) return false;
+  // A score excuses nothing that is grouped as a phone number.
+  if (hasPhoneGrouping) return messages.some(({ isFragment }) => isFragment);
+  // Two groups of four are common as scores, and no United States number has eight digits.
+  return !texts.some(hasScoreContext) && grouping !== '4-4';
 }
