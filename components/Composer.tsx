@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './ui/AppText';
 import { IconButton } from './ui/IconButton';
@@ -9,6 +10,7 @@ import { TextField } from './ui/TextField';
 
 /** The counter appears when this many characters are left. */
 const COUNTER_THRESHOLD = 20;
+const TOO_LONG_MESSAGE = 'That’s a bit too long';
 
 interface ComposerProps {
   value: string;
@@ -26,16 +28,16 @@ export function Composer({ onSend, leftAction, ...fieldProps }: ComposerProps): 
   const { value, label, characterLimit } = fieldProps;
   const remainingCount = characterLimit - value.length;
   const canSend = value.trim() !== '' && remainingCount >= 0;
+  useAnnouncement(remainingCount < 0 ? TOO_LONG_MESSAGE : null);
   return (
     <View style={styles.composer}>
       {remainingCount <= COUNTER_THRESHOLD && (
         <AppText
-          aria-live="polite"
           variant="caption"
           color={remainingCount < 0 ? 'danger' : 'textSecondary'}
           style={styles.counter}
         >
-          {remainingCount < 0 && 'That’s a bit too long · '}
+          {remainingCount < 0 && `${TOO_LONG_MESSAGE} · `}
           {value.length} / {characterLimit}
         </AppText>
       )}

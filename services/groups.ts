@@ -22,7 +22,7 @@ import {
 import { combineLiveQueries } from './firebase/combineLiveQueries';
 import { fetchDocuments, type LiveQuery, watchDocument, watchDocuments } from './firebase/reads';
 
-const SEARCH_RESULT_LIMIT = 50;
+const SEARCH_RESULT_LIMIT = 20;
 /** Firestore's limit for an `in` filter. */
 const MAX_IN_VALUES = 30;
 

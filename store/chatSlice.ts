@@ -4,9 +4,8 @@ import type { OutboxEntry } from '@/domain/messages/chatRows';
 import { FLOOD_LIMIT } from '@/domain/messages/flooding';
 import type { Message } from '@/domain/messages/schema';
 import type { QueryResult } from '@/services/firebase/reads';
-import { createMessage } from '@/services/messages';
+import type { UnsentChat } from '@/services/unsentChats';
 
-import type { AppThunk } from '.';
 import { sessionEnded } from './sessionSlice';
 
 interface Chat {
@@ -15,6 +14,8 @@ interface Chat {
   /** Oldest first. */
   outbox: OutboxEntry[];
   draftText: string;
+  /** Whether the device's storage refused the latest `outbox` and `draftText`. */
+  hasSaveFailed: boolean;
   /** By the device's clock, which can differ from the server's `sentAt` by any amount. */
   sendTimes: number[];
 }
@@ -22,15 +23,31 @@ interface Chat {
 type Chats = Record<string, Chat>;
 type ChatAction<Payload> = PayloadAction<Payload & { groupId: string }>;
 
-const EMPTY_CHAT: Chat = { messages: undefined, outbox: [], draftText: '', sendTimes: [] };
+const EMPTY_CHAT: Chat = {
+  messages: undefined,
+  outbox: [],
+  draftText: '',
+  hasSaveFailed: false,
+  sendTimes: [],
+};
 const initialState: Chats = {};
 
 function getOrCreateChat(chats: Chats, groupId: string): Chat {
-  return (chats[groupId] ??= { ...EMPTY_CHAT });
+  return (chats[groupId] ??= { ...EMPTY_CHAT, outbox: [] });
 }
 
-function removeFromOutbox(chat: Chat, messageIds: string[]): void {
-  chat.outbox = chat.outbox.filter(({ message }) => !messageIds.includes(message.id));
+function findOutboxEntry(chat: Chat | undefined, messageId: string): OutboxEntry | undefined {
+  return chat?.outbox.find(({ message }) => message.id === messageId);
+}
+
+function removeFromOutbox(chat: Chat, messageId: string): void {
+  const index = chat.outbox.findIndex(({ message }) => message.id === messageId);
+  if (index >= 0) chat.outbox.splice(index, 1);
+}
+
+/** A write that timed out, or that a restart interrupted, can still have arrived. */
+function removeDeliveredMessages(chat: Chat): void {
+  for (const { id, isScreened } of chat.messages ?? []) if (isScreened) removeFromOutbox(chat, id);
 }
 
 /** Each Group's chat for this session, so that leaving the screen or losing the listener loses nothing. */
@@ -43,34 +60,43 @@ export const chatSlice = createSlice({
       // The SDK's cache holds only what other listeners need, which is less than the last result.
       if (isFromCache && chat.messages) return;
       chat.messages = items;
-      // A write that timed out can still arrive.
-      removeFromOutbox(
-        chat,
-        items.filter(({ isScreened }) => isScreened).map(({ id }) => id),
-      );
+      removeDeliveredMessages(chat);
+    },
+    /** What this session holds is newer than the stored value, so it stays. */
+    unsentChatRestored(chats, { payload: { groupId, draftText, messages } }: ChatAction<UnsentChat>) {
+      const chat = getOrCreateChat(chats, groupId);
+      const restoredMessages = messages.filter(({ id }) => !findOutboxEntry(chat, id));
+      chat.outbox.unshift(...restoredMessages.map((message) => ({ message, status: 'failed' as const })));
+      chat.draftText ||= draftText;
+      removeDeliveredMessages(chat);
+    },
+    saveFinished(chats, { payload: { groupId, hasFailed } }: ChatAction<{ hasFailed: boolean }>) {
+      const chat = chats[groupId];
+      if (chat) chat.hasSaveFailed = hasFailed;
     },
     draftChanged(chats, { payload: { groupId, text } }: ChatAction<{ text: string }>) {
       getOrCreateChat(chats, groupId).draftText = text;
     },
     sendStarted(chats, { payload: message }: PayloadAction<Message>) {
       const chat = getOrCreateChat(chats, message.groupId);
-      removeFromOutbox(chat, [message.id]);
+      removeFromOutbox(chat, message.id);
       chat.outbox.push({ message, status: 'sending' });
       chat.sendTimes = [...chat.sendTimes, message.sentAt].slice(-FLOOD_LIMIT.maxCount);
     },
     sendSucceeded(chats, { payload: message }: PayloadAction<Message>) {
       const chat = chats[message.groupId];
-      if (!chat) return;
-      removeFromOutbox(chat, [message.id]);
+      // After a sign-out, the chat can belong to another account.
+      if (!chat || !findOutboxEntry(chat, message.id)) return;
+      removeFromOutbox(chat, message.id);
       // While the listener is down, nothing else would show the message.
       if (!chat.messages?.some(({ id }) => id === message.id)) chat.messages?.unshift(message);
     },
     sendFailed(chats, { payload: { groupId, id } }: PayloadAction<Message>) {
-      const entry = chats[groupId]?.outbox.find(({ message }) => message.id === id);
+      const entry = findOutboxEntry(chats[groupId], id);
       if (entry) entry.status = 'failed';
     },
     messageDiscarded(chats, { payload: { groupId, id } }: PayloadAction<Message>) {
-      removeFromOutbox(getOrCreateChat(chats, groupId), [id]);
+      removeFromOutbox(getOrCreateChat(chats, groupId), id);
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
@@ -79,20 +105,14 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { messagesReceived, draftChanged, messageDiscarded } = chatSlice.actions;
+export const {
+  messagesReceived,
+  unsentChatRestored,
+  saveFinished,
+  draftChanged,
+  sendStarted,
+  sendSucceeded,
+  sendFailed,
+  messageDiscarded,
+} = chatSlice.actions;
 export const { selectChat } = chatSlice.selectors;
-
-/** Also retries a failed message: its id stays the same, so it is stored once. */
-export function sendMessage(unsentMessage: Omit<Message, 'sentAt'>): AppThunk<Promise<unknown>> {
-  const { sendStarted, sendSucceeded, sendFailed } = chatSlice.actions;
-  return async (dispatch, getState, { firestore }) => {
-    const message = { ...unsentMessage, sentAt: Date.now() };
-    dispatch(sendStarted(message));
-    // Offline, the SDK would hold the write and send it later, even after the author discards it.
-    if (!getState().session.isOnline) return dispatch(sendFailed(message));
-    return createMessage(firestore, message).then(
-      () => dispatch(sendSucceeded(message)),
-      () => dispatch(sendFailed(message)),
-    );
-  };
-}

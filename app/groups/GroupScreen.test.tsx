@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { CommandError } from '@/domain/errors';
 import { storedReadTimes } from '@/services/chatReadTimes';
+import { listStoredNames, removeStoredValues } from '@/services/deviceStorage';
 import { fetchFeedPage } from '@/services/feeds';
 import { countMembersAmong, watchGroup, watchMembership } from '@/services/groups';
 import { createMessage, watchMessages } from '@/services/messages';
@@ -60,6 +62,14 @@ describe('reading', () => {
     await renderChat([buildMessage()], { account: buildAccount({ hiddenUserIds: ['panda'] }) });
 
     expect(screen.getByText('Say hi!')).toBeOnTheScreen();
+  });
+
+  test('a teenager with no parent is asked to link one', async () => {
+    const toggles = { chat: false, posting: true, filters: true };
+
+    await renderScreen(GroupScreen, { params, account: buildAccount({ parentId: null, toggles }) });
+
+    expect(screen.getByText('Link a grown-up first')).toBeOnTheScreen();
   });
 
   test('a failed listener keeps the messages on screen', async () => {
@@ -135,7 +145,7 @@ describe('sending', () => {
     await renderChat();
 
     await userEvent.press(screen.getByRole('button', { name: 'Stickers and GIFs' }));
-    await userEvent.press(screen.getByRole('button', { name: 'wink (sticker)' }));
+    await userEvent.press(screen.getByRole('button', { name: 'wink' }));
 
     expect(createMessage.mock.calls[0][1]).toMatchObject({ text: '', stickerId: 'wink', gifId: null });
   });
@@ -154,6 +164,99 @@ describe('sending', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Delete message' }));
 
     await waitFor(() => expect(deleteMessage).toHaveBeenCalledWith({ messageId: 'message' }));
+  });
+});
+
+describe('unsent work', () => {
+  /** A new render has a new store, and keeps only the device's storage. */
+  function restartApp(messages = [], options = {}) {
+    screen.unmount();
+    return renderChat(messages, options);
+  }
+
+  async function leaveUnsentMessage() {
+    createMessage.mockRejectedValueOnce(new CommandError('unreachable'));
+    await renderChat([]);
+    await sendText('Like an umbrella');
+  }
+
+  test('typed text survives a restart', async () => {
+    await renderChat();
+    fireEvent.changeText(screen.getByLabelText('Say something kind'), 'Like an umb');
+
+    await restartApp();
+
+    expect(screen.getByLabelText('Say something kind')).toHaveDisplayValue('Like an umb');
+  });
+
+  test('an unsent message is sent after a restart with the same id', async () => {
+    await leaveUnsentMessage();
+    await restartApp();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Send again' }));
+
+    const { id } = createMessage.mock.calls[0][1];
+    expect(createMessage.mock.calls[1][1]).toMatchObject({ id, text: 'Like an umbrella' });
+  });
+
+  test('a message that arrived despite the failure is shown as sent after a restart', async () => {
+    await leaveUnsentMessage();
+    const { id } = createMessage.mock.calls[0][1];
+
+    await restartApp([buildMessage({ id, authorId: 'koala' })]);
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
+  test('a sent message leaves nothing on the device', async () => {
+    await renderChat([]);
+
+    await sendText('Like an umbrella');
+
+    expect(await listStoredNames('koala')).toEqual([]);
+  });
+
+  test('a deleted unsent message leaves nothing on the device', async () => {
+    await leaveUnsentMessage();
+
+    await userEvent.press(screen.getByText('Like an umbrella'));
+    await userEvent.press(screen.getByRole('button', { name: 'Delete message' }));
+
+    expect(await listStoredNames('koala')).toEqual([]);
+  });
+
+  test('a sibling does not see an unsent message', async () => {
+    await leaveUnsentMessage();
+
+    await restartApp([], { account: buildAccount({ id: 'sibling' }) });
+
+    expect(screen.getByText('Say hi!')).toBeOnTheScreen();
+  });
+
+  test('erasing the account’s values erases an unsent message', async () => {
+    await leaveUnsentMessage();
+
+    await removeStoredValues('koala');
+    await restartApp();
+
+    expect(screen.getByText('Say hi!')).toBeOnTheScreen();
+  });
+
+  test('a corrupt stored value leaves the chat usable', async () => {
+    await AsyncStorage.setItem('doodlecove/koala/unsentChat/dragons/v1', '{"draftText":');
+
+    await renderChat();
+
+    expect(screen.getByLabelText('Say something kind')).toHaveDisplayValue('');
+  });
+
+  test('a failed save is stated', async () => {
+    await renderChat([]);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+    fireEvent.changeText(screen.getByLabelText('Say something kind'), 'Like an umb');
+
+    expect(await screen.findByText(/Send your message before you close the app/)).toBeOnTheScreen();
   });
 });
 

@@ -4,8 +4,8 @@ import { QueryList, type QueryListProps } from '@/components/lists/QueryList';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useAccount } from '@/context/AccountContext';
 import type { Group } from '@/domain/groups/schema';
-import { useFriends } from '@/hooks/useFriends';
 import { useMyGroups } from '@/hooks/useMyGroups';
+import { useUsers } from '@/hooks/useUsers';
 
 import { formatCount } from './formatCount';
 import { GroupCard } from './GroupCard';
@@ -15,8 +15,8 @@ export function PublicGroupsList({
   source,
   ...listProps
 }: Pick<QueryListProps<Group>, 'source' | 'header' | 'empty'>): ReactNode {
-  const { hiddenUserIds } = useAccount();
-  const friends = useFriends().data;
+  const { friendIds, hiddenUserIds } = useAccount();
+  const friends = useUsers(friendIds.filter((id) => source.data?.some(({ ownerId }) => ownerId === id))).data;
   const myGroups = useMyGroups().data;
 
   const formatDetail = ({ id, memberCount, ownerId, topic }: Group): string => {

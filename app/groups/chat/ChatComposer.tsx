@@ -1,24 +1,32 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { StickerSheet } from '@/components/artwork/StickerSheet';
 import { Composer } from '@/components/Composer';
 import { FeatureNotice } from '@/components/FeatureNotice';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { MascotNote } from '@/components/ui/MascotNote';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { createStyles } from '@/context/ThemeContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
-import { MAX_MESSAGE_LENGTH } from '@/domain/messages/schema';
+import { MAX_MESSAGE_LENGTH, type MessageContent } from '@/domain/messages/schema';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { PictureSheet } from './PictureSheet';
 import { useChatComposer } from './useChatComposer';
 
 export function ChatComposer({ groupId }: { groupId: string }): ReactNode {
   const styles = useStyles();
   const canSend = getFeatureDenial(useAccount(), 'sendingChat') === null;
-  const { text, note, reminderSheet, changeText, sendContent } = useChatComposer(groupId);
+  const { text, note, hasUnsavedWork, reminderSheet, changeText, sendContent } = useChatComposer(groupId);
   const [isPickingPicture, setIsPickingPicture] = useState(false);
+  useAnnouncement(note && `${note.title}. ${note.message}`);
+
+  const sendPicture = (content: Partial<MessageContent>): void => {
+    setIsPickingPicture(false);
+    sendContent(content);
+  };
 
   return (
     <>
@@ -29,6 +37,14 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactNode {
       )}
       <View style={styles.bar}>
         <FeatureNotice feature="sendingChat" />
+        {hasUnsavedWork && (
+          <Banner
+            icon="warning"
+            tint="yellow"
+            title="Can’t save on this device."
+            message="Send your message before you close the app."
+          />
+        )}
         {canSend && (
           <Composer
             label="Say something kind"
@@ -48,13 +64,12 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactNode {
           />
         )}
       </View>
-      {isPickingPicture && (
-        <PictureSheet
+      {canSend && isPickingPicture && (
+        <StickerSheet
+          initialPackId="faces"
+          onSelectSticker={(stickerId) => sendPicture({ stickerId })}
+          onSelectGif={(gifId) => sendPicture({ gifId })}
           onClose={() => setIsPickingPicture(false)}
-          onSelect={(content) => {
-            setIsPickingPicture(false);
-            sendContent(content);
-          }}
         />
       )}
       {reminderSheet}
@@ -64,5 +79,10 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  bar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, backgroundColor: colors.background },
+  bar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.background,
+  },
 }));

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { LinkParentButton } from '@/components/LinkParentButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { getErrorMessage } from '@/constants/errorMessages';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -56,16 +58,20 @@ export function GroupChat({ group }: { group: Group }): ReactNode {
   const navigation = useNavigation();
   const denial = getFeatureDenial(useAccount(), 'readingChat');
   const openPage = (): void => navigation.navigate('GroupDetails', { groupId: group.id });
+  const postsAction = { label: 'See the posts', icon: 'images', onPress: openPage } as const;
 
   return (
     <Screen header={<ChatHeader group={group} onOpenPage={openPage} />}>
       {denial ? (
         <ScrollView contentContainerStyle={styles.notice}>
-          <MessageState
-            pose="sleep"
-            {...getErrorMessage({ code: denial })}
-            action={{ label: 'See the posts', icon: 'images', onPress: openPage }}
-          />
+          {denial === 'parentMissing' ? (
+            <MessageState pose="wave" {...getErrorMessage({ code: denial })}>
+              <LinkParentButton />
+              <TextButton {...postsAction} />
+            </MessageState>
+          ) : (
+            <MessageState pose="sleep" {...getErrorMessage({ code: denial })} action={postsAction} />
+          )}
         </ScrollView>
       ) : (
         <View style={styles.chat}>

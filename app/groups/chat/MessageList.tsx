@@ -83,6 +83,7 @@ export function MessageList({ groupId }: { groupId: string }): ReactNode {
         }
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         contentContainerStyle={styles.content}
       />

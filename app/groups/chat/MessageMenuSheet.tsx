@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
 
 import { ErrorNote } from '@/components/errors';
@@ -14,7 +14,7 @@ import { useAccount } from '@/context/AccountContext';
 import type { ChatRow } from '@/domain/messages/chatRows';
 import { formatMessageContent, type Message } from '@/domain/messages/schema';
 import { useAppDispatch } from '@/store';
-import { messageDiscarded } from '@/store/chatSlice';
+import { discardMessage } from '@/store/chatThunks';
 import { useDeleteMessageMutation } from '@/store/groupsApi';
 
 interface MessageMenuProps {
@@ -38,7 +38,7 @@ function OwnMessageSheet({ row: { message, status }, onClose }: MessageMenuProps
   const [deleteMessage, { isLoading, error }] = useDeleteMessageMutation();
 
   const submitDelete = async (): Promise<void> => {
-    if (status === 'failed') dispatch(messageDiscarded(message));
+    if (status === 'failed') dispatch(discardMessage(message));
     else if ((await deleteMessage({ messageId: message.id })).error) return;
     onClose();
   };

@@ -5,9 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import { type ColorName, SPACING } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
+import { getFeatureDenial } from '@/domain/accounts/permissions';
 import type { ChatRow } from '@/domain/messages/chatRows';
 import { useAppDispatch } from '@/store';
-import { sendMessage } from '@/store/chatSlice';
+import { sendMessage } from '@/store/chatThunks';
 
 const STATUS_LINES: Record<ChatRow['status'], { label: string; icon: IconName; color: ColorName }> = {
   sending: { label: 'Sending', icon: 'ellipsis-horizontal', color: 'textSecondary' },
@@ -21,6 +23,7 @@ const STATUS_LINES: Record<ChatRow['status'], { label: string; icon: IconName; c
 /** The line under the user's own message. */
 export function MessageStatus({ row: { message, status } }: { row: ChatRow }): ReactNode {
   const dispatch = useAppDispatch();
+  const canSend = getFeatureDenial(useAccount(), 'sendingChat') === null;
   const { label, icon, color } = STATUS_LINES[status];
   return (
     <View style={styles.row}>
@@ -30,7 +33,7 @@ export function MessageStatus({ row: { message, status } }: { row: ChatRow }): R
           {label}
         </AppText>
       </View>
-      {status === 'failed' && (
+      {status === 'failed' && canSend && (
         <TextButton label="Send again" icon="refresh" onPress={() => void dispatch(sendMessage(message))} />
       )}
     </View>

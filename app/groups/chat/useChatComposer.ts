@@ -12,7 +12,8 @@ import { screenMessage } from '@/domain/screening/screenMessage';
 import { useSafetyReminder } from '@/hooks/useSafetyReminder';
 import { useTextScreening } from '@/hooks/useTextScreening';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { draftChanged, selectChat, sendMessage } from '@/store/chatSlice';
+import { selectChat } from '@/store/chatSlice';
+import { changeDraftText, sendMessage } from '@/store/chatThunks';
 
 const FLOOD_NOTE: MascotNoteProps = {
   pose: 'sleep',
@@ -25,6 +26,8 @@ interface ChatComposerState {
   text: string;
   /** Why the last attempt was not sent. */
   note: MascotNoteProps | null;
+  /** Whether closing the app would lose typed text or an unsent message. */
+  hasUnsavedWork: boolean;
   reminderSheet: ReactNode;
   changeText: (text: string) => void;
   sendContent: (content: Partial<MessageContent>) => void;
@@ -38,6 +41,7 @@ export function useChatComposer(groupId: string): ChatComposerState {
     messages = [],
     outbox,
     draftText,
+    hasSaveFailed,
     sendTimes,
   } = useAppSelector((state) => selectChat(state, groupId));
   const { runAfterReminder, reminderSheet } = useSafetyReminder('chat');
@@ -51,7 +55,7 @@ export function useChatComposer(groupId: string): ChatComposerState {
   }, [note, sendTimes]);
 
   const changeText = (text: string): void => {
-    dispatch(draftChanged({ groupId, text }));
+    dispatch(changeDraftText(groupId, text));
     if (note !== FLOOD_NOTE) setNote(null);
   };
 
@@ -72,7 +76,7 @@ export function useChatComposer(groupId: string): ChatComposerState {
     runAfterReminder(() => {
       acceptScreening(screening);
       setNote(null);
-      if (content.text !== '') dispatch(draftChanged({ groupId, text: '' }));
+      if (content.text !== '') dispatch(changeDraftText(groupId, ''));
       const identity = { id: generateUuid(), groupId, authorId: account.id, author: toAuthor(account) };
       void dispatch(
         sendMessage({ ...identity, ...content, state: 'pending', isScreened: false, rejectReason: null }),
@@ -80,5 +84,6 @@ export function useChatComposer(groupId: string): ChatComposerState {
     });
   };
 
-  return { text: draftText, note, reminderSheet, changeText, sendContent };
+  const hasUnsavedWork = hasSaveFailed && (draftText !== '' || outbox.length > 0);
+  return { text: draftText, note, hasUnsavedWork, reminderSheet, changeText, sendContent };
 }

@@ -6,7 +6,8 @@ import { buildChatRows, type ChatRow } from '@/domain/messages/chatRows';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { MESSAGE_PAGE_SIZE, watchMessages } from '@/services/messages';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { messagesReceived, selectChat } from '@/store/chatSlice';
+import { selectChat } from '@/store/chatSlice';
+import { receiveMessages, restoreUnsentChat } from '@/store/chatThunks';
 import { useMarkChatReadMutation } from '@/store/groupsApi';
 
 interface ChatMessages {
@@ -29,7 +30,11 @@ export function useChatMessages(groupId: string): ChatMessages {
   const outbox = useAppSelector((state) => selectChat(state, groupId).outbox);
 
   useEffect(() => {
-    if (data) dispatch(messagesReceived({ groupId, ...data }));
+    void dispatch(restoreUnsentChat(userId, groupId));
+  }, [dispatch, userId, groupId]);
+
+  useEffect(() => {
+    if (data) dispatch(receiveMessages(groupId, data));
   }, [dispatch, groupId, data]);
 
   const [markChatRead] = useMarkChatReadMutation();
