@@ -2,6 +2,7 @@ import '@/dev/backendEnvironment';
 
 import {
   test as base,
+  type BrowserContext,
   type BrowserContextOptions,
   type ConsoleMessage,
   expect,
@@ -18,7 +19,7 @@ export { expect };
 /** An account, a demo login's name, or null for a fresh install. */
 type User = { id: string } | TestLoginName | null;
 
-async function getEntryUrl(user: User) {
+export async function getEntryUrl(user: User) {
   if (user === null) return '/';
   const userId = typeof user === 'string' ? await findDemoUserId(TEST_LOGINS[user]) : user.id;
   const { role } = await accounts.get(userId);
@@ -31,12 +32,28 @@ function getTerminateUrl(requestUrl: string) {
   if (!pathname.endsWith('/channel') || !searchParams.has('SID')) return null;
   const query = {
     VER: '8',
-    database: searchParams.get('database'),
-    SID: searchParams.get('SID'),
+    database: searchParams.get('database') ?? '',
+    SID: searchParams.get('SID') ?? '',
     RID: '0',
     TYPE: 'terminate',
   };
   return `${origin}${pathname}?${new URLSearchParams(query)}`;
+}
+
+/** Prepares a new context for the preview, and returns the function that closes it. */
+export async function prepareContext(context: BrowserContext) {
+  const terminateUrls = new Set<string>();
+  context.on('request', (request) => {
+    const terminateUrl = getTerminateUrl(request.url());
+    if (terminateUrl) terminateUrls.add(terminateUrl);
+  });
+  // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.
+  await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+  return async () => {
+    await context.close();
+    // The emulator keeps serving a closed browser's listeners, and enough of them stall its writes.
+    await Promise.all([...terminateUrls].map((url) => fetch(url)));
+  };
 }
 
 /** Chromium itself logs each refused or offline request; that line does not come from the app. */
@@ -54,24 +71,18 @@ export const test = base.extend<{
   openApp: (user?: User, options?: BrowserContextOptions) => Promise<Page>;
 }>({
   openApp: async ({ browser }, provide) => {
-    const contexts = [];
-    const pageErrors = [];
-    const terminateUrls = new Set();
+    const closeFunctions: (() => Promise<void>)[] = [];
+    const pageErrors: string[] = [];
     await provide(async (user = null, options = {}) => {
       const context = await browser.newContext(options);
-      contexts.push(context);
-      context.on('request', (request) => terminateUrls.add(getTerminateUrl(request.url())));
-      // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.
-      await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+      closeFunctions.push(await prepareContext(context));
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.message));
       page.on('console', (message) => isAppErrorOrWarning(message) && pageErrors.push(message.text()));
       await page.goto(await getEntryUrl(user));
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
-    // The emulator keeps serving a closed browser's listeners, and enough of them stall its writes.
-    await Promise.all([...terminateUrls].filter(Boolean).map((url) => fetch(url)));
+    await Promise.all(closeFunctions.map((closeContext) => closeContext()));
     expect(pageErrors).toEqual([]);
   },
 });
