@@ -8,7 +8,7 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import { MissingConfigurationApp } from '@/app/MissingConfigurationApp';
 import { createBackendServices, type Services } from '@/services';
-import { deleteCachedPhotos } from '@/services/device/devicePhotoPicker';
+import { loadPendingPhoto } from '@/services/device/devicePhotoPicker';
 import { deviceServices } from '@/services/device/deviceServices';
 import { createFirebaseClient, type FirebaseSettings } from '@/services/firebase/createFirebaseClient';
 import { readFirebaseSettings } from '@/services/firebase/readFirebaseSettings';
@@ -37,5 +37,5 @@ const rootElement =
     ? createElement(MissingConfigurationApp, settings)
     : createElement(App, { services: createServices(settings) });
 
-deleteCachedPhotos();
+loadPendingPhoto();
 registerRootComponent(() => rootElement);

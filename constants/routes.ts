@@ -30,7 +30,8 @@ export type RootStackParamList = {
   Profile: { userId: string };
   Friends: undefined;
   Blocked: undefined;
-  Selfie: { groupId?: string } | undefined;
+  /** `photoUri` is a photo that was taken before Android ended the app. */
+  Selfie: { groupId?: string; photoUri?: string } | undefined;
   /** Without `draftId`, a new drawing; `groupId` and `challengeId` preset where it is published. */
   Canvas: { draftId?: string; groupId?: string; challengeId?: string } | undefined;
   Create: { groupId?: string } | undefined;

@@ -8,7 +8,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createBackendServices } from '@/services';
-import { deleteCachedPhotos } from '@/services/device/devicePhotoPicker';
+import { loadPendingPhoto } from '@/services/device/devicePhotoPicker';
 import { deviceServices } from '@/services/device/deviceServices';
 
 import { createEmulatorClient } from './createEmulatorClient';
@@ -35,5 +35,5 @@ const services = {
 };
 
 if (isPreview) signInFromUrl(services);
-else deleteCachedPhotos();
+else loadPendingPhoto();
 registerRootComponent(() => createElement(DevApp, { services, host }));

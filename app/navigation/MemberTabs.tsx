@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { MemberTabParamList } from '@/constants/routes';
 import { useAccount } from '@/context/AccountContext';
 
+import { useResumeSelfie } from '../create/selfie/useResumeSelfie';
 import { usePublishQueue } from '../create/usePublishQueue';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { HomeScreen } from '../feed/HomeScreen';
@@ -30,6 +31,7 @@ export function MemberTabs(): ReactNode {
   const navigation = useNavigation();
   const { role } = useAccount();
   usePublishQueue();
+  useResumeSelfie();
   useAttemptSync();
   useQuietHoursScreen();
   usePushBanners();
