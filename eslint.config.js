@@ -82,6 +82,15 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: the index adds 300 modules to a bundle.' },
+      ],
+    },
+  },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictPackages(
     ['{app,components,constants,context,hooks,store}/**'],

@@ -1,11 +1,13 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { CommandError } from '@/domain/errors';
 import { watchAccount } from '@/services/session';
 import { createTestServices } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
 
 import { App } from './App';
+import { AppShell } from './AppShell';
 import { MissingConfigurationApp } from './MissingConfigurationApp';
 
 jest.mock('@/services/session');
@@ -105,4 +107,38 @@ test('a build without settings names the missing variables', async () => {
   render(<MissingConfigurationApp missingNames={['EXPO_PUBLIC_FUNCTIONS_URL']} />);
 
   expect(await screen.findByText(/EXPO_PUBLIC_FUNCTIONS_URL/)).toBeOnTheScreen();
+});
+
+describe('a render error', () => {
+  let isBroken;
+
+  function Content() {
+    if (isBroken) throw new Error('Content failed to render.');
+    return <AppText>Recovered</AppText>;
+  }
+
+  beforeEach(async () => {
+    isBroken = true;
+    // React logs each error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    render(
+      <AppShell>
+        <Content />
+      </AppShell>,
+    );
+    await act(async () => {});
+    consoleError.mockRestore();
+  });
+
+  test('shows a friendly screen', () => {
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  });
+
+  test('can be retried', async () => {
+    isBroken = false;
+
+    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
 });
