@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useAccessibility } from '@/context/AccessibilityContext';
 import { createStyles, useColors } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -26,6 +27,7 @@ export function TextField({
   icon,
   error,
   characterLimit,
+  placeholder,
   style,
   onFocus,
   onBlur,
@@ -33,6 +35,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const { isUppercase } = useAccessibility().settings;
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = inputProps.value.length;
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
@@ -56,6 +59,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholder={isUppercase ? placeholder?.toUpperCase() : placeholder}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
