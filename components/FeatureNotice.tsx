@@ -1,10 +1,12 @@
-import { format, isToday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/constants/errorMessages';
 import { useAccount } from '@/context/AccountContext';
 import { type Feature, getFeatureDenial } from '@/domain/accounts/permissions';
 
+import { LinkParentButton } from './LinkParentButton';
 import { Banner } from './ui/Banner';
 
 function formatMuteEnd(mutedUntil: number): string {
@@ -18,6 +20,14 @@ export function FeatureNotice({ feature }: { feature: Feature }): ReactNode {
   if (code === null) return null;
 
   const { title, message } = getErrorMessage({ code });
+  if (code === 'parentMissing') {
+    return (
+      <>
+        <Banner icon="people" tint="green" title={`${title}.`} message={message} />
+        <LinkParentButton />
+      </>
+    );
+  }
   return code === 'muted' && account.mutedUntil !== null ? (
     <Banner
       icon="time"

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 
 import { showErrorToast } from '@/components/errors';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,17 +16,44 @@ import { useResendConsentRequestMutation } from '@/store/accountsApi';
 
 import { CorrectEmailSheet } from './CorrectEmailSheet';
 
+const WAITING_STATE = {
+  pose: 'think',
+  message: 'We e-mailed your grown-up. Doodlecove opens as soon as they say yes.',
+  pill: { label: 'Waiting for your grown-up', icon: 'time', tint: 'yellow' },
+} as const;
+
+const EMAIL_STATES = {
+  sent: WAITING_STATE,
+  sending: {
+    ...WAITING_STATE,
+    message: 'We’re e-mailing your grown-up. Doodlecove opens as soon as they say yes.',
+  },
+  delayed: {
+    pose: 'think',
+    message: 'The e-mail to your grown-up hasn’t gone out yet. Your account is safe, and we’ll keep trying.',
+    pill: { label: 'E-mail not sent yet', icon: 'hourglass', tint: 'yellow' },
+  },
+  bounced: {
+    pose: 'oops',
+    message: 'That e-mail address didn’t work. Ask your grown-up to help you fix it.',
+    pill: { label: 'E-mail not delivered', icon: 'alert-circle', tint: 'pink' },
+  },
+} as const;
+
 export function ConsentWaitScreen(): ReactNode {
   const navigation = useNavigation();
   const { username, consentEmailState } = useAccount();
   const [resend, { isLoading }] = useResendConsentRequestMutation();
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const { pose, message, pill } = EMAIL_STATES[consentEmailState ?? 'sent'];
 
-  // A delivery failure shows in the banner, which follows the account.
   const showResult = ({ isSent }: { isSent: boolean }): void => {
     setIsCorrecting(false);
-    if (isSent)
-      showToast({ kind: 'success', title: 'Sent!', message: 'Ask your grown-up to check their e-mail.' });
+    showToast(
+      isSent
+        ? { kind: 'success', title: 'Sent!', message: 'Ask your grown-up to check their e-mail.' }
+        : { kind: 'warning', title: 'That e-mail didn’t go out' },
+    );
   };
   const resendRequest = (): void =>
     void resend({ correctedEmail: null }).unwrap().then(showResult, showErrorToast);
@@ -44,8 +70,22 @@ export function ConsentWaitScreen(): ReactNode {
         </TabHeader>
       }
       footer={
+        <Button label="Draw while you wait" icon="brush" onPress={() => navigation.navigate('Create')} />
+      }
+    >
+      <OfflineBanner />
+      <MessageState pose={pose} title={`Almost there, ${username}!`} message={message}>
+        <StatusPill {...pill} isCentered />
+      </MessageState>
+      {consentEmailState === 'bounced' ? (
+        <Button
+          label="Fix the e-mail address"
+          icon="create"
+          tone="neutral"
+          onPress={() => setIsCorrecting(true)}
+        />
+      ) : (
         <>
-          <Button label="Draw while you wait" icon="brush" onPress={() => navigation.navigate('Create')} />
           <Button
             label="Send it again"
             icon="mail"
@@ -55,33 +95,8 @@ export function ConsentWaitScreen(): ReactNode {
           />
           <TextButton label="Fix the e-mail address" onPress={() => setIsCorrecting(true)} />
         </>
-      }
-    >
-      <OfflineBanner />
-      {consentEmailState === 'delayed' && (
-        <Banner
-          icon="time"
-          tint="yellow"
-          title="The e-mail hasn’t gone out yet."
-          message="Your account is safe, and we’ll keep trying."
-        />
       )}
-      {consentEmailState === 'bounced' && (
-        <Banner
-          icon="alert-circle"
-          tint="pink"
-          title="That e-mail address didn’t work."
-          message="Ask your grown-up to help you fix it."
-        />
-      )}
-      <MessageState
-        pose="think"
-        title={`Almost there, ${username}!`}
-        message="We e-mailed your grown-up. Doodlecove opens as soon as they say yes."
-      >
-        <StatusPill label="Waiting for your grown-up" icon="time" tint="yellow" isCentered />
-      </MessageState>
-      {isCorrecting && <CorrectEmailSheet onSent={showResult} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && <CorrectEmailSheet onSubmitted={showResult} onClose={() => setIsCorrecting(false)} />}
     </ScrollScreen>
   );
 }

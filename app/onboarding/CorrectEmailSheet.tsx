@@ -1,41 +1,30 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { EmailField, isEmailError } from '@/components/EmailField';
-import { ErrorNote } from '@/components/errors';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { ParentEmailSheet } from '@/components/ParentEmailSheet';
 import { useResendConsentRequestMutation } from '@/store/accountsApi';
 
 interface CorrectEmailSheetProps {
-  onSent: (result: { isSent: boolean }) => void;
+  onSubmitted: (result: { isSent: boolean }) => void;
   onClose: () => void;
 }
 
-/** Starts empty: the earlier address is never shown again. */
-export function CorrectEmailSheet({ onSent, onClose }: CorrectEmailSheetProps): ReactNode {
+export function CorrectEmailSheet({ onSubmitted, onClose }: CorrectEmailSheetProps): ReactNode {
   const [resend, { isLoading, error }] = useResendConsentRequestMutation();
-  const [email, setEmail] = useState('');
 
-  const submitEmail = async (): Promise<void> => {
-    const { data } = await resend({ correctedEmail: email });
-    if (data) onSent(data);
+  const submitEmail = async (correctedEmail: string): Promise<void> => {
+    const { data } = await resend({ correctedEmail });
+    if (data) onSubmitted(data);
   };
 
   return (
-    <Sheet isVisible title="Fix the e-mail address" onClose={onClose}>
-      <AppText color="textSecondary">
-        We’ll ask this address instead. The earlier e-mail will stop working.
-      </AppText>
-      <EmailField
-        label="Your grown-up’s e-mail"
-        value={email}
-        error={error}
-        onChangeText={setEmail}
-        onSubmit={() => void submitEmail()}
-      />
-      {!isEmailError(error) && <ErrorNote error={error} />}
-      <Button label="Send" isLoading={isLoading} onPress={() => void submitEmail()} />
-    </Sheet>
+    <ParentEmailSheet
+      title="Fix the e-mail address"
+      message="We’ll ask this address instead. The earlier e-mail will stop working."
+      submitLabel="Send"
+      isLoading={isLoading}
+      error={error}
+      onSubmit={(email) => void submitEmail(email)}
+      onClose={onClose}
+    />
   );
 }

@@ -1,36 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { LinkParentButton } from '@/components/LinkParentButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAccount } from '@/context/AccountContext';
 import { formatQuietHours } from '@/domain/accounts/quietHours';
-import type { Account } from '@/domain/accounts/schema';
-
-import { InviteParentSheet } from './InviteParentSheet';
-
-function describeInvitation({ parentInvitation, consentEmailState }: Account): string {
-  if (!parentInvitation) return 'They can allow Group chat and selfie sharing';
-  if (consentEmailState === 'bounced') return 'That address didn’t work. Tap to try another';
-  return consentEmailState === 'delayed'
-    ? 'Our e-mail is running late. We’ll keep trying'
-    : 'We e-mailed them. Tap to ask again';
-}
 
 function InviteParentCard(): ReactNode {
-  const account = useAccount();
-  const [isInviting, setIsInviting] = useState(false);
   return (
     <Card>
       <SettingsRow
         icon="people"
         tint="green"
-        title="Link a grown-up"
-        subtitle={describeInvitation(account)}
-        onPress={() => setIsInviting(true)}
+        title="Your grown-up"
+        subtitle="They can allow Group chat and selfie sharing"
       />
-      {isInviting && <InviteParentSheet onClose={() => setIsInviting(false)} />}
+      <LinkParentButton />
     </Card>
   );
 }

@@ -16,8 +16,11 @@ import { signOut } from '@/store/sessionLifecycle';
 
 import { GrownUpCard } from './GrownUpCard';
 
-function getSignOutMessage({ role, parentId, username }: Account): string {
+function getSignOutMessage({ role, status, parentId, username }: Account): string {
   if (role !== 'child') return 'To come back, you’ll need a code from your e-mail.';
+  if (status === 'pending_consent') {
+    return `You can’t sign back in until your grown-up says yes. Then you’ll need your name, ${username}, and a code from them.`;
+  }
   const code = parentId === null ? 'your recovery code' : 'a code from your grown-up';
   return `To come back, you’ll need your name, ${username}, and ${code}. Your drafts will wait here for you.`;
 }

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { FeatureNotice } from '@/components/FeatureNotice';
 import { watchBlocks } from '@/services/friends';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
@@ -55,4 +56,27 @@ test('a teenager without a parent invites one', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Ask them' }));
 
   expect(inviteParent).toHaveBeenCalledWith({ email: 'mom@example.com' });
+});
+
+test('a teenager without a parent can link one where chat is denied', async () => {
+  const toggles = { chat: false, posting: true, filters: true };
+  const account = buildAccount({ parentId: null, consent: null, toggles });
+
+  await renderScreen(() => <FeatureNotice feature="sendingChat" />, { account });
+
+  expect(screen.getByRole('button', { name: 'Link a grown-up' })).toBeOnTheScreen();
+});
+
+test('a teenager is told when their invitation bounced', async () => {
+  const parentInvitation = { parentId: 'parent', expiresAt: SAMPLE_TIME };
+  const account = buildAccount({
+    parentId: null,
+    consent: null,
+    parentInvitation,
+    consentEmailState: 'bounced',
+  });
+
+  await renderScreen(SettingsScreen, { account });
+
+  expect(screen.getByText(/address didn’t work/)).toBeOnTheScreen();
 });

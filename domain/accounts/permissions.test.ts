@@ -5,7 +5,9 @@ const FEATURES = ['posting', 'readingChat', 'sendingChat', 'filters', 'sharingSe
 /** Returns the denied features of a fully permitted account that `fields` overrides, each with its code. */
 function getDenials({ toggles = {}, ...fields } = {}) {
   const account = {
+    role: 'child',
     status: 'active',
+    parentId: 'parent',
     hasSelfieConsent: true,
     quietWindow: null,
     toggles: { chat: true, posting: true, filters: true, ...toggles },
@@ -45,6 +47,14 @@ test.each([
 
 test('without a signed form, only sharing selfies is denied', () => {
   expect(getDenials({ hasSelfieConsent: false })).toEqual({ sharingSelfies: 'selfieFormMissing' });
+});
+
+test('a teenager with no parent is denied chat and selfie sharing as parentMissing', () => {
+  expect(getDenials({ parentId: null, toggles: { chat: false }, hasSelfieConsent: false })).toEqual({
+    readingChat: 'parentMissing',
+    sendingChat: 'parentMissing',
+    sharingSelfies: 'parentMissing',
+  });
 });
 
 test('quiet hours deny posting and sending chat', () => {
