@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { Login } from '@/domain/accounts/commands';
 import type { Account } from '@/domain/accounts/schema';

@@ -7,7 +7,8 @@ import { startAccountDeletion } from '@/functions/src/privacy/deleteChildAccount
 import { expect, getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
 import { extractLink, waitForEmail } from '../support/mailbox';
-import { createSibling, readArchive, waitForErasure } from '../support/privacyFixtures';
+import { createSibling } from '../support/parentFixtures';
+import { readArchive, waitForErasure } from '../support/privacyFixtures';
 import { enterConfirmationCode } from '../support/privacySteps';
 
 async function deleteSelectedChild(page, parentEmail) {
@@ -65,6 +66,7 @@ test('e2e parent: a device that missed the deletion is cleared at its next launc
 
   await page.goto('/');
 
+  await expect(getVisibleText(page, 'This account was deleted')).toBeVisible();
   await expect.poll(() => readDeviceStorage(page)).not.toContain(child.id);
 });
 

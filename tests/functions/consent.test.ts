@@ -1,4 +1,5 @@
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 
 import { accounts, parents, usernames, users } from '@/functions/src/accounts/collections';
 import { createConsentLink } from '@/functions/src/consent/consentLinks';
@@ -49,6 +50,16 @@ describe('the request', () => {
     await submitPageForm(link, { chat: 'on' });
 
     expect(await accounts.get(child.id)).toEqual(child);
+  });
+
+  test('shows a page, not a bare error, when the server fails', async () => {
+    const { child, link } = await requestConsent();
+    await accounts.doc(child.id).update({ avatarId: 'unreadable' });
+
+    const page = await (await fetch(link)).text();
+    await accounts.doc(child.id).update({ avatarId: child.avatarId });
+
+    expect(page).toContain('Something went wrong on our side');
   });
 
   test('escapes HTML on its page', () => {

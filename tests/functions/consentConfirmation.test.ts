@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { approveChild } from '@/dev/demo/actions';
 import { accounts } from '@/functions/src/accounts/collections';

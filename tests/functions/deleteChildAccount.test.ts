@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { getContext } from '@/dev/demo/actions';
 import { accounts, parents } from '@/functions/src/accounts/collections';
@@ -20,11 +20,11 @@ import {
 import { readPhoto } from '../fixtures/photos';
 import { callCommand } from '../support/callServer';
 import { createChild, createTextPost, getParentEmail } from '../support/fixtures';
+import { createSibling } from '../support/parentFixtures';
 import {
   buildConfirmedRequest,
   createActiveChild,
   createAttempts,
-  createSibling,
   findDocumentsContaining,
   listSubcollectionIds,
   requestExportLink,

@@ -1,4 +1,5 @@
-import { addMinutes, getUnixTime } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { PARENT_COMMANDS } from '@/domain/parents/commands';
 import { authorizeCaller } from '@/functions/src/accounts/authorizeCaller';
@@ -10,13 +11,8 @@ import { createChild, createPendingChild, getParentEmail } from '../support/fixt
 
 import { expectRefusal } from './helpers';
 
-let child;
-
-beforeEach(async () => {
-  child = await createChild();
-});
-
 test('a parent lists only their consented children', async () => {
+  const child = await createChild();
   await createPendingChild({ parentEmail: await getParentEmail(child) });
 
   expect(await callCommand(child.parentId, 'listChildren', null)).toMatchObject([{ id: child.id }]);
@@ -26,18 +22,22 @@ test.each([
   [{ chat: false }, { chat: false, posting: true, filters: true }],
   [{}, { chat: true, posting: true, filters: true }],
 ])('setting the toggles %j keeps the others', async (toggles, expectedToggles) => {
+  const child = await createChild();
+
   await callCommand(child.parentId, 'setChildToggles', { childId: child.id, toggles });
 
   expect((await accounts.get(child.id)).toggles).toEqual(expectedToggles);
 });
 
 test('a parent creates a code that signs their child in', async () => {
+  const child = await createChild();
   const { code } = await callCommand(child.parentId, 'createChildSignInCode', { childId: child.id });
 
   expect(await redeemSignInCode(child.id, code, Date.now())).toBe(true);
 });
 
 test('signing out everywhere ends the child’s session', async () => {
+  const child = await createChild();
   const idToken = await getIdToken(child.id);
 
   await callCommand(child.parentId, 'signOutChildEverywhere', { childId: child.id });
@@ -47,6 +47,11 @@ test('signing out everywhere ends the child’s session', async () => {
 
 describe('the idle timeout', () => {
   const signInTime = Date.now();
+  let child;
+
+  beforeEach(async () => {
+    child = await createChild();
+  });
 
   function authorizeParent(minuteOffset, authTime = signInTime) {
     const token = { uid: child.parentId, sessionVersion: 1, auth_time: getUnixTime(authTime) };
@@ -89,19 +94,28 @@ const CHILD_COMMAND_NAMES = Object.keys(PARENT_COMMANDS).filter(
   (name) => PARENT_COMMANDS[name].request.shape?.childId,
 );
 
-describe.each(CHILD_COMMAND_NAMES)('%s', (name) => {
-  function expectNoChild({ id: childId }) {
+describe('a command that names a child', () => {
+  let child;
+  let otherChild;
+  let pendingSibling;
+
+  beforeAll(async () => {
+    [child, otherChild] = await Promise.all([createChild(), createChild()]);
+    pendingSibling = await createPendingChild({ parentEmail: await getParentEmail(child) });
+  });
+
+  function expectNoChild(name, { id: childId }) {
     return expect(callCommand(child.parentId, name, { childId, ...REQUEST_FIELDS })).rejects.toMatchObject({
       code: 'notFound',
       message: expect.stringContaining('has no consented child'),
     });
   }
 
-  test('refuses another family’s child', async () => {
-    await expectNoChild(await createChild());
+  test.each(CHILD_COMMAND_NAMES)('%s refuses another family’s child', async (name) => {
+    await expectNoChild(name, otherChild);
   });
 
-  test('refuses a sibling who has no consent yet', async () => {
-    await expectNoChild(await createPendingChild({ parentEmail: await getParentEmail(child) }));
+  test.each(CHILD_COMMAND_NAMES)('%s refuses a sibling who has no consent yet', async (name) => {
+    await expectNoChild(name, pendingSibling);
   });
 });

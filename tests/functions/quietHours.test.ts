@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { getContext } from '@/dev/demo/actions';
 import { isInQuietWindow } from '@/domain/accounts/quietHours';

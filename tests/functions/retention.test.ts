@@ -1,4 +1,5 @@
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 
 import { decidePost } from '@/dev/demo/actions';
 import { accounts } from '@/functions/src/accounts/collections';
@@ -110,6 +111,18 @@ describe('an unused account', () => {
     await deleteInactiveAccounts(NOW);
 
     await waitUntil(async () => (await listWarnings(child)).length > 0, 'the warning e-mail');
+  });
+
+  test('is reached by a scan that resumes after another account of the same age', async () => {
+    const children = [await createUnusedChild(341), await createUnusedChild(341)];
+    const [first, second] = children.sort((a, b) => (a.id < b.id ? -1 : 1));
+    const cursor = { id: first.id, createdAt: subDays(NOW, 341) };
+    await jobRuns.doc('deleteInactiveAccounts').set({ startedAt: new Date(NOW), cursor });
+
+    await deleteInactiveAccounts(NOW);
+
+    await waitUntil(async () => (await listWarnings(second)).length > 0, 'the warning e-mail');
+    expect(await listWarnings(first)).toEqual([]);
   });
 
   test('is kept for 30 days after the warning, however old it is', async () => {

@@ -1,10 +1,10 @@
 import { getContext } from '@/dev/demo/actions';
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { getMediaId } from '@/domain/posts/media';
 import { accounts } from '@/functions/src/accounts/collections';
 import { sendSelfieFormOutcomes } from '@/functions/src/consent/selfieFormDecisions';
 import { findRendition, media } from '@/functions/src/media/mediaRecords';
 import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
 
 import { readPhoto } from '../fixtures/photos';
@@ -34,7 +34,7 @@ async function submitForm() {
 
 async function decideForm(decision) {
   const formCase = await submitForm();
-  await decideCase(await getContext((await createModerator()).id), { caseId: formCase.id, decision });
+  await decideCurrentCase(await getContext((await createModerator()).id), { caseId: formCase.id, decision });
   return formCase;
 }
 

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { signInCodes } from '@/functions/src/accounts/collections';
 import { issueSignInCode, redeemSignInCode } from '@/functions/src/accounts/signInCodes';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import { accounts, recoveryCodes, usernames, users } from '@/functions/src/accounts/collections';
 import { signUp } from '@/functions/src/accounts/signUp';

@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { approveChild, decidePost, getContext, likePost, makeFriends } from '@/dev/demo/actions';
+import { decidePost, getContext, likePost, makeFriends } from '@/dev/demo/actions';
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitEntry } from '@/dev/demo/challengeActions';
 import { submitComment, submitReport } from '@/dev/demo/commentActions';
 import { submitMessage } from '@/dev/demo/groupActions';
@@ -17,19 +18,11 @@ import { firestore } from '@/functions/src/core/firebase';
 import { blockUser } from '@/functions/src/friends/blockUser';
 import { follows } from '@/functions/src/friends/collections';
 import { submitScore } from '@/functions/src/games/submitScore';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { readPages } from '@/functions/src/privacy/batches';
 import { exportChildData } from '@/functions/src/privacy/exportChildData';
 import { shareQuizResult } from '@/functions/src/quizzes/attempts';
 
-import {
-  createChild,
-  createModerator,
-  createPendingChild,
-  createTextPost,
-  getParentEmail,
-  TINY_ARTWORK,
-} from './fixtures';
+import { createChild, createModerator, createTextPost, getParentEmail, TINY_ARTWORK } from './fixtures';
 import { createTestGroup } from './groupFixtures';
 import { extractLink, waitForEmail } from './mailbox';
 import { createChallenge, createGame, endChallenge } from './playFixtures';
@@ -37,10 +30,6 @@ import { createPublishedQuiz } from './quizFixtures';
 import { waitUntil } from './waitUntil';
 
 const BATCH_SIZE = 500;
-
-export async function createSibling(child: Account) {
-  return approveChild(await createPendingChild({ parentEmail: await getParentEmail(child) }));
-}
 
 function writeThrottle(userId: string, collection: string, documentId: string) {
   return accounts
@@ -97,7 +86,7 @@ async function createSafetyActivity(child: Account, stranger: Account, moderator
     reason: 'other',
   });
   await writeThrottle(stranger.id, 'reports', reportId);
-  await decideCase(await getContext(moderator.id), {
+  await decideCurrentCase(await getContext(moderator.id), {
     caseId: `report_user_${child.id}`,
     decision: { outcome: 'approved' },
   });

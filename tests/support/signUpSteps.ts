@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { format, subMonths } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subMonths } from 'date-fns/subMonths';
 
 import { pressButton } from './browser';
 

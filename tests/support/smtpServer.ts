@@ -15,6 +15,14 @@ export function refuseRecipient(socket) {
   );
 }
 
+/** Passes the connection check, and then stops in the middle of each message. */
+export function disconnectInMessage(socket) {
+  socket.write('220 Ready\r\n');
+  createInterface(socket).on('line', (line) =>
+    line.startsWith('DATA') ? socket.end() : socket.write('250 OK\r\n'),
+  );
+}
+
 /** Runs `action` with this process's e-mail going to a local server that `handleConnection` implements. */
 export async function runWithSmtpServer(handleConnection, action) {
   const server = createServer(handleConnection).listen(0, '127.0.0.1');

@@ -1,18 +1,20 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { type Login, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
+import type { Login } from '@/domain/accounts/commands';
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
 import type { AnonymousContext } from '../commands/context';
 import { consumeRateLimit } from '../core/rateLimit';
-import { type Email, sendEmail, verifyEmailConnection } from '../email/sendEmail';
+import { assertEmailAvailable } from '../email/sendEmail';
+import { sendWithinLimit } from '../email/sendWithinLimit';
 import { findParentId } from '../parents/parentRecords';
 
 import { createSessionToken } from './authUsers';
-import { accounts, parents, staff, usernames } from './collections';
-import { isRecoveryCode, issueSignInCode, redeemSignInCode } from './signInCodes';
+import { accounts, staff, usernames } from './collections';
+import { sendSignInCode } from './sendSignInCode';
+import { isRecoveryCode, redeemSignInCode } from './signInCodes';
 
 // Limits count what was typed, whether or not it names an account, so they reveal nothing.
 const IP_LIMIT = { name: 'signInByIp', maxCount: 300, windowMs: millisecondsInHour };
@@ -33,41 +35,17 @@ async function findAccount(login: Login): Promise<Account | null> {
   return userId === null ? null : accounts.find(userId);
 }
 
-async function findRecipient(login: Login, account: Account): Promise<string | null> {
-  if (login.kind !== 'child') return login.email;
-  // Before consent the address is unconfirmed: a code would hand the account to whoever a typo reaches.
-  if (account.parentId === null || account.consent === null) return null;
-  return (await parents.get(account.parentId)).email;
-}
-
-function buildCodeEmail({ role, username }: Account, code: string): Email {
-  const isForChild = role === 'child';
-  return {
-    subject: isForChild ? `A sign-in code for ${username}` : 'Your Doodlecove sign-in code',
-    paragraphs: [
-      isForChild
-        ? `Someone wants to sign in to Doodlecove as ${username}. If that is your child, give them this code.`
-        : 'Type this code into Doodlecove to sign in.',
-    ],
-    code,
-    footnote: `The code works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you did not expect it, ignore this e-mail and share the code with no one.`,
-  };
-}
-
 /** Answers alike for known and unknown logins, during an SMTP outage too. */
 export async function requestSignInCode(
   { now, ipAddress }: AnonymousContext,
   { login }: CommandRequest<'requestSignInCode'>,
 ): Promise<void> {
   await consumeRateLimit(IP_LIMIT, ipAddress, now);
-  if (!(await verifyEmailConnection())) throw new CommandError('emailUnavailable');
-  await consumeRateLimit(REQUEST_LIMIT, JSON.stringify(login), now);
-
-  const account = await findAccount(login);
-  const recipient = account && (await findRecipient(login, account));
-  if (account && recipient) {
-    await sendEmail(recipient, buildCodeEmail(account, await issueSignInCode(account.id, now)));
-  }
+  await assertEmailAvailable();
+  await sendWithinLimit(REQUEST_LIMIT, JSON.stringify(login), now, async () => {
+    const account = await findAccount(login);
+    return account && sendSignInCode(account, now);
+  });
 }
 
 export async function verifySignInCode(

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
 import { toAlphanumericKey } from '@/domain/typedInput';
@@ -31,14 +31,23 @@ export function deriveRecoveryCode(requestId: string): string {
   );
 }
 
-export async function issueSignInCode(userId: string, now: number): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+export function generateSignInCode(): string {
+  return groupCharacters(String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'));
+}
+
+/** Makes `code` the user's current code, which voids the previous one. */
+export async function storeSignInCode(userId: string, code: string, now: number): Promise<void> {
   await signInCodes.doc(userId).set({
     codeHash: hashCode(userId, code),
     attemptCount: 0,
     expiresAt: addMinutes(now, SIGN_IN_CODE_LIFETIME_MINUTES),
   });
-  return groupCharacters(code);
+}
+
+export async function issueSignInCode(userId: string, now: number): Promise<string> {
+  const code = generateSignInCode();
+  await storeSignInCode(userId, code, now);
+  return code;
 }
 
 /** Returns whether `code` is the user's current code. A match uses it up; a mismatch uses one attempt. */

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 

@@ -7,9 +7,16 @@ import { TOGGLE_LABELS } from '@/domain/parents/toggleLabels';
 import { renderParentPage } from '../core/renderParentPage';
 
 const renderDecisionForm = Handlebars.compile(`
+<style>
+  .topic { display: flex; align-items: center; gap: 12px; margin-bottom: 8px; }
+  .topic img { padding: 7px; border-radius: 50%; background: #FFE3CC; }
+</style>
+{{#each sections}}
 <section class="card">
-  {{#each sections}}<h2>{{title}}</h2><p class="notice">{{text}}</p>{{/each}}
+  <h2 class="topic"><img src="serveContent/pictures/{{pictureId}}.webp" alt="" width="44" height="44">{{title}}</h2>
+  <p class="notice">{{text}}</p>
 </section>
+{{/each}}
 <form method="post">
   <section class="card">
     <h2>What can {{username}} do?</h2>
@@ -105,5 +112,13 @@ export function renderInvalidLinkPage(): string {
     title: 'This link no longer works',
     message:
       'It was already answered, is incomplete, or has expired. If your child is still waiting, ask them to send it again from the app. For anything else, choose “For grown-ups” there.',
+  });
+}
+
+export function renderFailurePage(): string {
+  return renderParentPage({
+    pose: 'think',
+    title: 'Something went wrong on our side',
+    message: 'Please open the link in the e-mail again. If your answer wasn’t saved, you can give it there.',
   });
 }

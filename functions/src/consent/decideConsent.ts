@@ -1,4 +1,5 @@
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Toggles } from '@/domain/accounts/schema';

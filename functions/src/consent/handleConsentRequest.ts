@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions';
 import { z } from 'zod';
 
 import type { HttpRequest, HttpResponse } from '../core/http';
@@ -8,6 +9,7 @@ import {
   renderApprovedPage,
   renderDecisionPage,
   renderDeclinedPage,
+  renderFailurePage,
   renderInvalidLinkPage,
   renderRevokedPage,
   renderRevokePage,
@@ -60,9 +62,12 @@ async function renderPage(request: HttpRequest, now: number): Promise<string | n
 }
 
 export async function handleConsentRequest(request: HttpRequest, response: HttpResponse): Promise<void> {
-  const page = await renderPage(request, Date.now());
-  response
-    .status(page === null ? 410 : 200)
-    .set(PAGE_HEADERS)
-    .send(page ?? renderInvalidLinkPage());
+  response.set(PAGE_HEADERS);
+  try {
+    const page = await renderPage(request, Date.now());
+    response.status(page === null ? 410 : 200).send(page ?? renderInvalidLinkPage());
+  } catch (error) {
+    logger.error('The consent page failed.', error);
+    response.status(500).send(renderFailurePage());
+  }
 }

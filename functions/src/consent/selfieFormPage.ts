@@ -10,7 +10,7 @@ const renderForm = Handlebars.compile(`
   .form { display: flex; flex-direction: column; justify-content: space-between; gap: 14px;
     padding: 24px; border: 2px solid #2C2C2C; border-radius: 12px; background: #FFF; break-inside: avoid; }
   .line { margin-top: 30px; padding-top: 4px; border-top: 1px solid #2C2C2C; font-size: 13px; }
-  @media print { header { display: none; } body { background: none; } .form { min-height: 480px; } }
+  @media print { header, h1, h1 + p { display: none; } body { background: none; } .form { min-height: 480px; } }
 </style>
 <section class="form">
   <h2>Doodlecove selfie consent for {{username}}</h2>

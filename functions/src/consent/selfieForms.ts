@@ -3,18 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CommandRequest } from '@/domain/commands';
-import { CommandError } from '@/domain/errors';
 import { getMediaUrl } from '@/domain/posts/media';
 
-import { accounts, parents } from '../accounts/collections';
+import { accounts } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { consumeRateLimit } from '../core/rateLimit';
-import { sendEmail } from '../email/sendEmail';
+import type { Email } from '../email/sendEmail';
+import { sendWithinLimit } from '../email/sendWithinLimit';
 import { media, writeRenditions } from '../media/mediaRecords';
 import { getCaseId, moderationCases, openCase } from '../moderation/cases';
 import { getOwnChild } from '../parents/children';
+import { sendParentEmail } from '../parents/sendParentEmail';
 import { posts } from '../posts/collections';
 import { removePost } from '../posts/removePost';
 
@@ -24,14 +25,8 @@ import { eraseFormPhoto } from './selfieFormDecisions';
 const EMAIL_LIMIT = { name: 'selfieFormEmail', maxCount: 5, windowMs: millisecondsInDay };
 const UPLOAD_LIMIT = { name: 'selfieFormUpload', maxCount: 10, windowMs: millisecondsInDay };
 
-export async function emailSelfieForm(
-  { account, now }: CommandContext,
-  { childId }: CommandRequest<'emailSelfieForm'>,
-): Promise<void> {
-  const { username } = await getOwnChild(account, childId);
-  await consumeRateLimit(EMAIL_LIMIT, childId, now);
-  const url = await createConsentLink({ id: childId, parentId: account.id }, now, 'selfieForm');
-  const deliveryState = await sendEmail((await parents.get(account.id)).email, {
+function buildFormEmail(username: string, url: string): Email {
+  return {
     subject: `The selfie form for ${username}`,
     paragraphs: [
       `A photo of a child is personal information, even in a disguise, so ${username} can share selfies only with your signature.`,
@@ -39,8 +34,18 @@ export async function emailSelfieForm(
     ],
     button: { label: 'Open the form to print', url },
     footnote: `The link works for ${LINK_LIFETIME_DAYS.selfieForm} days. We erase your photo of the form as soon as a moderator has checked it.`,
+  };
+}
+
+export async function emailSelfieForm(
+  { account, now }: CommandContext,
+  { childId }: CommandRequest<'emailSelfieForm'>,
+): Promise<void> {
+  const { username } = await getOwnChild(account, childId);
+  await sendWithinLimit(EMAIL_LIMIT, childId, now, async () => {
+    const url = await createConsentLink({ id: childId, parentId: account.id }, now, 'selfieForm');
+    await sendParentEmail(account.id, buildFormEmail(username, url));
   });
-  if (deliveryState !== 'sent') throw new CommandError('emailUnavailable');
 }
 
 /** Opens a case for the photo. It changes nothing while an earlier form is pending or approved. */

@@ -6,7 +6,7 @@ import { CONSENT_LINK_LIFETIME_DAYS, NOTICE_SECTIONS } from '@/domain/legal/cons
 
 import { accounts, parents } from '../accounts/collections';
 import { forEachDocument } from '../core/forEachDocument';
-import { sendEmail, verifyEmailConnection } from '../email/sendEmail';
+import { type DeliveryState, sendEmail, verifyEmailConnection } from '../email/sendEmail';
 
 import { createConsentLink, toPendingChild } from './consentLinks';
 
@@ -20,10 +20,10 @@ export const CONSENT_RECIPIENT_LIMIT = {
 /** The default timeout of a callable function, after which a sign-up is no longer running. */
 const SIGN_UP_TIMEOUT_MS = millisecondsInMinute;
 
-/** E-mails the notice and a new link, records the delivery state, and returns whether it was sent. */
-export async function sendConsentRequest(childId: string, now: number): Promise<boolean> {
-  const child = toPendingChild(await accounts.get(childId));
-  if (!child) return false;
+/** E-mails the notice and a new link, and records the delivery state. Returns null when no answer is awaited. */
+export async function sendConsentRequest(childId: string, now: number): Promise<DeliveryState | null> {
+  const child = toPendingChild(await accounts.find(childId));
+  if (!child) return null;
 
   const [parent, url] = await Promise.all([parents.get(child.parentId), createConsentLink(child, now)]);
   const request = child.parentInvitation
@@ -39,7 +39,7 @@ export async function sendConsentRequest(childId: string, now: number): Promise<
     footnote: `The link works for ${CONSENT_LINK_LIFETIME_DAYS} days, and opening it changes nothing. If this is not your child, ignore this e-mail.`,
   });
   await accounts.doc(childId).update({ consentEmailState });
-  return consentEmailState === 'sent';
+  return consentEmailState;
 }
 
 /** Sends the requests that an SMTP failure delayed, or that an interrupted sign-up left unsent. */

@@ -2,6 +2,8 @@ import { logger } from 'firebase-functions';
 import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
 
+import { CommandError } from '@/domain/errors';
+
 import { getConfig } from '../core/config';
 
 import { type Email, renderEmail } from './renderEmail';
@@ -31,6 +33,11 @@ export function verifyEmailConnection(): Promise<boolean> {
   return createSmtpTransport()
     .verify()
     .catch(() => false);
+}
+
+/** Refuses a command during an SMTP outage, before it changes anything. */
+export async function assertEmailAvailable(): Promise<void> {
+  if (!(await verifyEmailConnection())) throw new CommandError('emailUnavailable');
 }
 
 export async function sendEmail(to: string, email: Email): Promise<DeliveryState> {

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { isValid } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
 
 import type { QuietHours, QuietWindow } from '@/domain/accounts/quietHours';
 import { CommandError } from '@/domain/errors';

@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { format } from 'date-fns/format';
 import type { Query } from 'firebase-admin/firestore';
 
 import type { CommandRequest, CommandResponse } from '@/domain/commands';
@@ -32,11 +32,13 @@ async function listTimes(
 
 /** A friendship is dated by its request. */
 async function countNewFriends(childId: string, startTime: number): Promise<number> {
+  const recentFriendships = friendships.ref.where('createdAt', '>=', new Date(startTime));
   const lists = await Promise.all(
-    ['fromUserId', 'toUserId'].map((field) => friendships.list(friendships.ref.where(field, '==', childId))),
+    ['fromUserId', 'toUserId'].map((field) =>
+      friendships.list(recentFriendships.where(field, '==', childId)),
+    ),
   );
-  return lists.flat().filter(({ status, createdAt }) => status === 'accepted' && createdAt >= startTime)
-    .length;
+  return lists.flat().filter(({ status }) => status === 'accepted').length;
 }
 
 export async function getChildWeek(

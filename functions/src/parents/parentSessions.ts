@@ -1,4 +1,5 @@
-import { addMinutes, fromUnixTime } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { z } from 'zod';
 

@@ -30,4 +30,11 @@ export const inactivityWarnings = defineCollection(
 );
 
 /** Keyed by the name of a job that runs less often than the scheduler. */
-export const jobRuns = defineCollection('jobRuns', z.object({ startedAt: timestampSchema }));
+export const jobRuns = defineCollection(
+  'jobRuns',
+  z.object({
+    startedAt: timestampSchema,
+    /** The last account of the page before the next one, or null once the scan has finished. */
+    cursor: z.object({ id: z.string(), createdAt: timestampSchema }).nullable().default(null),
+  }),
+);

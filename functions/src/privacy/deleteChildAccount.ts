@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -28,6 +28,7 @@ const NO_SCHEDULED_WORK = {
   parentInvitation: null,
   quietWindow: null,
   selfieForm: null,
+  signInCodeDelayedAt: null,
 };
 
 /** Returns whether the parent's account is deleted, as it is with the last consented child. Reads and then writes. */

@@ -1,11 +1,12 @@
-import { subDays, subMonths } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
+import { FieldPath } from 'firebase-admin/firestore';
 
 import type { Account } from '@/domain/accounts/schema';
 
 import { findLastSessionTime } from '../accounts/authUsers';
 import { accounts, parents } from '../accounts/collections';
-import { forEachDocument } from '../core/forEachDocument';
 import { sendEmail } from '../email/sendEmail';
 
 import { inactivityWarnings, jobRuns } from './collections';
@@ -14,6 +15,8 @@ import { startAccountDeletion } from './deleteChildAccount';
 const JOB_NAME = 'deleteInactiveAccounts';
 const INACTIVITY_MONTHS = 12;
 const WARNING_DAYS = 30;
+const PAGE_SIZE = 1000;
+const CONCURRENT_CHECK_COUNT = 50;
 
 /** Returns the latest last-use time for which a warning is due at `now`. */
 function getWarningCutoff(now: number): Date {
@@ -52,14 +55,29 @@ export async function applyInactivityPolicy(childId: string, now: number): Promi
   }
 }
 
-/** Scans the old accounts once a day. Every other run costs one read. */
+/** Starts a scan of the old accounts once a day, and checks one page of it a run. Other runs cost one read. */
 export async function deleteInactiveAccounts(now: number): Promise<void> {
-  const lastRun = await jobRuns.find(JOB_NAME);
-  if (lastRun && now - lastRun.startedAt < millisecondsInDay) return;
-  await jobRuns.doc(JOB_NAME).set({ startedAt: new Date(now) });
+  const scan = await jobRuns.find(JOB_NAME);
+  const cursor = scan?.cursor;
+  if (scan && !cursor && now - scan.startedAt < millisecondsInDay) return;
 
   const oldAccounts = accounts.ref
     .where('role', '==', 'child')
-    .where('createdAt', '<=', getWarningCutoff(now));
-  await forEachDocument(oldAccounts, ({ id }) => applyInactivityPolicy(id, now));
+    .where('createdAt', '<=', getWarningCutoff(now))
+    .orderBy('createdAt')
+    .orderBy(FieldPath.documentId());
+  const page = await accounts.list(
+    (cursor ? oldAccounts.startAfter(new Date(cursor.createdAt), cursor.id) : oldAccounts).limit(PAGE_SIZE),
+  );
+  // Written first, so that the next run cannot warn the same parents. The next scan covers an interrupted page.
+  const lastOfFullPage = page[PAGE_SIZE - 1];
+  await jobRuns.doc(JOB_NAME).set({
+    startedAt: new Date(cursor ? scan.startedAt : now),
+    cursor: lastOfFullPage ? { id: lastOfFullPage.id, createdAt: new Date(lastOfFullPage.createdAt) } : null,
+  });
+
+  for (let start = 0; start < page.length; start += CONCURRENT_CHECK_COUNT) {
+    const chunk = page.slice(start, start + CONCURRENT_CHECK_COUNT);
+    await Promise.all(chunk.map(({ id }) => applyInactivityPolicy(id, now)));
+  }
 }

@@ -1,41 +1,37 @@
 import { randomBytes } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
 
 import type { Account } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
-import { CommandError } from '@/domain/errors';
 import { EXPORT_LINK_LIFETIME_HOURS } from '@/domain/privacy/commands';
 
 import { accounts } from '../accounts/collections';
+import { storeSignInCode } from '../accounts/signInCodes';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
 import { hashSecret } from '../core/hashSecret';
 import type { HttpRequest, HttpResponse } from '../core/http';
 import { renderParentPage } from '../core/renderParentPage';
-import { verifyEmailConnection } from '../email/sendEmail';
+import { sendParentEmail } from '../parents/sendParentEmail';
 
 import { exportLinks } from './collections';
-import { confirmChildRequest, sendParentEmail } from './confirmationCode';
+import { confirmChildRequest } from './confirmationCode';
 import { streamArchive } from './streamArchive';
 
 const PAGE_HEADERS = { 'Cache-Control': 'no-store', 'Referrer-Policy': 'no-referrer' };
 
-export async function exportChildData(
-  context: CommandContext,
-  request: CommandRequest<'exportChildData'>,
+async function emailExportLink(
+  parentId: string,
+  { id: childId, username }: Account,
+  now: number,
 ): Promise<void> {
-  // Checked first, so that an outage does not use up the code.
-  if (!(await verifyEmailConnection())) throw new CommandError('emailUnavailable');
-  const { id: childId, username } = await confirmChildRequest(context, request);
-  const parentId = context.account.id;
-
   const token = randomBytes(32).toString('base64url');
   await exportLinks
     .doc(hashSecret('exportLink', token))
-    .create({ childId, parentId, expiresAt: addHours(context.now, EXPORT_LINK_LIFETIME_HOURS) });
+    .create({ childId, parentId, expiresAt: addHours(now, EXPORT_LINK_LIFETIME_HOURS) });
   await sendParentEmail(parentId, {
     subject: `${username}’s Doodlecove data is ready`,
     paragraphs: [
@@ -44,6 +40,21 @@ export async function exportChildData(
     button: { label: 'Get the download', url: `${getConfig().FUNCTIONS_URL}/downloadExport?token=${token}` },
     footnote: `The link works for ${EXPORT_LINK_LIFETIME_HOURS} hours. Anyone who has it can download the file, so please do not forward this e-mail.`,
   });
+}
+
+export async function exportChildData(
+  context: CommandContext,
+  request: CommandRequest<'exportChildData'>,
+): Promise<void> {
+  const { account, now } = context;
+  const child = await confirmChildRequest(context, request);
+  try {
+    await emailExportLink(account.id, child, now);
+  } catch (error) {
+    // The parent received no link, so the same code confirms their next attempt.
+    await storeSignInCode(account.id, request.code, now);
+    throw error;
+  }
 }
 
 /** Returns null when the link is unknown or expired, or when its child is deleted. */

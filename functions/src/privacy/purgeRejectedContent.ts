@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Query } from 'firebase-admin/firestore';
 
 import { comments } from '../comments/collections';
