@@ -11,6 +11,6 @@ export function recordChildAnswer(now: number): Promise<void> {
 
 /** True for 24 hours after an under-13 answer, so that going back to give another age skips no consent. */
 export async function hasRecentChildAnswer(now: number): Promise<boolean> {
-  const answerTime = await lastChildAnswerTime.read(DEVICE_SCOPE);
+  const answerTime = await lastChildAnswerTime.read(DEVICE_SCOPE).catch(() => null);
   return answerTime !== null && now - answerTime < millisecondsInDay;
 }

@@ -15,16 +15,12 @@ const accountsApi = api.injectEndpoints({
       ),
     }),
     signInWithToken: build.mutation({
-      queryFn: createQueryFn((token: string, { memberAuthenticator }) => memberAuthenticator.signIn(token)),
+      queryFn: createQueryFn(({ token, isParent }: { token: string; isParent: boolean }, services) =>
+        (isParent ? services.parentAuthenticator : services.memberAuthenticator).signIn(token),
+      ),
     }),
     requestSignInCode: build.mutation({ queryFn: createCommandQueryFn('requestSignInCode') }),
-    signInWithCode: build.mutation({
-      queryFn: createQueryFn(async (request: CommandInput<'verifySignInCode'>, services) => {
-        const { token } = await services.sendCommand('verifySignInCode', request);
-        const isParent = request.login.kind === 'parent';
-        await (isParent ? services.parentAuthenticator : services.memberAuthenticator).signIn(token);
-      }),
-    }),
+    verifySignInCode: build.mutation({ queryFn: createCommandQueryFn('verifySignInCode') }),
     resendConsentRequest: build.mutation({ queryFn: createCommandQueryFn('resendConsentRequest') }),
   }),
 });
@@ -33,6 +29,6 @@ export const {
   useSignUpMutation,
   useSignInWithTokenMutation,
   useRequestSignInCodeMutation,
-  useSignInWithCodeMutation,
+  useVerifySignInCodeMutation,
   useResendConsentRequestMutation,
 } = accountsApi;

@@ -19,6 +19,7 @@ import { api } from './api';
 import {
   accountReceived,
   connectivityChanged,
+  endReasonClarified,
   parentSessionChanged,
   sessionEnded,
   type SessionEndReason,
@@ -34,7 +35,8 @@ function clearAccount(reason: SessionEndReason | null): AppThunk<Promise<unknown
     const { account } = getState().session;
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
-    return Promise.all([
+    // A storage failure must not stop the sign-out or the other removals.
+    return Promise.allSettled([
       getAccountCache(services).remove(DEVICE_SCOPE),
       account && clearCachedFeeds(account.id),
       Image.clearMemoryCache(),
@@ -53,21 +55,23 @@ async function eraseDeviceCopy({ fileStore }: Services, userId: string): Promise
   await removeStoredValues(userId);
 }
 
+function getDeletionReason(lastAccount: Account | null): SessionEndReason {
+  return lastAccount?.status === 'pending_consent' ? 'consentRefused' : 'accountDeleted';
+}
+
 /** A device that was offline during a deletion cannot refresh its token, so it never reads the account. */
-function eraseDeviceCopyIfDeleted(userId: string): AppThunk {
-  return (_dispatch, _getState, services) => {
-    services
-      .sendCommand('isAccountDeleted', { userId })
-      .then((isDeleted) => (isDeleted ? eraseDeviceCopy(services, userId) : undefined))
-      .catch(() => {});
+function eraseDeviceCopyIfDeleted(account: Account): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    if (!(await services.sendCommand('isAccountDeleted', { userId: account.id }))) return;
+    dispatch(endReasonClarified(getDeletionReason(account)));
+    await eraseDeviceCopy(services, account.id);
   };
 }
 
 function applyAccount(userId: string, account: Account | null): AppThunk {
   return (dispatch, getState, services) => {
     if (!account || account.status === 'deleted') {
-      const wasPending = getState().session.account?.status === 'pending_consent';
-      void dispatch(signOut(wasPending ? 'consentRefused' : 'sessionEnded'));
+      void dispatch(signOut(getDeletionReason(getState().session.account)));
       // The files are private to the app, and no account can list them if this fails.
       eraseDeviceCopy(services, userId).catch(() => {});
     } else if (account.status === 'banned') {
@@ -91,7 +95,8 @@ function watchMemberSession(): AppThunk<() => void> {
       const { account, isRestoring } = getState().session;
       if (account && account.id !== userId) {
         void dispatch(clearAccount(userId === null ? 'sessionEnded' : null));
-        dispatch(eraseDeviceCopyIfDeleted(account.id));
+        // Without an answer from the server, the drafts are kept.
+        dispatch(eraseDeviceCopyIfDeleted(account)).catch(() => {});
       } else if (isRestoring && userId === null) dispatch(sessionEnded(null));
       if (userId === null) return;
 
@@ -113,7 +118,9 @@ function watchMemberSession(): AppThunk<() => void> {
 /** Shows the cached account at once, since restoring the sign-in can take 20 s offline. */
 export function startSession(): AppThunk<Promise<() => void>> {
   return async (dispatch, getState, services) => {
-    const cachedAccount = await getAccountCache(services).read(DEVICE_SCOPE);
+    const cachedAccount = await getAccountCache(services)
+      .read(DEVICE_SCOPE)
+      .catch(() => null);
     if (cachedAccount) dispatch(accountReceived(cachedAccount));
 
     const stopFunctions = [

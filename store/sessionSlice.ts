@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@/domain/accounts/schema';
 
 /** Why the app signed the user out. */
-export type SessionEndReason = 'banned' | 'sessionEnded' | 'consentRefused';
+export type SessionEndReason = 'banned' | 'sessionEnded' | 'consentRefused' | 'accountDeleted';
 
 export interface SessionState {
   isRestoring: boolean;
@@ -31,6 +31,10 @@ export const sessionSlice = createSlice({
     sessionEnded(state, { payload }: PayloadAction<SessionEndReason | null>) {
       Object.assign(state, { isRestoring: false, account: null, endReason: payload });
     },
+    /** Replaces the reason on show with a more exact one. */
+    endReasonClarified(state, { payload }: PayloadAction<SessionEndReason>) {
+      if (state.endReason !== null) state.endReason = payload;
+    },
     endReasonDismissed(state) {
       state.endReason = null;
     },
@@ -46,6 +50,7 @@ export const sessionSlice = createSlice({
 export const {
   accountReceived,
   sessionEnded,
+  endReasonClarified,
   endReasonDismissed,
   parentSessionChanged,
   connectivityChanged,

@@ -7,26 +7,32 @@ import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { type Login, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/accounts/commands';
-import { useRequestSignInCodeMutation, useSignInWithCodeMutation } from '@/store/accountsApi';
+import { useRequestSignInCodeMutation } from '@/store/accountsApi';
 
 import { FormPage } from './FormPage';
 import { SubmitButton } from './SubmitButton';
+import { useCodeSignIn } from './useCodeSignIn';
 
 function getSubtitle(login: Login, isEmailed: boolean): string {
   if (!isEmailed) return 'Use the code from your grown-up, or your recovery code.';
   const delivery =
     login.kind === 'child'
-      ? 'If we know that name, your grown-up has an e-mail with a code.'
-      : 'If that address has an account, we e-mailed it a code.';
+      ? 'If we know that name, a code is on its way to your grown-up.'
+      : 'If that address has an account, a code is on its way.';
   return `${delivery} It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`;
 }
 
 export function CodeStep({ login, isEmailed }: { login: Login; isEmailed: boolean }): ReactNode {
-  const [signIn, { isLoading, isSuccess, error }] = useSignInWithCodeMutation();
+  const { signIn, isLoading, error } = useCodeSignIn(login);
   const [requestCode, codeRequest] = useRequestSignInCodeMutation();
   const [code, setCode] = useState('');
+  const [isCodeMissing, setIsCodeMissing] = useState(false);
 
-  const submitCode = (): void => void signIn({ login, code });
+  const submitCode = (): void => {
+    const isMissing = code.trim() === '';
+    setIsCodeMissing(isMissing);
+    if (!isMissing) void signIn(code);
+  };
   const resendCode = (): void =>
     void requestCode({ login })
       .unwrap()
@@ -38,7 +44,7 @@ export function CodeStep({ login, isEmailed }: { login: Login; isEmailed: boolea
       illustration={<PictureCircle pictureId="key" tint="yellow" size={96} />}
       title="Type the code"
       subtitle={getSubtitle(login, isEmailed)}
-      footer={<SubmitButton label="Sign in" isLoading={isLoading || isSuccess} onPress={submitCode} />}
+      footer={<SubmitButton label="Sign in" isLoading={isLoading} onPress={submitCode} />}
     >
       <TextField
         label="Code"
@@ -49,6 +55,7 @@ export function CodeStep({ login, isEmailed }: { login: Login; isEmailed: boolea
         autoComplete="one-time-code"
         autoCorrect={false}
         value={code}
+        error={isCodeMissing ? 'Type the code first.' : null}
         onChangeText={setCode}
         onSubmitEditing={submitCode}
       />

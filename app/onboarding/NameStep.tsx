@@ -19,7 +19,7 @@ export function NameStep({ form }: { form: SignUpForm }): ReactNode {
   const { suggestions, username, avatarId } = form.values;
   return (
     <FormPage
-      header={<StackHeader title="Step 2 of 3" background="primary" />}
+      header={<StackHeader title="Step 2 of 3" background="primary" onBack={form.goToPreviousStep} />}
       illustration={<Avatar avatarId={avatarId} size={104} />}
       title="Pick your new name"
       subtitle="Your real name stays private."

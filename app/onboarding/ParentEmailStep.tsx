@@ -13,7 +13,7 @@ import type { SignUpForm } from './useSignUpForm';
 export function ParentEmailStep({ form }: { form: SignUpForm }): ReactNode {
   return (
     <FormPage
-      header={<StackHeader title="Step 3 of 3" background="primary" />}
+      header={<StackHeader title="Step 3 of 3" background="primary" onBack={form.goToPreviousStep} />}
       illustration={<PictureCircle pictureId="mailbox" tint="blue" size={96} />}
       title="Ask your grown-up"
       subtitle="We’ll e-mail your parent or guardian to ask if you can join."

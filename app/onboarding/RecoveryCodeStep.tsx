@@ -28,7 +28,7 @@ export function RecoveryCodeStep({ username, code, token }: RecoveryCodeStepProp
         <SubmitButton
           label="I wrote it down"
           isLoading={isLoading || isSuccess}
-          onPress={() => void signIn(token)}
+          onPress={() => void signIn({ token, isParent: false })}
         />
       }
     >

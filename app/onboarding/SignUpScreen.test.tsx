@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { CommandError } from '@/domain/errors';
 import { recordChildAnswer } from '@/services/ageGate';
 import { renderScreen } from '@/tests/support/renderScreen';
+import { buildAccount } from '@/tests/support/samples';
 
+import { ConsentWaitScreen } from './ConsentWaitScreen';
 import { SignUpScreen } from './SignUpScreen';
 
 const NOW = Date.UTC(2027, 5, 15);
@@ -98,4 +101,53 @@ test('a retry after a lost connection repeats the same request', async () => {
   await pressButton('Ask my grown-up');
 
   expect(signUp.mock.calls[1]).toEqual(signUp.mock.calls[0]);
+});
+
+test('a retry with a changed address is a new request', async () => {
+  const signUp = jest.fn().mockRejectedValue(new CommandError('unreachable'));
+  await renderSignUp(signUp);
+  await submitParentEmail('mom@home.example');
+  await screen.findByText('Can’t connect');
+
+  await userEvent.paste(screen.getByLabelText('Your grown-up’s e-mail'), 'dad@home.example');
+  await pressButton('Ask my grown-up');
+
+  expect(signUp.mock.calls[1][0].requestId).not.toBe(signUp.mock.calls[0][0].requestId);
+});
+
+test('an under-13 answer still counts when the device’s storage is full', async () => {
+  await renderSignUp();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+  await enterBirthYear('2017');
+  await pressButton('Back');
+
+  await enterBirthYear('2014');
+  await pressButton('That’s me!');
+
+  expect(screen.getByLabelText('Your grown-up’s e-mail')).toBeOnTheScreen();
+});
+
+describe('Consent Wait', () => {
+  function renderConsentWait(consentEmailState, commands = {}) {
+    const account = buildAccount({ status: 'pending_consent', consent: null, consentEmailState });
+    return renderScreen(ConsentWaitScreen, { account, commands });
+  }
+
+  test.each([
+    ['sent', /^We e-mailed your grown-up/],
+    ['delayed', /hasn’t gone out yet/],
+    ['bounced', /address didn’t work/],
+  ])('describes an e-mail that is %s', async (consentEmailState, expectedText) => {
+    await renderConsentWait(consentEmailState);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('says when a resend did not go out', async () => {
+    await renderConsentWait('delayed', { resendConsentRequest: () => ({ isSent: false }) });
+
+    await pressButton('Send it again');
+
+    expect(await screen.findByText('That e-mail didn’t go out')).toBeOnTheScreen();
+  });
 });

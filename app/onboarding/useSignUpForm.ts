@@ -11,7 +11,7 @@ import { useSignUpMutation } from '@/store/accountsApi';
 
 const SUGGESTION_COUNT = 3;
 
-export type SignUpStep = 'birthday' | 'tooOld' | 'name' | 'parentEmail';
+type SignUpStep = 'birthday' | 'tooOld' | 'name' | 'parentEmail';
 
 interface SignUpValues {
   /** 1 to 12. */
@@ -45,7 +45,7 @@ export function useSignUpForm(): SignUpForm {
   const [signUp, { data, isLoading }] = useSignUpMutation();
   const [step, setStep] = useState<SignUpStep>('birthday');
   const [error, setError] = useState<unknown>(null);
-  const [needsParent, setNeedsParent] = useState(true);
+  const [needsParent, setNeedsParent] = useState(false);
   const [{ requestId, ...values }, setState] = useState<SignUpValues & { requestId: string }>(() => ({
     requestId: createUuid(),
     birthMonth: null,
@@ -57,7 +57,8 @@ export function useSignUpForm(): SignUpForm {
   const birthYearMonth = `${toAlphanumericKey(values.birthYear)}-${String(values.birthMonth).padStart(2, '0')}`;
 
   function setValues(changes: Partial<SignUpValues>): void {
-    setState((state) => ({ ...state, ...changes }));
+    // A repeated `requestId` returns the account of the first request, so changed values need a new one.
+    setState((state) => ({ ...state, ...changes, requestId: createUuid() }));
     setError(null);
   }
 
@@ -72,9 +73,10 @@ export function useSignUpForm(): SignUpForm {
     if (ageBand === 'invalid') return setError({ code: 'birthDateInvalid' });
     if (ageBand === 'tooOld') return goToStep('tooOld');
 
-    setNeedsParent(ageBand === 'child' || (await hasRecentChildAnswer(now)));
+    setNeedsParent(needsParent || ageBand === 'child' || (await hasRecentChildAnswer(now)));
     goToStep('name');
-    if (ageBand === 'child') await recordChildAnswer(now);
+    // When the device cannot store the answer, `needsParent` still holds it for this form.
+    if (ageBand === 'child') await recordChildAnswer(now).catch(() => {});
   }
 
   async function createAccount(): Promise<void> {
@@ -88,7 +90,7 @@ export function useSignUpForm(): SignUpForm {
       parentEmail: needsParent ? parentEmail : null,
     });
     if (getErrorCode(result.error) === 'usernameTaken') {
-      setState((state) => ({ ...state, ...suggestNames(), requestId: createUuid() }));
+      setValues(suggestNames());
       setStep('name');
     }
     setError(result.error);

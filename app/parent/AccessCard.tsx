@@ -13,10 +13,15 @@ import type { ChildSummary } from '@/domain/parents/commands';
 import { useCreateChildSignInCodeMutation, useSignOutChildEverywhereMutation } from '@/store/parentApi';
 
 export function AccessCard({ child: { id: childId, username } }: { child: ChildSummary }): ReactNode {
-  const [createCode, { data: signInCode, reset: hideCode }] = useCreateChildSignInCodeMutation();
+  const [createCode, { data: signInCode, isLoading: isCreatingCode, reset: hideCode }] =
+    useCreateChildSignInCodeMutation();
   const [signOutEverywhere, { isLoading }] = useSignOutChildEverywhereMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  // A second request would void the code that the first one shows.
+  const showCode = (): void => {
+    if (!isCreatingCode) void createCode({ childId }).unwrap().catch(showErrorToast);
+  };
   const confirmSignOut = async (): Promise<void> => {
     const { error } = await signOutEverywhere({ childId });
     setIsConfirming(false);
@@ -31,8 +36,8 @@ export function AccessCard({ child: { id: childId, username } }: { child: ChildS
           icon="key"
           tint="yellow"
           title="Sign-in code"
-          subtitle="For your child’s other devices"
-          onPress={() => void createCode({ childId }).unwrap().catch(showErrorToast)}
+          subtitle={isCreatingCode ? 'Making a code…' : 'For your child’s other devices'}
+          onPress={showCode}
         />
         <SettingsRow
           icon="phone-portrait"

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/errors';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,6 +53,7 @@ export function FamilyScreen(): ReactNode {
 
   return (
     <ScrollScreen background="surface" header={header}>
+      <OfflineBanner message="Changes need a connection." />
       {!children && (error ? <ErrorState error={error} onRetry={refetch} /> : <RowsSkeleton rowCount={4} />)}
       {children?.length === 0 && (
         <MessageState

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { showToast } from '@/components/ui/Toast';
@@ -10,24 +10,24 @@ import type { Services } from '@/services';
 
 const IDLE_TIMEOUT_MS = PARENT_IDLE_TIMEOUT_MINUTES * millisecondsInMinute;
 const CHECK_INTERVAL_MS = 5000;
-/** Reading sends no command, so touches also renew the server's timeout, at most this often. */
+/** Reading sends no command, so activity also renews the server's timeout, at most this often. */
 const RENEWAL_INTERVAL_MS = 30_000;
 
 /** Compares clock times, because timers stop while the app is in the background. */
 function startIdleTimeout({ parentAuthenticator, sendCommand }: Services): {
-  recordTouch: () => void;
+  recordActivity: () => void;
   stop: () => void;
 } {
-  let lastTouchTime = Date.now();
-  let lastRenewalTime = lastTouchTime;
-  const isIdle = (): boolean => Date.now() - lastTouchTime >= IDLE_TIMEOUT_MS;
+  let lastActivityTime = Date.now();
+  let lastRenewalTime = lastActivityTime;
+  const isIdle = (): boolean => Date.now() - lastActivityTime >= IDLE_TIMEOUT_MS;
 
   function endSession(): void {
     void parentAuthenticator.signOut();
     showToast({
       kind: 'info',
       title: 'The dashboard is locked',
-      message: `It signs out after ${PARENT_IDLE_TIMEOUT_MINUTES} minutes without a touch.`,
+      message: `It signs out after ${PARENT_IDLE_TIMEOUT_MINUTES} idle minutes.`,
     });
   }
 
@@ -35,11 +35,11 @@ function startIdleTimeout({ parentAuthenticator, sendCommand }: Services): {
     if (isIdle()) endSession();
   }
 
-  function recordTouch(): void {
+  function recordActivity(): void {
     if (isIdle()) return endSession();
-    lastTouchTime = Date.now();
-    if (lastTouchTime - lastRenewalTime < RENEWAL_INTERVAL_MS) return;
-    lastRenewalTime = lastTouchTime;
+    lastActivityTime = Date.now();
+    if (lastActivityTime - lastRenewalTime < RENEWAL_INTERVAL_MS) return;
+    lastRenewalTime = lastActivityTime;
     sendCommand('extendParentSession', null).catch((error: unknown) => {
       if (getErrorCode(error) === 'sessionEnded') endSession();
     });
@@ -48,7 +48,7 @@ function startIdleTimeout({ parentAuthenticator, sendCommand }: Services): {
   const interval = setInterval(endSessionIfIdle, CHECK_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', endSessionIfIdle);
   return {
-    recordTouch,
+    recordActivity,
     stop: () => {
       clearInterval(interval);
       subscription.remove();
@@ -56,7 +56,14 @@ function startIdleTimeout({ parentAuthenticator, sendCommand }: Services): {
   };
 }
 
-/** Signs the parent out when nothing inside it is touched for `PARENT_IDLE_TIMEOUT_MINUTES`. */
+const RecordActivityContext = createContext<() => void>(() => {});
+
+/** Returns the function that restarts the timeout. A text field calls it, since the keyboard sends no touch. */
+export function useRecordActivity(): () => void {
+  return useContext(RecordActivityContext);
+}
+
+/** Signs the parent out after `PARENT_IDLE_TIMEOUT_MINUTES` without a touch or typing inside it. */
 export function IdleTimeout({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const timeoutRef = useRef<ReturnType<typeof startIdleTimeout>>(null);
@@ -66,16 +73,19 @@ export function IdleTimeout({ children }: { children: ReactNode }): ReactNode {
     return timeoutRef.current.stop;
   }, [services]);
 
+  const recordActivity = useCallback(() => timeoutRef.current?.recordActivity(), []);
   const observeTouch = (): boolean => {
-    timeoutRef.current?.recordTouch();
+    recordActivity();
     // Declining to respond leaves the touch to its target.
     return false;
   };
 
   return (
-    <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
-      {children}
-    </View>
+    <RecordActivityContext value={recordActivity}>
+      <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
+        {children}
+      </View>
+    </RecordActivityContext>
   );
 }
 

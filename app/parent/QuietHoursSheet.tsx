@@ -16,6 +16,7 @@ import {
   type QuietHours,
 } from '@/domain/accounts/quietHours';
 import type { ChildSummary } from '@/domain/parents/commands';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSetQuietHoursMutation } from '@/store/parentApi';
 
 import { getDeviceTimeZone } from './getDeviceTimeZone';
@@ -32,13 +33,14 @@ interface TimeStepperProps {
 function TimeStepper({ label, minuteOfDay, onChange }: TimeStepperProps): ReactNode {
   const stepTime = (direction: 1 | -1): void =>
     onChange((minuteOfDay + direction * QUIET_HOURS_STEP_MINUTES + MINUTES_IN_DAY) % MINUTES_IN_DAY);
+  useAnnouncement(`${label} ${formatMinuteOfDay(minuteOfDay)}`);
   return (
     <View style={styles.stepper}>
       <AppText variant="bodyStrong" style={styles.label}>
         {label}
       </AppText>
       <IconButton label={`${label} earlier`} icon="remove" onPress={() => stepTime(-1)} />
-      <AppText variant="heading" isCentered aria-live="polite" style={styles.time}>
+      <AppText variant="heading" isCentered style={styles.time}>
         {formatMinuteOfDay(minuteOfDay)}
       </AppText>
       <IconButton label={`${label} later`} icon="add" onPress={() => stepTime(1)} />

@@ -10,6 +10,7 @@ import { buildAccount } from '@/tests/support/samples';
 import { ChildActivityScreen } from './activity/ChildActivityScreen';
 import { FamilyScreen } from './FamilyScreen';
 import { IdleTimeout } from './IdleTimeout';
+import { ConfirmationForm } from './privacy/ConfirmationForm';
 import { SelfieConsentScreen } from './SelfieConsentScreen';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'America/Chicago' }] }));
@@ -105,14 +106,67 @@ test('a photo of the signed form is sent after a preview', async () => {
   expect(submitSelfieForm).toHaveBeenCalledWith({ childId: 'koala', photoBase64: 'Zm9ybQ==' });
 });
 
+describe('a confirmed action', () => {
+  function renderDashboard(commands) {
+    return renderAsParent(FamilyScreen, { commands: { requestConfirmationCode: () => null, ...commands } });
+  }
+
+  async function confirmAction(rowTitle, confirmLabel) {
+    await pressButton(rowTitle);
+    await pressButton('E-mail me a code');
+    fireEvent.changeText(await screen.findByLabelText('Code from the e-mail'), '1234 5678');
+    await pressButton(confirmLabel);
+  }
+
+  test('sends the typed code', async () => {
+    const exportChildData = jest.fn();
+    await renderDashboard({ exportChildData });
+
+    await confirmAction('Export data', 'Send download link');
+
+    await screen.findByText('Check your e-mail');
+    expect(exportChildData).toHaveBeenCalledWith({ childId: 'koala', code: '12345678' });
+  });
+
+  test('keeps the typed code when the e-mail cannot be sent', async () => {
+    await renderDashboard({ exportChildData: () => Promise.reject(new CommandError('emailUnavailable')) });
+
+    await confirmAction('Export data', 'Send download link');
+
+    await screen.findByText('We can’t send e-mail right now');
+    expect(screen.getByDisplayValue('1234 5678')).toBeOnTheScreen();
+  });
+
+  test('reports a refused code beside its field', async () => {
+    await renderDashboard({ deleteChildAccount: () => Promise.reject(new CommandError('codeInvalid')) });
+
+    await confirmAction('Delete child account', 'Delete forever');
+
+    expect(await screen.findByText(/That code didn’t work/)).toBeOnTheScreen();
+  });
+
+  test('that deletes the last child explains and then ends the parent’s session', async () => {
+    const { services } = await renderDashboard({ deleteChildAccount: () => ({ isParentDeleted: true }) });
+
+    await confirmAction('Delete child account', 'Delete forever');
+    await screen.findByText(/your own account is deleted too/);
+    await pressButton('Done');
+
+    expect(services.parentAuthenticator.signOut).toHaveBeenCalled();
+  });
+});
+
 describe('the idle timeout', () => {
   async function renderIdleTimeout(extendParentSession = () => null) {
     const Screen = () => (
       <IdleTimeout>
         <Text>Dashboard</Text>
+        <ConfirmationForm confirmLabel="Confirm" />
       </IdleTimeout>
     );
-    const { services } = await renderAsParent(Screen, { commands: { extendParentSession } });
+    const { services } = await renderAsParent(Screen, {
+      commands: { extendParentSession, requestConfirmationCode: () => null },
+    });
     return services.parentAuthenticator.signOut;
   }
 
@@ -138,12 +192,33 @@ describe('the idle timeout', () => {
     expect(signOut).not.toHaveBeenCalled();
   });
 
+  test('restarts on typing', async () => {
+    const signOut = await renderIdleTimeout();
+    await pressButton('E-mail me a code');
+    const codeField = await screen.findByLabelText('Code from the e-mail');
+
+    await advanceMinutes(9);
+    fireEvent.changeText(codeField, '1234');
+    await advanceMinutes(9);
+
+    expect(signOut).not.toHaveBeenCalled();
+  });
+
   test('counts time in the background, where timers stop', async () => {
     AppState.addEventListener.mockClear();
     const signOut = await renderIdleTimeout();
 
     jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
     await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(signOut).toHaveBeenCalled();
+  });
+
+  test('is not restarted by a touch that comes after it has elapsed', async () => {
+    const signOut = await renderIdleTimeout();
+
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    await touchScreen();
 
     expect(signOut).toHaveBeenCalled();
   });

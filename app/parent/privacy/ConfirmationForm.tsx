@@ -11,6 +11,8 @@ import { getErrorCode } from '@/domain/errors';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { useRequestConfirmationCodeMutation } from '@/store/privacyApi';
 
+import { useRecordActivity } from '../IdleTimeout';
+
 interface ConfirmationFormProps {
   /** Explains the action, before the code is requested. */
   children: ReactNode;
@@ -33,7 +35,13 @@ export function ConfirmationForm({
   const [requestCode, codeRequest] = useRequestConfirmationCodeMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [code, setCode] = useState('');
+  const recordActivity = useRecordActivity();
   const isCodeInvalid = getErrorCode(error) === 'codeInvalid';
+
+  function changeCode(text: string): void {
+    recordActivity();
+    setCode(text);
+  }
 
   async function sendCode(): Promise<void> {
     setIsCodeSent(!(await requestCode(null)).error);
@@ -77,7 +85,7 @@ export function ConfirmationForm({
         autoFocus
         value={code}
         error={isCodeInvalid ? 'That code didn’t work. Check it, or send a new one.' : null}
-        onChangeText={setCode}
+        onChangeText={changeCode}
       />
       {!isCodeInvalid && <ErrorNote error={error} />}
       <Button
