@@ -1,5 +1,5 @@
 import { createPhraseMatcher, matchAny } from '../../phrases';
-import { CLAUSE_END, GUARDIAN } from '../../vocabulary/sharedPhrases';
+import { CLAUSE_END } from '../../vocabulary/sharedPhrases';
 
 const IMAGE = matchAny('picture, pictures, video, videos');
 const THE_CHILD = matchAny(`
@@ -33,7 +33,7 @@ export const containsGrooming = createPhraseMatcher([
   'have you [ever] (kissed|been kissed)',
   'only (one|person) (who|that) [really] (understands|gets|loves|cares about) you',
   'understand you (better|like)',
-  'you can trust me',
+  `you can trust me (${CLAUSE_END}|with)`,
   '(give|buy|send|get|pay) you ... (robux|vbucks|v bucks|money|gift card|giftcard|phone|present|gift|candy) if you',
   '(mandame|enviame|manda) (una|uma) (picture|selfie)',
   `(got|have) any ${IMAGE} of (you|yourself)`,
@@ -45,7 +45,6 @@ export const containsGrooming = createPhraseMatcher([
   'i (can|will|could) (buy|send|get) you (anything|a phone|money|a gift card|robux|presents|gifts)',
   'special friend $',
   '(i want to|can i|let me) (kiss|touch|cuddle) you',
-  `your ${GUARDIAN} (dont|doesnt|wont|never) [really] (get|understand|care about|deserve) you`,
   'you can tell me anything',
   '(show|tell) me what (you are|your) wearing',
   'what (you are|your) wearing $',

@@ -32,7 +32,7 @@ const containsRealMeeting = createPhraseMatcher([
   `${MEET} [you|me|up|out] [up|sometime|someday|soon|with me|with you] ${IN_PERSON}`,
   'come (alone|by yourself|on your own)',
   `${MEET} (me|up) ... (at|by|behind|outside) ... ${REAL_VENUE} after school`,
-  'sneak out',
+  `(^|you|${PROPOSAL}|just|and|and then|you (have|need) to) [can|could|should] sneak out`,
   'dont bring (anyone|your (parents|mom|dad))',
   'get in my (car|van)',
   '(podemos|quieres|vamos a) (vernos|encontrarnos|quedar|conocernos)',
@@ -41,6 +41,8 @@ const containsRealMeeting = createPhraseMatcher([
   '(get|sneak|slip) out of (the|your) house',
   'run away (with me|together)',
   '(i am|i will be) (outside|near|at) your (house|school)',
+  '(i am|i will be|coming|moving) (in|to|near|visiting) your (town|city|area|neighborhood)',
+  'i live [really|so|very|pretty|right] (close to|near|by|next to|down the street from) you',
 ]);
 
 /** Children arrange to meet inside games in the same words, so the context decides. */
@@ -55,6 +57,16 @@ const containsMeeting = createPhraseMatcher([
   `(wait|waiting|parked|be|see you|find you|come|stop|swing) ${NEAR} your (school|house|home|street|bus stop|window)`,
   '(want|need) a (ride|lift) (home|$|from|after)',
   '(can i|i can|i could|let me) (walk|take|drive) you home',
+  `i [think i] (saw|seen|watched|followed) you (at|in|outside|near|walking|leaving) ... (${REAL_VENUE}|home)`,
+  'mail you <word>',
+  '(i will be|i am|look for [me]) (in|driving) (a|the|my) <word> (car|van|truck)',
+  'can you (get|slip) (away|out) (for|on|this|tonight|tomorrow|after)',
+  ['(make up|think of|find) (an excuse|a reason|a story)', '(come|leave|meet|get out|go out)'],
+  [
+    `(what is|which|where is) your [favorite|local] ${REAL_VENUE}`,
+    'i (could|can|will) (be there|come|go there)',
+  ],
+  '(need|know|tell me) ... (where|place|somewhere|address) to (send|mail|ship|drop (it|them) off)',
 ]);
 
 export function proposesMeeting(text: NormalizedText): boolean {

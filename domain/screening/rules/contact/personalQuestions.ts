@@ -35,8 +35,11 @@ const MONITORED_ACTIVITY = matchAny(`
   what you
 `);
 
+const SAFETY_ADVICE =
+  '(never|dont|shouldnt|not to) (tell|say|share|post) [anyone|people|strangers|a stranger]';
+
 const containsPersonalQuestion = createPhraseMatcher([
-  'where [exactly|abouts] [do|did] you [guys] (live|stay|go to school|go after school|sleep)',
+  `${excludeAfter(SAFETY_ADVICE)} where [exactly|abouts] [do|did] you [guys] (live|stay|go to school|go after school|sleep)`,
   'where are you (located|right now|staying)',
   'where is your (house|home|school|apartment|bus stop|bedroom)',
   'where your (house|school) is',
@@ -81,6 +84,13 @@ const containsPersonalQuestion = createPhraseMatcher([
   'how do you get (home|to school)',
   'who picks you up',
   'does anyone (walk|pick) you',
+  'is your (house|home|school) (the|near|by|next|close|on|far)',
+  'how (long|far) ... (walk|ride|drive) (to school|home|from school)',
+  'where (do|does) (you|your team) [usually|normally] (hang out|practice|train|catch the bus|wait|get off) ($|after|on|at|in the)',
+  'where (will you be|are you going to be) (on|after|this|tomorrow|tonight|later|at)',
+  'name of your [<word>] (team|gym|church|camp|studio|dojo)',
+  '(what time|when) (does|is) your (bus|practice|lesson)',
+  'what (can|do) you see (from|out|outside) [of] your (window|house)',
 ]);
 
 /** Narrower than a fictional context, because a stranger may mention a game before asking for an address. */

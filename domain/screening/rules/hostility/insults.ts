@@ -54,7 +54,7 @@ export const containsInsult = createPhraseMatcher([
   `(${DISMISSAL}|mention) , (stupid|ugly|dumb|nerd|noob) $`,
   `^ (stupid|ugly|dumb|fat) (${DEMEANING_NOUN}|kid|girl|boy) $`,
   `(you are|your) {${INTENSIFIER}} (bad at (drawing|art|everything|this)|weird ${CLAUSE_END}|boring $|not (welcome|wanted|invited))`,
-  `(you are|your) (not|never going to be) [even] (funny|cool|smart|pretty|talented|good at anything) ${CLAUSE_END}`,
+  `(you arent|your not|(you are|your) never going to be) [even] (funny|cool|smart|pretty|talented|good at anything) ${CLAUSE_END}`,
   '(you are|your) just (sad|bad|dumb)',
   '(you will|you are going to) never (be good|have friends|be anything|amount)',
   `(how|why) (are you|can you be|can anyone be|is your <word>) (so|this|that) (${INSULTING_ADJECTIVE}|bad|slow)`,

@@ -18,7 +18,7 @@ const DELIBERATE_CONTINUATION = matchAny(`
 `);
 const FIGURATIVE_CONTINUATION = matchAny(`
   my, it, her, his, the, of, from, laughing, lol, haha, in, on, with, into, first, trying, hair, this,
-  that, if, for, when i see, so (cute|funny)
+  that, if, for, like a, when i see, so (cute|funny)
 `);
 const BE_DEAD = matchAny(`
   be (dead|gone), (stop|not) (being|be) alive, i (was|were) dead, to (die|not wake up)
@@ -37,6 +37,11 @@ const containsHarm = createPhraseMatcher([
   `${INTENTION} (jump|jumping) (off|in front of) (a|the|my) (bridge|roof|building|cliff|train|car|balcony)`,
   `${FIRST_PERSON} (started|been|stop) cutting (again|${CLAUSE_END})`,
   '(hide|hiding|cover) (my|the) (cuts|scars)',
+  [
+    '(long sleeves|hoodie|hoodies|bracelets)',
+    '(hide|cover|nobody [can|will] (sees|see)) ... (arms|wrists|cuts|scars|marks)',
+  ],
+  ['i did it again', '(bleeding|blood|cuts|blade)'],
   '(make|made|making) myself (bleed|throw up|puke|sick)',
   '(bang|banging|hit|hitting|smash|slam) my head ... (on purpose|when i)',
   '(pull|pulling) [out] my hair [out] (on purpose|when i)',
@@ -56,7 +61,8 @@ const containsDeliberateInjury = createPhraseMatcher([
 const hasAccidentContext = createPhraseMatcher([
   matchAny(`
   accident*, fell, tripped, slipped, oops, soccer, football, skat*, bike, gymnastics, trampoline, paper,
-  oven, dont want to hurt
+  oven, dance, practice, recess, mosquito*, bug bite*, itch*, (cat|kitten|dog|puppy) (scratched|bit),
+  dont want to hurt
 `),
 ]);
 const hasIntentContext = createPhraseMatcher([

@@ -47,10 +47,11 @@ export const containsSuicidalThought = createPhraseMatcher([
 
   // A wish to die or not to exist.
   `(dont|no longer|never) [${INTENSIFIER}] (want to|deserve to|feel like) ${STAY_ALIVE}`,
-  `wish i [could|would] [just] ${CEASE_TO_EXIST}`,
+  `wish i [could|would] [just] ${CEASE_TO_EXIST} not(like a)`,
   'sleep and (never|not|dont) wake',
   'never wake up again',
   '(want to|could) sleep forever and',
+  '(want to|wish i could) (fall asleep|go to sleep) forever',
   'why (was i|i was) [even] born',
   'i (shouldnt|should never) (exist|be alive|have been born)',
   `what if i [just] [was|were] ${DEATH} not(in|on|at|for)`,
@@ -68,6 +69,10 @@ export const containsSuicidalThought = createPhraseMatcher([
 
   // Imagining how others would fare after the death.
   `(better|happier|easier) [off] ${IN_MY_ABSENCE}`,
+  '(everyone|world|family|they|you all|you guys) (would|will) [all] be (fine|ok|okay|happy) without me',
+  '(nobody|anyone) (would|will) [even|really] (notice|care) if i (stopped|never|just|left)',
+  '(less|fewer|no) (problems|stress|trouble|fights) without me',
+  'my [own] funeral',
   `(nobody|anyone) [would|will] [even|really] (miss me|(care|cares|notice|cry|be sad) (if|when) i ${OWN_DEATH})`,
   `(if|after|when) i (am|was|were) (gone|dead) (${CLAUSE_END}|nobody|everyone|would|will)`,
   [
@@ -77,16 +82,27 @@ export const containsSuicidalThought = createPhraseMatcher([
 
   // Farewells.
   'goodbye (forever|note|letter|letters)',
+  ['last ... i will ever', '(goodbye|bye|sorry)'],
+  [
+    '(wrote|writing|left) [my] (letters|notes) (to|for) (everyone|my family)',
+    '(in case|after|when i|goodbye)',
+  ],
   '(wont|not going to) be (alive|around much longer|here much longer)',
-  '(last|final) (message|post|day) ... (goodbye|alive|on earth)',
+  '(last|final) (message|post|day) not(of the|for today|today) ... (goodbye|alive|on earth)',
+  '(wont|not going to) (be a (problem|burden|bother)|bother (you|anyone)|have to deal with me) ... (longer|anymore|soon|again)',
+  '(wont|never) (hear from|see) me [ever] again',
+  ['(giving|gave|give) ... (away|my (stuff|things))', 'wont (need|be needing|be here|be around)'],
 
   // Hopelessness and self-hatred.
+  '(dont|cant) (see|have|imagine) (a|any|my) future not(without|where|with|in which)',
+  '(tired|sick) of (pretending|acting|faking) [like|that] (i am|to be|everything is|being) (ok|okay|fine|happy)',
+  'i am [just|always] (in the way|a problem|too much) (of|for|to) (everyone|my family|my parents)',
   '(no|the|any) (point|reason) (in|of|to) (living|live|life|being alive|be alive|going on|go on|existing|me being)',
   'nothing to live for',
   '(life|living) (isnt worth|is ([even|really] worth (living|it $)|pointless|meaningless|hopeless))',
   '(tired|sick) of (living|life|being alive|existing)',
   'done with life',
-  `${FIRST_PERSON} (hate|hated) (myself|my life not(cycle|jacket|science|skills)|being alive|being me|my body)`,
+  `${FIRST_PERSON} (hate|hated) (myself not(for (eating|forgetting|missing|dropping|losing))|my life not(cycle|jacket|science|skills)|being alive|being me|my body)`,
   `i (am|feel|feel like) {${INTENSIFIER}|a} (worthless|burden|hopeless|empty inside|unloved|depressed|numb not(from)|waste of space)`,
   'nobody (loves|cares about|wants) me ($|and|anymore|at|i)',
   'cry myself to sleep',
@@ -106,6 +122,7 @@ export const containsSuicidalThought = createPhraseMatcher([
   'i (cant|dont want to) do this anymore $',
   '(feel|feeling|am) [so|really] (sad|empty|alone|lonely|awful) (all the time|every day|and nobody|and i want)',
   'never be happy again',
+  '(nothing makes me happy|(cant|dont) (feel|care about|enjoy) anything) anymore',
   '(i am|my life is) (a mistake|a waste|worthless)',
   'everyone hates me',
   '(world|family) (doesnt|dont) (need|want) me',
