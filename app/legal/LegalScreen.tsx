@@ -91,7 +91,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactNode {
   return (
     <Screen background="surface" header={header}>
       {/* The key starts each page at its top. */}
-      <ScrollView key={page} contentContainerStyle={styles.content}>
+      <ScrollView key={page} tabIndex={0} contentContainerStyle={styles.content}>
         {page === 'childNotice' && <SectionCards sections={CHILD_NOTICE_SECTIONS} />}
         {page === 'rules' && <SectionCards sections={COMMUNITY_RULE_SECTIONS} />}
         {page === 'parentNotice' && (

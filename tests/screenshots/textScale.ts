@@ -22,7 +22,10 @@ export async function setTextScale(page: Page, scale: number) {
         // An animation overrides the element's style without replacing it, and can be cancelled.
         if (factor !== 1)
           element.animate(
-            { fontSize: `calc(${fontSize} * ${factor})`, lineHeight: `calc(${lineHeight} * ${factor})` },
+            {
+              fontSize: `calc(${fontSize} * ${factor})`,
+              lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${factor})`,
+            },
             { id: 'textScale', fill: 'forwards' },
           );
       }
