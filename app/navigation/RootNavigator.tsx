@@ -161,9 +161,9 @@ export function RootNavigator(): ReactNode {
   );
   return (
     <AccountContext value={account}>
-      {/* The key discards every screen, and its state, when the user changes. */}
+      {/* The key discards every screen, and its state, when the user changes. A parent's screens stay when they sign the device's child out. */}
       <NavigationContainer
-        key={`${sessionKind}/${account?.id}`}
+        key={sessionKind === 'parent' ? sessionKind : `${sessionKind}/${account?.id}`}
         theme={NAVIGATION_THEME}
         documentTitle={{ enabled: false }}
       >
