@@ -18,7 +18,7 @@ export function usePhotoSource(source: PhotoSource, facing?: CameraFacing): Phot
 
   useEffect(() => {
     const readPermission = async (): Promise<void> => {
-      const permission = await photoPicker.getPermission(source);
+      const permission = await photoPicker.getPermission(source).catch(() => 'undetermined');
       // After a first refusal Android can ask again; the refusal holds while this screen is open.
       if (permission !== 'undetermined') setIsDenied(permission === 'denied');
     };

@@ -26,30 +26,37 @@ export function useStoredDraft<Draft extends { form: object }>(
   const [storage] = useState(initialStorage);
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState<Draft>();
-  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  // After a failed read a draft may be stored that this editor has not shown, so nothing replaces it.
+  const [hasReadFailed, setHasReadFailed] = useState(false);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   useEffect(() => {
     storage.read(userId).then(
       (storedDraft) => setDraft(storedDraft ?? initialDraft),
-      () => setDraft(initialDraft),
+      () => {
+        setHasReadFailed(true);
+        setDraft(initialDraft);
+      },
     );
   }, [storage, userId, initialDraft]);
 
   return {
     draft,
-    hasStorageFailed,
+    hasStorageFailed: hasReadFailed || hasWriteFailed,
     updateForm: (edit) => {
       if (!draft) return;
       const nextDraft = { ...draft, form: createNextState(draft.form, (form) => void edit(form)) };
       setDraft(nextDraft);
+      if (hasReadFailed) return;
       storage.write(userId, nextDraft).then(
-        () => setHasStorageFailed(false),
-        () => setHasStorageFailed(true),
+        () => setHasWriteFailed(false),
+        () => setHasWriteFailed(true),
       );
     },
     discardDraft: () => {
       setDraft(createDraft());
-      setHasStorageFailed(false);
+      setHasWriteFailed(false);
+      if (hasReadFailed) return;
       // A draft that stays behind only reopens with text that was already sent.
       storage.remove(userId).catch(() => {});
     },

@@ -1,5 +1,7 @@
-import { artworkSchema } from '@/domain/artwork/schema';
-import { type Draft, type DraftPicture, draftSchema } from '@/domain/drafts/schema';
+import { v4 as createUuid } from 'uuid';
+
+import { type Artwork, artworkSchema } from '@/domain/artwork/schema';
+import { type Draft, type DraftFields, type DraftPicture, draftSchema } from '@/domain/drafts/schema';
 import { createThumbnailArtwork } from '@/domain/drafts/thumbnail';
 import { CommandError } from '@/domain/errors';
 
@@ -13,13 +15,41 @@ const FILE_NAMES = ['artwork', 'thumbnail', 'photo'] as const;
 export type DraftKey = Pick<Draft, 'id' | 'ownerId'>;
 export type PictureDetail = 'artwork' | 'thumbnail';
 
+export interface RepairedPicture extends DraftPicture {
+  /** Whether details or the photo may be missing, because a file is corrupt. */
+  isRepaired: boolean;
+}
+
+/** Returns a draft that is not stored until its first `saveDraft`. */
+export function buildDraft(ownerId: string, kind: Draft['kind'], fields: Partial<DraftFields> = {}): Draft {
+  return {
+    id: createUuid(),
+    ownerId,
+    kind,
+    isShareable: true,
+    caption: '',
+    tagText: '',
+    textStyle: null,
+    groupId: null,
+    challengeId: null,
+    status: { state: 'editing' },
+    postId: createUuid(),
+    updatedAt: Date.now(),
+    ...fields,
+  };
+}
+
 /** The index has one entry per draft, so a write or an unreadable entry never touches another draft. */
 function getEntry(draftId: string): StoredValue<Draft> {
   return defineStoredValue(`${ENTRY_PREFIX}${draftId}`, FORMAT_VERSION, draftSchema);
 }
 
+function getDirectory(ownerId: string): string {
+  return `${ownerId}/drafts`;
+}
+
 function getFilePath({ id, ownerId }: DraftKey, name: (typeof FILE_NAMES)[number]): string {
-  return `${ownerId}/drafts/${id}.${name}.v${FORMAT_VERSION}`;
+  return `${getDirectory(ownerId)}/${id}.${name}.v${FORMAT_VERSION}`;
 }
 
 let lastOperation: Promise<unknown> = Promise.resolve();
@@ -33,20 +63,74 @@ function runExclusively<Result>(operation: () => Promise<Result>): Promise<Resul
   return result;
 }
 
-async function listDraftIds(ownerId: string): Promise<string[]> {
+async function listEntryIds(ownerId: string): Promise<string[]> {
   const names = await listStoredNames(ownerId);
   return names.filter((name) => name.startsWith(ENTRY_PREFIX)).map((name) => name.slice(ENTRY_PREFIX.length));
 }
 
-/** An unreadable entry is left out, and left as it is. */
+/** Includes the drafts that have files but no entry. */
+async function listDraftIds(fileStore: FileStore, ownerId: string): Promise<string[]> {
+  const fileNames = await fileStore.list(getDirectory(ownerId));
+  const fileIds = fileNames.map((fileName) => fileName.slice(0, fileName.indexOf('.')));
+  return [...new Set([...(await listEntryIds(ownerId)), ...fileIds])];
+}
+
+async function readArtwork(
+  fileStore: FileStore,
+  key: DraftKey,
+  detail: PictureDetail,
+): Promise<Artwork | null> {
+  return parseJson(await fileStore.read(getFilePath(key, detail)), artworkSchema);
+}
+
+/** The artwork and the thumbnail stand in for each other, and a drawing opens without a corrupt photo. */
+async function readAndRepairPicture(
+  fileStore: FileStore,
+  key: DraftKey,
+  detail: PictureDetail,
+): Promise<RepairedPicture | null> {
+  const intactArtwork = await readArtwork(fileStore, key, detail);
+  const artwork =
+    intactArtwork ?? (await readArtwork(fileStore, key, detail === 'artwork' ? 'thumbnail' : 'artwork'));
+  if (!artwork) return null;
+
+  const isRepaired = intactArtwork === null;
+  if (!artwork.hasPhoto) return { artwork, photoUri: null, isRepaired };
+  const photoUri = await fileStore.read(getFilePath(key, 'photo'));
+  if (photoUri?.startsWith('data:image/')) return { artwork, photoUri, isRepaired };
+  return { artwork: { ...artwork, hasPhoto: false }, photoUri: null, isRepaired: true };
+}
+
+/** Without its entry, a photo may be a selfie of unknown face count, so it stays private. */
+async function recoverDraft(fileStore: FileStore, key: DraftKey): Promise<Draft> {
+  const hasPhoto = (await readAndRepairPicture(fileStore, key, 'artwork'))?.artwork.hasPhoto;
+  return {
+    ...buildDraft(key.ownerId, hasPhoto ? 'selfie' : 'art'),
+    id: key.id,
+    isShareable: !hasPhoto,
+    status: { state: 'editing', isRecovered: true },
+  };
+}
+
+function keepFulfilledDrafts(results: PromiseSettledResult<Draft | null>[]): Draft[] {
+  return results.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
+}
+
+/** Lists the drafts whose entries are readable. */
 export function listDrafts(ownerId: string): Promise<Draft[]> {
   return runExclusively(async () => {
-    const readEntry = (id: string): Promise<Draft | null> =>
-      getEntry(id)
-        .read(ownerId)
-        .catch(() => null);
-    const drafts = await Promise.all((await listDraftIds(ownerId)).map(readEntry));
-    return drafts.filter((draft) => draft !== null);
+    const ids = await listEntryIds(ownerId);
+    return keepFulfilledDrafts(await Promise.allSettled(ids.map((id) => getEntry(id).read(ownerId))));
+  });
+}
+
+/** Also rebuilds, without writing, each draft whose entry is missing or corrupt. A failed read skips one draft. */
+export function listAndRecoverDrafts(fileStore: FileStore, ownerId: string): Promise<Draft[]> {
+  const readDraft = async (id: string): Promise<Draft> =>
+    (await getEntry(id).read(ownerId)) ?? recoverDraft(fileStore, { id, ownerId });
+  return runExclusively(async () => {
+    const ids = await listDraftIds(fileStore, ownerId);
+    return keepFulfilledDrafts(await Promise.allSettled(ids.map(readDraft)));
   });
 }
 
@@ -81,17 +165,15 @@ export function writeDraft(
   });
 }
 
-/** Resolves to null when the artwork, or the photo that it needs, is missing or unreadable. */
+/** Resolves to null when nothing of the picture is readable, or a selfie has lost its photo. */
 export function readDraftPicture(
   fileStore: FileStore,
-  key: DraftKey,
+  draft: DraftKey & Pick<Draft, 'kind'>,
   detail: PictureDetail = 'artwork',
-): Promise<DraftPicture | null> {
+): Promise<RepairedPicture | null> {
   return runExclusively(async () => {
-    const artwork = parseJson(await fileStore.read(getFilePath(key, detail)), artworkSchema);
-    if (!artwork?.hasPhoto) return artwork && { artwork, photoUri: null };
-    const photoUri = await fileStore.read(getFilePath(key, 'photo'));
-    return photoUri === null ? null : { artwork, photoUri };
+    const picture = await readAndRepairPicture(fileStore, draft, detail);
+    return draft.kind === 'selfie' && !picture?.artwork.hasPhoto ? null : picture;
   });
 }
 
@@ -105,5 +187,5 @@ export function removeDraft(fileStore: FileStore, key: DraftKey): Promise<void> 
 
 /** For an account that is erased, whose drafts no one can open again. */
 export async function removeAllDrafts(fileStore: FileStore, ownerId: string): Promise<void> {
-  for (const id of await listDraftIds(ownerId)) await removeDraft(fileStore, { id, ownerId });
+  for (const id of await listDraftIds(fileStore, ownerId)) await removeDraft(fileStore, { id, ownerId });
 }

@@ -5,4 +5,6 @@ export interface FileStore {
   /** Replaces the whole file, or leaves the previous content when it fails. */
   write: (path: string, text: string) => Promise<void>;
   remove: (path: string) => Promise<void>;
+  /** Resolves to the names of the files in `directory`, which need not exist. */
+  list: (directory: string) => Promise<string[]>;
 }

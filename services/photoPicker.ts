@@ -14,4 +14,6 @@ export interface PhotoPicker {
   getPermission: (source: PhotoSource) => Promise<PhotoPermission>;
   /** Asks for permission if needed, and leaves no file behind. Rejects when the photo cannot be read. */
   pickPhoto: (source: PhotoSource, facing?: CameraFacing) => Promise<PhotoResult>;
+  /** Resolves, once, to the photo of a pick during which Android destroyed the activity, and else to null. */
+  takePendingPhoto: () => Promise<string | null>;
 }

@@ -3,6 +3,7 @@ import { doc, type Firestore } from 'firebase/firestore';
 import type { Draft } from '@/domain/drafts/schema';
 import { getPostContent } from '@/domain/drafts/sharing';
 import { CommandError, getErrorCode } from '@/domain/errors';
+import { getMediaUrl } from '@/domain/posts/media';
 import { type Post, postSchema } from '@/domain/posts/schema';
 
 import type { Services } from '.';
@@ -17,13 +18,15 @@ interface SendOptions {
   onProgress: (progress: number) => void;
   /** Checked before each request, which would otherwise carry the next user's sign-in. */
   isOwnerSignedIn: () => boolean;
+  /** Called before the post is requested. Resolves to false if the author has canceled the draft. */
+  commitToPost: () => Promise<boolean>;
 }
 
 /** Uploads a draft's picture and creates its post. Each step is repeatable for the same `draft.postId`. */
 export async function sendDraft(
   { fileStore, mediaStore, firestore, sendCommand }: Services,
   draft: Draft,
-  { onProgress, isOwnerSignedIn }: SendOptions,
+  { onProgress, isOwnerSignedIn, commitToPost }: SendOptions,
 ): Promise<void> {
   const { kind, ownerId, postId, challengeId, textStyle } = draft;
   const assertOwnerSignedIn = (): void => {
@@ -34,13 +37,23 @@ export async function sendDraft(
   onProgress(start);
   if (kind !== 'text') {
     const picture = await readDraftPicture(fileStore, draft);
-    if (!picture) throw new CommandError('artworkInvalid', `The files of draft ${draft.id} are unreadable.`);
+    // The author sees a repaired picture on the canvas before anyone else does.
+    if (!picture || picture.isRepaired) {
+      throw new CommandError('artworkInvalid', `A file of draft ${draft.id} is missing or corrupt.`);
+    }
     const { artwork, photoUri } = picture;
     const photoBase64 = photoUri && photoUri.slice(photoUri.indexOf(',') + 1);
     assertOwnerSignedIn();
     await mediaStore.upload({ postId, kind, artwork, photoBase64 }, (progress) =>
       onProgress(start + progress * (end - start)),
     );
+  }
+
+  assertOwnerSignedIn();
+  if (!(await commitToPost())) {
+    // After a failure the server purges the upload within a day.
+    if (kind !== 'text') await mediaStore.remove(getMediaUrl(postId)).catch(() => {});
+    return;
   }
 
   assertOwnerSignedIn();

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { listDrafts } from '@/services/drafts';
 import { watchSentPost } from '@/services/publishQueue';

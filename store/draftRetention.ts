@@ -16,7 +16,7 @@ const KEPT_COPY_LIFETIME_MS = 30 * millisecondsInDay;
 function watchSentDraft(draft: Draft): AppThunk<() => void> {
   return (dispatch, _getState, { firestore }) => {
     // After a storage failure the draft is unchanged, and the next launch repeats the step.
-    const runStep = (step: AppThunk<Promise<void>>): void => void dispatch(step).catch(() => {});
+    const runStep = (step: AppThunk<Promise<unknown>>): void => void dispatch(step).catch(() => {});
     if (Date.now() - draft.updatedAt > KEPT_COPY_LIFETIME_MS) {
       runStep(deleteDraft(draft));
       return () => {};

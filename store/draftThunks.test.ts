@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createEmptyArtwork } from '@/domain/artwork/schema';
 import { listDrafts, readDraftPicture, removeAllDrafts } from '@/services/drafts';
 import { SAMPLE_ARTWORK, storeDraft } from '@/tests/support/draftSamples';
 import { createTestServices } from '@/tests/support/renderScreen';
@@ -113,9 +114,91 @@ test.each([
   ['', 0],
   ['Typed words', 1],
 ])('a blank canvas with the caption %j leaves %i drafts', async (caption, draftCount) => {
-  const draft = await storeDraft(fileStore, { caption });
+  const draft = await storeDraft(fileStore, { caption, artwork: createEmptyArtwork() });
 
   await store.dispatch(discardBlankDraft(draft));
 
   expect(await listDrafts('koala')).toHaveLength(draftCount);
+});
+
+test('a canvas that was cleared but not saved keeps its stored drawing', async () => {
+  const draft = await storeDraft(fileStore);
+
+  await store.dispatch(discardBlankDraft(draft));
+
+  expect(await listDrafts('koala')).toHaveLength(1);
+});
+
+describe('with corrupt storage', () => {
+  const PHOTO_FIELDS = {
+    artwork: { ...SAMPLE_ARTWORK, hasPhoto: true },
+    photoUri: 'data:image/jpeg;base64,AAAA',
+  };
+
+  function corruptFile(draft, name) {
+    return fileStore.write(`koala/drafts/${draft.id}.${name}.v1`, '\u0000\ufffd{');
+  }
+
+  test.each([
+    ['truncated', (key) => AsyncStorage.setItem(key, '{"id":')],
+    ['missing', (key) => AsyncStorage.removeItem(key)],
+  ])('a drawing whose entry is %s is recovered', async (_description, damageEntry) => {
+    const { id } = await storeDraft(fileStore);
+    await damageEntry(`doodlecove/koala/draft-${id}/v1`);
+
+    const drafts = await store.dispatch(loadDrafts());
+
+    expect(drafts).toMatchObject([{ id, kind: 'art', status: { state: 'editing', isRecovered: true } }]);
+  });
+
+  test('a recovered drawing can be queued', async () => {
+    const draft = await storeDraft(fileStore);
+    await AsyncStorage.clear();
+    await store.dispatch(loadDrafts());
+
+    await store.dispatch(enqueueDraft(draft));
+
+    expect(await listDrafts('koala')).toMatchObject([{ id: draft.id, status: { state: 'queued' } }]);
+  });
+
+  test('a recovered photo stays private', async () => {
+    await storeDraft(fileStore, { kind: 'selfie', ...PHOTO_FIELDS });
+    await AsyncStorage.clear();
+
+    expect(await store.dispatch(loadDrafts())).toMatchObject([{ kind: 'selfie', isShareable: false }]);
+  });
+
+  test('erasing an account erases the files that no entry names', async () => {
+    await storeDraft(fileStore, PHOTO_FIELDS);
+    await AsyncStorage.clear();
+
+    await removeAllDrafts(fileStore, 'koala');
+
+    expect(await fileStore.list('koala/drafts')).toEqual([]);
+  });
+
+  test('the artwork stands in for a corrupt thumbnail', async () => {
+    const draft = await storeDraft(fileStore);
+    await corruptFile(draft, 'thumbnail');
+
+    expect((await readDraftPicture(fileStore, draft, 'thumbnail')).artwork).toEqual(SAMPLE_ARTWORK);
+  });
+
+  test('a drawing opens without its corrupt photo', async () => {
+    const draft = await storeDraft(fileStore, PHOTO_FIELDS);
+    await corruptFile(draft, 'photo');
+
+    expect(await readDraftPicture(fileStore, draft)).toEqual({
+      artwork: SAMPLE_ARTWORK,
+      photoUri: null,
+      isRepaired: true,
+    });
+  });
+
+  test('a selfie does not open without its photo', async () => {
+    const draft = await storeDraft(fileStore, { kind: 'selfie', ...PHOTO_FIELDS });
+    await corruptFile(draft, 'photo');
+
+    expect(await readDraftPicture(fileStore, draft)).toBeNull();
+  });
 });

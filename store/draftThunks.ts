@@ -1,14 +1,25 @@
 import { v4 as createUuid } from 'uuid';
 
+import { isArtworkEmpty } from '@/domain/artwork/schema';
 import {
   type Draft,
   type DraftFields,
   type DraftPicture,
   type DraftStatus,
+  isDraftCancelable,
   isDraftEditable,
 } from '@/domain/drafts/schema';
 import { CommandError } from '@/domain/errors';
-import { type DraftKey, type DraftUpdate, listDrafts, removeDraft, writeDraft } from '@/services/drafts';
+import {
+  buildDraft,
+  type DraftKey,
+  type DraftUpdate,
+  listAndRecoverDrafts,
+  listDrafts,
+  readDraftPicture,
+  removeDraft,
+  writeDraft,
+} from '@/services/drafts';
 
 import type { AppThunk, RootState } from '.';
 import { draftRemoved, draftsLoaded, draftStored } from './draftsSlice';
@@ -20,42 +31,27 @@ function getOwnerId({ session }: RootState): string {
   return session.account.id;
 }
 
-/** Returns a draft that is not stored until its first `saveDraft`. */
-export function buildDraft(ownerId: string, kind: Draft['kind'], fields: Partial<DraftFields> = {}): Draft {
-  return {
-    id: createUuid(),
-    ownerId,
-    kind,
-    isShareable: true,
-    caption: '',
-    tagText: '',
-    textStyle: null,
-    groupId: null,
-    challengeId: null,
-    status: { state: 'editing' },
-    postId: createUuid(),
-    updatedAt: Date.now(),
-    ...fields,
-  };
-}
-
 export function loadDrafts(): AppThunk<Promise<Draft[]>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { fileStore }) => {
     const ownerId = getOwnerId(getState());
-    const drafts = await listDrafts(ownerId);
+    const drafts = await listAndRecoverDrafts(fileStore, ownerId);
     dispatch(draftsLoaded({ ownerId, drafts }));
     return drafts;
   };
 }
 
+/** Resolves to whether `update` changed the draft. The store's copy replaces a missing or corrupt entry. */
 function updateDraft(
   key: DraftKey,
   update: DraftUpdate,
   picture?: Partial<DraftPicture>,
-): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { fileStore }) => {
-    const draft = await writeDraft(fileStore, key, update, picture);
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { fileStore }) => {
+    const updateKnownDraft: DraftUpdate = (stored) =>
+      update(stored ?? getState().drafts.byId[key.id] ?? null);
+    const draft = await writeDraft(fileStore, key, updateKnownDraft, picture);
     if (draft) dispatch(draftStored(draft));
+    return draft !== null;
   };
 }
 
@@ -63,7 +59,7 @@ function updateDraft(
 export function saveDraft(
   draft: Draft,
   { artwork, photoUri, ...fields }: Partial<DraftFields & DraftPicture>,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<boolean>> {
   const applyEdit: DraftUpdate = (stored) =>
     stored && !isDraftEditable(stored)
       ? null
@@ -85,16 +81,28 @@ export function createDraft({
 }
 
 /** Queues a stored draft under a new post id. A repeated call, as from a double tap, changes nothing. */
-export function enqueueDraft(key: DraftKey): AppThunk<Promise<void>> {
+export function enqueueDraft(key: DraftKey): AppThunk<Promise<boolean>> {
   return updateDraft(key, (stored) =>
     stored?.isShareable && isDraftEditable(stored)
-      ? { ...stored, status: { state: 'queued' }, postId: createUuid(), updatedAt: Date.now() }
+      ? {
+          ...stored,
+          status: { state: 'queued', isCancelable: true },
+          postId: createUuid(),
+          updatedAt: Date.now(),
+        }
       : null,
   );
 }
 
+/** Returns a queued draft to editing. Resolves to false if its post may already be on the server. */
+export function cancelQueuedDraft(key: DraftKey): AppThunk<Promise<boolean>> {
+  return updateDraft(key, (stored) =>
+    stored && isDraftCancelable(stored) ? { ...stored, status: { state: 'editing' } } : null,
+  );
+}
+
 /** Changes nothing if the stored draft has left the state, or the post id, that `draft` has. */
-export function setDraftStatus(draft: Draft, status: DraftStatus): AppThunk<Promise<void>> {
+export function setDraftStatus(draft: Draft, status: DraftStatus): AppThunk<Promise<boolean>> {
   return updateDraft(draft, (stored) =>
     stored?.postId === draft.postId && stored.status.state === draft.status.state
       ? { ...stored, status }
@@ -109,13 +117,14 @@ export function deleteDraft(key: DraftKey): AppThunk<Promise<void>> {
   };
 }
 
-/** Deletes a draft that has no picture, unless it holds typed text. A failure leaves a blank draft. */
+/** Deletes a draft with no text and an empty picture, as stored: after a failed save the screen differs. */
 export function discardBlankDraft(key: DraftKey): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const drafts = await listDrafts(key.ownerId).catch(() => []);
-    const draft = drafts.find(({ id }) => id === key.id);
-    if (draft && `${draft.caption}${draft.tagText}`.trim() === '')
-      await dispatch(deleteDraft(draft)).catch(() => {});
+  return async (dispatch, _getState, { fileStore }) => {
+    const draft = (await listDrafts(key.ownerId)).find(({ id }) => id === key.id);
+    if (!draft || `${draft.caption}${draft.tagText}`.trim() !== '') return;
+    const picture = await readDraftPicture(fileStore, draft);
+    const isBlank = picture ? isArtworkEmpty(picture.artwork) : draft.kind === 'text';
+    if (isBlank) await dispatch(deleteDraft(draft));
   };
 }
 

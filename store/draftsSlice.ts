@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Draft } from '@/domain/drafts/schema';
+import type { ErrorCode } from '@/domain/errors';
 import type { DraftKey } from '@/services/drafts';
 
 import type { RootState } from '.';
@@ -19,9 +20,11 @@ interface DraftsState {
   byId: Record<string, Draft>;
   /** The draft that the queue is sending now. */
   upload: UploadProgress | null;
+  /** Why the latest attempt failed, by post id. */
+  failureCodes: Record<string, ErrorCode>;
 }
 
-const initialState: DraftsState = { ownerId: null, byId: {}, upload: null };
+const initialState: DraftsState = { ownerId: null, byId: {}, upload: null, failureCodes: {} };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -40,11 +43,14 @@ export const draftsSlice = createSlice({
     uploadChanged(state, { payload }: PayloadAction<UploadProgress | null>) {
       state.upload = payload;
     },
+    attemptFailed(state, { payload }: PayloadAction<{ postId: string; code: ErrorCode }>) {
+      state.failureCodes[payload.postId] = payload.code;
+    },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { draftsLoaded, draftStored, draftRemoved, uploadChanged } = draftsSlice.actions;
+export const { draftsLoaded, draftStored, draftRemoved, uploadChanged, attemptFailed } = draftsSlice.actions;
 
 /** The signed-in account's drafts in every state, newest first; undefined until they are loaded. */
 export const selectDrafts = createSelector(

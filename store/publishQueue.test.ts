@@ -10,7 +10,7 @@ import { createTestServices } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
 
 import { createStore } from '.';
-import { enqueueDraft } from './draftThunks';
+import { cancelQueuedDraft, enqueueDraft } from './draftThunks';
 import { startPublishQueue } from './publishQueue';
 import { accountReceived, connectivityChanged, sessionEnded } from './sessionSlice';
 
@@ -43,7 +43,10 @@ beforeEach(() => {
     await passStep('before the upload');
     await passStep('after the upload');
   });
-  services = { ...createTestServices({ enterChallenge: () => null }), mediaStore: { upload } };
+  services = {
+    ...createTestServices({ enterChallenge: () => null }),
+    mediaStore: { upload, remove: jest.fn(async () => {}) },
+  };
   createPost.mockReset().mockImplementation(async (_firestore, _userId, { id }) => {
     expect(upload).toHaveBeenCalledWith(expect.objectContaining({ postId: id }), expect.anything());
     await passStep('before the post');
@@ -104,7 +107,7 @@ test.each(STEPS)('a kill %s still makes one post', async (step) => {
 
 test('a failure to record the sent post still makes one post', async () => {
   await storeQueuedDraft();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+  faults['after the post'] = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
   (await launchApp()).stopQueue();
 
   await launchApp();
@@ -244,4 +247,85 @@ test('a challenge draft is entered by command', async () => {
     ['enterChallenge', { postId, challengeId: 'today', caption: 'A monster', tags: [] }],
   ]);
   expect(createPost).not.toHaveBeenCalled();
+});
+
+test('a drawing with a corrupt file returns to its author', async () => {
+  const { id } = await storeQueuedDraft();
+  await services.fileStore.write(`koala/drafts/${id}.artwork.v1`, '{"version":');
+
+  await launchApp();
+
+  expect(await getStatuses()).toMatchObject([{ state: 'refused', reason: 'artworkInvalid' }]);
+});
+
+test('an entry that is lost while the draft waits still makes one post', async () => {
+  await storeQueuedDraft();
+  const { store } = await launchApp({ isOnline: false });
+  await AsyncStorage.clear();
+
+  store.dispatch(connectivityChanged(true));
+  await advanceTime();
+
+  await expectOnePost();
+});
+
+describe('canceling', () => {
+  let draft;
+  let store;
+
+  beforeEach(async () => {
+    draft = await storeDraft(services.fileStore);
+    ({ store } = await launchApp({ isOnline: false }));
+    await store.dispatch(enqueueDraft(draft));
+  });
+
+  async function reconnect() {
+    store.dispatch(connectivityChanged(true));
+    await advanceTime();
+  }
+
+  test('a draft that waits offline is never uploaded', async () => {
+    await store.dispatch(cancelQueuedDraft(draft));
+
+    await reconnect();
+
+    expect(upload).not.toHaveBeenCalled();
+    expect(await getStatuses()).toEqual([{ state: 'editing' }]);
+  });
+
+  test('during the upload makes no post', async () => {
+    faults['before the upload'] = () => store.dispatch(cancelQueuedDraft(draft));
+
+    await reconnect();
+
+    expect(postIds.size).toBe(0);
+    expect(await getStatuses()).toEqual([{ state: 'editing' }]);
+  });
+
+  test('during the upload discards the uploaded image', async () => {
+    faults['before the upload'] = () => store.dispatch(cancelQueuedDraft(draft));
+
+    await reconnect();
+
+    expect(services.mediaStore.remove).toHaveBeenCalledWith(`serveMedia/${upload.mock.lastCall[0].postId}`);
+  });
+
+  test('and publishing again during the upload makes one post', async () => {
+    faults['before the upload'] = async () => {
+      await store.dispatch(cancelQueuedDraft(draft));
+      await store.dispatch(enqueueDraft(draft));
+    };
+
+    await reconnect();
+
+    await expectOnePost();
+  });
+
+  test('is refused after a request whose reply was lost, also after a restart', async () => {
+    faults['after the post'] = () => Promise.reject(new CommandError('unreachable'));
+    await reconnect();
+    const relaunch = await launchApp({ isOnline: false });
+
+    expect(await relaunch.store.dispatch(cancelQueuedDraft(draft))).toBe(false);
+  });
 });

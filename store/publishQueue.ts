@@ -10,7 +10,7 @@ import { getRetryDelayMs } from '@/services/retryDelay';
 
 import type { AppStore, AppThunk } from '.';
 import { api } from './api';
-import { selectDrafts, selectQueuedDrafts, uploadChanged } from './draftsSlice';
+import { attemptFailed, selectDrafts, selectQueuedDrafts, uploadChanged } from './draftsSlice';
 import { loadDrafts, setDraftStatus } from './draftThunks';
 
 /** Errors that usually pass, and the number of failed attempts after which they count as permanent. */
@@ -33,9 +33,10 @@ function publishDraft(draft: Draft, failureCount: number): AppThunk<Promise<void
     const onProgress = (progress: number): void =>
       void dispatch(uploadChanged({ draftId: draft.id, progress }));
     const isOwnerSignedIn = (): boolean => getState().session.account?.id === draft.ownerId;
+    const commitToPost = (): Promise<boolean> => dispatch(setDraftStatus(draft, { state: 'queued' }));
 
     try {
-      await sendDraft(services, draft, { onProgress, isOwnerSignedIn });
+      await sendDraft(services, draft, { onProgress, isOwnerSignedIn, commitToPost });
     } catch (error) {
       const code = getErrorCode(error);
       if (shouldRetry(code, failureCount)) throw error;
@@ -44,11 +45,13 @@ function publishDraft(draft: Draft, failureCount: number): AppThunk<Promise<void
         const { account } = getState().session;
         if (account?.id !== draft.ownerId) throw error;
         const reason = getFeatureDenial(account, getSharingFeature(draft)) ?? code;
-        return dispatch(setDraftStatus(draft, { state: 'refused', reason, isSeen: false }));
+        await dispatch(setDraftStatus(draft, { state: 'refused', reason, isSeen: false }));
+        return;
       }
     }
-    await dispatch(setDraftStatus(draft, { state: 'sent', isScreened: false }));
-    dispatch(api.util.invalidateTags(['Posts']));
+    // A canceled draft is no longer queued, so its status stays.
+    const isSent = await dispatch(setDraftStatus(draft, { state: 'sent', isScreened: false }));
+    if (isSent) dispatch(api.util.invalidateTags(['Posts']));
   };
 }
 
@@ -80,9 +83,10 @@ export function startPublishQueue({ dispatch, getState, subscribe }: AppStore): 
 
     isSending = true;
     const failureCount = failureCounts.get(draft.postId) ?? 0;
-    await dispatch(publishDraft(draft, failureCount)).catch(() =>
-      scheduleRetry(draft.postId, failureCount + 1),
-    );
+    await dispatch(publishDraft(draft, failureCount)).catch((error: unknown) => {
+      scheduleRetry(draft.postId, failureCount + 1);
+      dispatch(attemptFailed({ postId: draft.postId, code: getErrorCode(error) }));
+    });
     isSending = false;
     // The store's subscriber starts the next draft.
     dispatch(uploadChanged(null));

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { useDraftPicture } from '@/components/drafts/useDraftPicture';
 import { showErrorToast } from '@/components/errors';
 import { StackHeader } from '@/components/ui/Header';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
 import type { ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/context/AccountContext';
 import { type Artwork, createEmptyArtwork, isArtworkEmpty } from '@/domain/artwork/schema';
-import type { Draft, DraftFields, DraftPicture } from '@/domain/drafts/schema';
+import type { Draft, DraftFields } from '@/domain/drafts/schema';
 import { canShareDraft } from '@/domain/drafts/sharing';
 import { useBackgroundPhoto } from '@/hooks/useBackgroundPhoto';
-import { buildDraft } from '@/store/draftThunks';
+import { buildDraft, type RepairedPicture } from '@/services/drafts';
 
 import { DraftFallback, DraftLoader } from './DraftLoader';
 import { ArtworkEditor } from './editor/ArtworkEditor';
@@ -25,7 +26,7 @@ interface CanvasProps {
   target: Partial<DraftFields>;
 }
 
-function DraftEditor({ draft, target, picture }: CanvasProps & { picture: DraftPicture }): ReactNode {
+function DraftEditor({ draft, target, picture }: CanvasProps & { picture: RepairedPicture }): ReactNode {
   const navigation = useNavigation();
   const canShare = canShareDraft(useAccount(), draft);
   const pickBackgroundPhoto = useBackgroundPhoto();
@@ -38,6 +39,17 @@ function DraftEditor({ draft, target, picture }: CanvasProps & { picture: DraftP
     setArtwork(nextArtwork);
     scheduleSave({ artwork: nextArtwork });
   };
+
+  const keepRepairedPicture = useEffectEvent(() => {
+    if (!picture.isRepaired) return;
+    showToast({
+      kind: 'warning',
+      title: 'We rescued this drawing',
+      message: 'Part of it didn’t save, so a few things may be missing.',
+    });
+    scheduleSave({ artwork });
+  });
+  useEffect(() => keepRepairedPicture(), []);
 
   const pickPhoto = async (): Promise<boolean> => {
     const pickedUri = await pickBackgroundPhoto?.();
@@ -75,18 +87,28 @@ function NewDrawing({ target }: Pick<CanvasProps, 'target'>): ReactNode {
   const { id } = useAccount();
   const [draft] = useState(() => buildDraft(id, 'art', target));
   return (
-    <DraftEditor draft={draft} target={{}} picture={{ artwork: createEmptyArtwork(), photoUri: null }} />
+    <DraftEditor
+      draft={draft}
+      target={{}}
+      picture={{ artwork: createEmptyArtwork(), photoUri: null, isRepaired: false }}
+    />
   );
 }
 
 function StoredDrawing(props: CanvasProps): ReactNode {
+  const navigation = useNavigation();
   const picture = useDraftPicture(props.draft, 'artwork');
   if (picture === undefined) return <DraftFallback />;
   // No blank canvas opens in its place, since its autosave would replace the file.
   if (picture === null) {
     return (
       <Screen header={<StackHeader backIcon="close" />}>
-        <MessageState pose="oops" title="This draft won’t open" message="Your other drafts are safe." />
+        <MessageState
+          pose="oops"
+          title="This draft won’t open"
+          message="This device couldn’t read it. Your other drafts are safe."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { showErrorToast } from '@/components/errors';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { Draft, DraftFields, DraftPicture } from '@/domain/drafts/schema';
 import { useAppDispatch } from '@/store';
@@ -11,6 +12,7 @@ import type { SaveStatus } from './editor/StatusLine';
 
 /** Counted from the first unsaved edit, so that steady drawing cannot postpone the save. */
 const AUTOSAVE_DELAY_MS = 700;
+const RETRY_INTERVAL_MS = 5000;
 
 type DraftChanges = Partial<DraftFields & DraftPicture>;
 
@@ -23,7 +25,10 @@ interface Autosave {
   leaveSheet: ReactNode;
 }
 
-/** Saves changes to `draft` after a short delay, when the app leaves the foreground, and on leaving. */
+/**
+ * Saves changes to `draft` after a short delay, when the app leaves the foreground, and on leaving.
+ * A failed save is shown and retried.
+ */
 export function useAutosave(draft: Draft): Autosave {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -53,18 +58,27 @@ export function useAutosave(draft: Draft): Autosave {
   const scheduleSave = (changes: DraftChanges): void => {
     unsavedChangesRef.current = { ...unsavedChangesRef.current, ...changes };
     setSaveStatus((status) => (status === 'failed' ? status : 'saving'));
-    timerRef.current ??= setTimeout(saveNow, AUTOSAVE_DELAY_MS);
+    // A stroke that backgrounding interrupts ends after the state change, when timers no longer fire.
+    if (AppState.currentState === 'background') void saveNow();
+    else timerRef.current ??= setTimeout(saveNow, AUTOSAVE_DELAY_MS);
   };
 
-  const saveBeforeExit = useEffectEvent(() => void saveNow());
+  const saveChanges = useEffectEvent(() => void saveNow());
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', saveBeforeExit);
+    const subscription = AppState.addEventListener('change', saveChanges);
     return () => {
       subscription.remove();
       // A sign-out or a consent closes the screen without asking the navigator.
-      saveBeforeExit();
+      saveChanges();
     };
   }, []);
+
+  useEffect(() => {
+    if (saveStatus !== 'failed') return;
+    showErrorToast({ code: 'storageFailed' });
+    const timer = setInterval(saveChanges, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [saveStatus]);
 
   usePreventRemove(saveStatus === 'saving' || saveStatus === 'failed', ({ data: { action } }) => {
     void saveNow().then((isSaved) => (isSaved ? navigation.dispatch(action) : setBlockedAction(action)));

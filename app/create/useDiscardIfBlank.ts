@@ -8,7 +8,8 @@ import { discardBlankDraft } from '@/store/draftThunks';
 export function useDiscardIfBlank(draft: Draft, hasNoPicture: boolean): void {
   const dispatch = useAppDispatch();
   const discardDraft = useEffectEvent(() => {
-    if (hasNoPicture) void dispatch(discardBlankDraft(draft));
+    // A failure only leaves a blank draft.
+    if (hasNoPicture) dispatch(discardBlankDraft(draft)).catch(() => {});
   });
   useEffect(() => () => discardDraft(), []);
 }

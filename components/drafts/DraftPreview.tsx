@@ -26,7 +26,9 @@ function PicturePreview({ draft, detail }: DraftPreviewProps): ReactNode {
   const [size, setSize] = useState(0);
   return (
     <View style={styles.picture} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}>
-      {picture && size > 0 && <MemoizedArtworkView {...picture} size={size} />}
+      {picture && size > 0 && (
+        <MemoizedArtworkView artwork={picture.artwork} photoUri={picture.photoUri} size={size} />
+      )}
       {picture === null && (
         <>
           <Icon name="image-outline" size={36} color="textSecondary" />

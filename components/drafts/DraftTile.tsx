@@ -19,6 +19,8 @@ const KIND_LABELS: Record<Draft['kind'], string> = { art: 'Drawing', selfie: 'Se
 function getPill({ status, isShareable, challengeId }: Draft): StatusPillProps | null {
   if (status.state === 'queued') return { label: 'Waiting to send', icon: 'cloud-upload', tint: 'blue' };
   if (status.state === 'refused') return { label: 'Not sent', icon: 'alert-circle', tint: 'pink' };
+  if (status.state === 'editing' && status.isRecovered)
+    return { label: 'Rescued', icon: 'help-buoy', tint: 'green' };
   if (!isShareable) return { label: 'Just for you', icon: 'lock-closed', tint: 'yellow' };
   return challengeId === null ? null : { label: 'Challenge', icon: 'trophy', tint: 'violet' };
 }

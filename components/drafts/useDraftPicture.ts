@@ -2,30 +2,30 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import type { Draft, DraftPicture } from '@/domain/drafts/schema';
-import { type PictureDetail, readDraftPicture } from '@/services/drafts';
+import type { Draft } from '@/domain/drafts/schema';
+import { type PictureDetail, readDraftPicture, type RepairedPicture } from '@/services/drafts';
 
 /** Returns undefined while the files load, and null if they are unreadable. */
 export function useDraftPicture(
-  { id, ownerId, updatedAt }: Draft,
+  { id, ownerId, kind, updatedAt }: Draft,
   detail: PictureDetail,
-): DraftPicture | null | undefined {
+): RepairedPicture | null | undefined {
   const { fileStore } = useServices();
   // Tagged with its draft, because a list recycles the caller for other drafts.
-  const [result, setResult] = useState<{ id: string; updatedAt: number; picture: DraftPicture | null }>();
+  const [result, setResult] = useState<{ id: string; updatedAt: number; picture: RepairedPicture | null }>();
   // A gallery under the canvas would otherwise redraw on each autosave.
   const shouldLoad = useIsFocused() && (result?.id !== id || result.updatedAt !== updatedAt);
 
   useEffect(() => {
     if (!shouldLoad) return;
     let isCurrent = true;
-    void readDraftPicture(fileStore, { id, ownerId }, detail)
+    void readDraftPicture(fileStore, { id, ownerId, kind }, detail)
       .catch(() => null)
       .then((picture) => isCurrent && setResult({ id, updatedAt, picture }));
     return () => {
       isCurrent = false;
     };
-  }, [fileStore, id, ownerId, updatedAt, detail, shouldLoad]);
+  }, [fileStore, id, ownerId, kind, updatedAt, detail, shouldLoad]);
 
   return result?.id === id ? result.picture : undefined;
 }

@@ -18,5 +18,6 @@ export function createFakePhotoPicker(
       const photoUri = await choosePhoto();
       return photoUri === null ? { status: 'canceled' } : { status: 'picked', photoUri };
     },
+    takePendingPhoto: async () => null,
   };
 }

@@ -6,5 +6,9 @@ export function createMemoryFileStore(): FileStore {
     read: async (path) => files.get(path) ?? null,
     write: async (path, text) => void files.set(path, text),
     remove: async (path) => void files.delete(path),
+    list: async (directory) =>
+      [...files.keys()]
+        .filter((path) => path.startsWith(`${directory}/`))
+        .map((path) => path.slice(directory.length + 1)),
   };
 }

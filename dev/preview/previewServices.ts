@@ -16,6 +16,8 @@ export const previewServices: DeviceServices = {
     read: async (path) => (await (await openFileCache()).match(path))?.text() ?? null,
     write: async (path, text) => (await openFileCache()).put(path, new Response(text)),
     remove: async (path) => void (await (await openFileCache()).delete(path)),
+    list: async (directory) =>
+      (await (await openFileCache()).keys()).flatMap(({ url }) => url.split(`/${directory}/`).slice(1)),
   },
   photoPicker: previewPhotoPicker,
   WebFrame: PreviewWebFrame,

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { artworkSchema, createEmptyArtwork, isArtworkEmpty } from './schema';
 
 const DOT = { tool: 'pen', color: '#112233', size: 10, isMirrored: false, points: [5, 5] };
@@ -53,4 +55,33 @@ test.each([
   ['a photo', { hasPhoto: true }, false],
 ])('isArtworkEmpty judges an artwork with %s', (_, fields, expected) => {
   expect(isArtworkEmpty(createArtwork(fields))).toBe(expected);
+});
+
+test.each([
+  ['strokes', { strokes: Array(1_000_000).fill(0) }],
+  ['stickers', { stickers: Array(1_000_000).fill(0) }],
+  ['GIFs', { gifs: Array(1_000_000).fill(0) }],
+  ['coordinates', { strokes: [{ ...DOT, points: Array(1_000_000).fill('') }] }],
+])('a million invalid %s cost one issue', (_, fields) => {
+  expect(artworkSchema.safeParse(createArtwork(fields)).error.issues).toHaveLength(1);
+});
+
+test('any JSON value in any field is refused, or parsed unchanged', () => {
+  const replaceField = (object) =>
+    fc
+      .tuple(fc.constantFrom(...Object.keys(object)), fc.jsonValue())
+      .map(([key, value]) => ({ ...object, [key]: value }));
+  const artworks = fc.oneof(
+    replaceField(createArtwork({ strokes: [DOT] })),
+    replaceField(DOT).map((stroke) => createArtwork({ strokes: [stroke] })),
+    replaceField(STICKER).map((sticker) => createArtwork({ stickers: [sticker] })),
+    replaceField(GIF).map((gif) => createArtwork({ gifs: [gif] })),
+  );
+
+  fc.assert(
+    fc.property(artworks, (artwork) => {
+      expect([undefined, artwork]).toContainEqual(artworkSchema.safeParse(artwork).data);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

@@ -35,6 +35,25 @@ function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt
   return z.int().min(min).max(max);
 }
 
+/** Checks the length before the items, so that an oversized array costs one issue and no iteration. */
+function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
+  return z
+    .custom<unknown[]>((value) => Array.isArray(value) && value.length <= maxLength)
+    .pipe(z.array(itemSchema));
+}
+
+/** One check for the whole array: a schema per number is slow, and would report each invalid one. */
+function isPointList(value: unknown): boolean {
+  const { coordinate, maxPointsPerStroke } = ARTWORK_LIMITS;
+  return (
+    Array.isArray(value) &&
+    value.length >= 2 &&
+    value.length <= maxPointsPerStroke * 2 &&
+    value.length % 2 === 0 &&
+    value.every((item) => Number.isInteger(item) && item >= coordinate.min && item <= coordinate.max)
+  );
+}
+
 /** Colors are written into SVG attributes unescaped, so only `#RRGGBB` is accepted. */
 const colorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
 
@@ -47,11 +66,7 @@ const strokeSchema = z.strictObject({
   /** Draws the stroke a second time, reflected in the vertical center line. */
   isMirrored: z.boolean(),
   /** `[x0, y0, x1, y1, …]`. A curve passes through each point; a turn of over 80° is a corner. */
-  points: z
-    .array(createRangeSchema(ARTWORK_LIMITS.coordinate))
-    .min(2)
-    .max(ARTWORK_LIMITS.maxPointsPerStroke * 2)
-    .refine((points) => points.length % 2 === 0, 'points must hold an even number of coordinates'),
+  points: z.custom<number[]>(isPointList),
 });
 
 /** `x` and `y` locate the image's center; `rotation` is in clockwise degrees. */
@@ -80,9 +95,9 @@ export const artworkSchema = z
     background: z.strictObject({ color: colorSchema, pattern: z.enum(PATTERN_IDS).optional() }),
     /** The photo travels beside the document as a square JPEG, and covers the background. */
     hasPhoto: z.boolean(),
-    strokes: z.array(strokeSchema).max(ARTWORK_LIMITS.maxStrokes),
-    stickers: z.array(stickerPlacementSchema).max(ARTWORK_LIMITS.maxStickers),
-    gifs: z.array(gifPlacementSchema).max(ARTWORK_LIMITS.maxGifs),
+    strokes: createListSchema(strokeSchema, ARTWORK_LIMITS.maxStrokes),
+    stickers: createListSchema(stickerPlacementSchema, ARTWORK_LIMITS.maxStickers),
+    gifs: createListSchema(gifPlacementSchema, ARTWORK_LIMITS.maxGifs),
   })
   .refine(({ strokes }): boolean => getInkRatio(strokes) <= 1, {
     path: ['strokes'],
@@ -114,9 +129,4 @@ export function isArtworkEmpty({ hasPhoto, strokes, stickers, gifs }: Artwork): 
   return (
     !hasPhoto && stickers.length === 0 && gifs.length === 0 && strokes.every(({ tool }) => tool === 'eraser')
   );
-}
-
-/** Returns the GIFs, which the rendered image omits and the post stores as positions. */
-export function getGifPlacements(artwork: Artwork): GifPlacement[] {
-  return artwork.gifs;
 }

@@ -9,8 +9,10 @@ import { textStyleSchema } from '../posts/schema';
  * drafts, so each step is one write, and a kill cannot leave a draft in two states or in none.
  */
 const draftStatusSchema = z.discriminatedUnion('state', [
-  z.object({ state: z.literal('editing') }),
-  z.object({ state: z.literal('queued') }),
+  // `isRecovered` marks a draft that was rebuilt from its files, until its next save.
+  z.object({ state: z.literal('editing'), isRecovered: z.boolean().optional() }),
+  // `isCancelable` is cleared before the first request for the post, which may succeed without a reply.
+  z.object({ state: z.literal('queued'), isCancelable: z.boolean().optional() }),
   z.object({
     state: z.literal('refused'),
     reason: errorCodeSchema.catch('serverFailed'),
@@ -54,4 +56,8 @@ export interface DraftPicture {
 
 export function isDraftEditable({ status }: Draft): boolean {
   return status.state === 'editing' || status.state === 'refused';
+}
+
+export function isDraftCancelable({ status }: Draft): boolean {
+  return status.state === 'queued' && status.isCancelable === true;
 }

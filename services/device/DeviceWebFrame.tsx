@@ -19,8 +19,12 @@ export function DeviceWebFrame({ ref, url, title, onMessage, onError }: WebFrame
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) => request.url === url}
       setSupportMultipleWindows={false}
+      // iOS only. On Android the pages' Permissions-Policy header denies the camera.
       mediaCapturePermissionGrantType="deny"
+      // On iOS a long press, or a run of digits, would offer a lookup or a call outside the app.
       allowsLinkPreview={false}
+      textInteractionEnabled={false}
+      dataDetectorTypes={['none']}
       scrollEnabled={false}
       bounces={false}
       overScrollMode="never"

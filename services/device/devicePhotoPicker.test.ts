@@ -2,7 +2,7 @@ import { mockStoredPaths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { devicePhotoPicker } from './devicePhotoPicker';
+import { devicePhotoPicker, loadPendingPhoto } from './devicePhotoPicker';
 
 jest.mock('expo-image-picker', () => ({
   CameraType: { front: 'front' },
@@ -11,6 +11,8 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -85,6 +87,39 @@ test('a refused permission is reported', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await devicePhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+test('a refused storage permission before Android 10 is reported', async () => {
+  const error = Object.assign(new Error('User rejected permissions'), {
+    code: 'ERR_USER_REJECTED_PERMISSIONS',
+  });
+  ImagePicker.launchCameraAsync.mockRejectedValue(error);
+
+  expect(await devicePhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+test('a photo that is pending at launch is returned once', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/photo.heic' }] });
+
+  loadPendingPhoto();
+
+  expect(await devicePhotoPicker.takePendingPhoto()).toBe('data:image/jpeg;base64,AAAA');
+  expect(await devicePhotoPicker.takePendingPhoto()).toBeNull();
+});
+
+test('a launch deletes the cached photos', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/photo.heic' }] });
+
+  loadPendingPhoto();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect([...mockStoredPaths]).toEqual([]);
+});
+
+test('a denied or restricted library reads as denied', async () => {
+  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+  expect(await devicePhotoPicker.getPermission('library')).toBe('denied');
 });
 
 test('a library photo is picked without a request for the whole library', async () => {

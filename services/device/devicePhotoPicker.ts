@@ -30,8 +30,7 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Also runs at launch, for the photo that is left when the system ends the app behind the camera. */
-export function deleteCachedPhotos(): void {
+function deleteCachedPhotos(): void {
   for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
 }
 
@@ -60,6 +59,34 @@ async function saveCenterSquare(uri: string): Promise<ImageResult> {
   }
 }
 
+/** Resolves to the data URI of `asset`, or to null without one. Deletes every cached photo. */
+async function convertAsset(asset: ImagePicker.ImagePickerAsset | undefined): Promise<string | null> {
+  try {
+    return asset ? `data:image/jpeg;base64,${(await saveCenterSquare(asset.uri)).base64}` : null;
+  } finally {
+    // The asset is the picker's copy, never the library's original. iOS may put it outside the directories.
+    if (asset) deleteIfPresent(new File(asset.uri));
+    deleteCachedPhotos();
+  }
+}
+
+async function readPendingPhoto(): Promise<string | null> {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return convertAsset(result && 'assets' in result ? result.assets?.[0] : undefined).catch(() => null);
+}
+
+let launchPhoto: Promise<string | null> | null = null;
+
+/** Runs at launch. It moves a photo that the previous process left into memory, so that no file stays. */
+export function loadPendingPhoto(): void {
+  launchPhoto = readPendingPhoto();
+}
+
+/** Before Android 10 the camera asks for the storage permission too, and rejects if it is refused. */
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+}
+
 export const devicePhotoPicker: PhotoPicker = {
   getPermission: async (source) => {
     const { granted, canAskAgain } = await SOURCES[source].getPermission();
@@ -70,15 +97,19 @@ export const devicePhotoPicker: PhotoPicker = {
 
   pickPhoto: async (source, facing = 'front') => {
     if (!(await SOURCES[source].requestPermission())) return { status: 'denied' };
-    const asset = (await SOURCES[source].launch(facing)).assets?.[0];
     try {
-      if (!asset) return { status: 'canceled' };
-      const { base64 } = await saveCenterSquare(asset.uri);
-      return { status: 'picked', photoUri: `data:image/jpeg;base64,${base64}` };
-    } finally {
-      // The asset is the picker's copy, never the library's original. iOS may put it outside the directories.
-      if (asset) deleteIfPresent(new File(asset.uri));
-      deleteCachedPhotos();
+      const photoUri = await convertAsset((await SOURCES[source].launch(facing)).assets?.[0]);
+      return photoUri === null ? { status: 'canceled' } : { status: 'picked', photoUri };
+    } catch (error) {
+      if (isPermissionError(error)) return { status: 'denied' };
+      throw error;
     }
+  },
+
+  takePendingPhoto: async () => {
+    const photo = launchPhoto;
+    launchPhoto = null;
+    // The process can outlive its activity, and then there is no launch.
+    return (await photo) ?? readPendingPhoto();
   },
 };

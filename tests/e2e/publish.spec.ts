@@ -106,6 +106,20 @@ test('e2e publish: a text post goes up with its style and tags', async ({ openAp
   });
 });
 
+test('e2e publish: a post that cannot reach the server is canceled into the drafts', async ({ openApp }) => {
+  const page = await openApp(await createChild());
+  await page.route('**/uploadMedia', (route) => route.abort());
+  await openCanvas(page);
+  await submitDrawing(page, 'Second thoughts');
+  await expect(getVisibleText(page, 'This is taking a while')).toBeVisible();
+
+  await pressButton(page, 'Don’t send it');
+
+  await expect(
+    page.getByRole('button', { name: 'Drawing draft, Second thoughts', exact: true }),
+  ).toBeVisible();
+});
+
 test('e2e publish: a reload after the upload still makes one post', async ({ openApp }) => {
   const child = await createChild();
   const page = await openApp(child);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { decidePost } from '@/dev/demo/actions';
 import { accounts } from '@/functions/src/accounts/collections';

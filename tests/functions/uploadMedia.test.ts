@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
@@ -8,6 +10,7 @@ import { MAX_UPLOAD_BYTES } from '@/domain/posts/media';
 import { findRendition, media } from '@/functions/src/media/mediaRecords';
 
 import { readPhoto } from '../fixtures/photos';
+import { FUNCTIONS_URL, getAuthHeaders, getIdToken } from '../support/callServer';
 import { createChild, createPendingChild, createTextPost, TINY_ARTWORK } from '../support/fixtures';
 
 import { expectRefusal } from './helpers';
@@ -126,4 +129,92 @@ test('flags a QR code for the moderator', async () => {
   const postId = await createUpload(child, buildPhotoFields(photo));
 
   expect((await media.get(postId)).hasQrCode).toBe(true);
+});
+
+describe('malformed input', () => {
+  const PROPERTY_OPTIONS = { seed: 1, numRuns: 15, endOnFailure: true };
+  let headers;
+
+  beforeAll(async () => {
+    headers = { ...getAuthHeaders(await getIdToken(stranger.id)), 'Content-Type': 'application/json' };
+  });
+
+  async function getRefusalCode(body, extraHeaders = {}, method = 'POST') {
+    const response = await fetch(`${FUNCTIONS_URL}/uploadMedia`, {
+      method,
+      headers: { ...headers, ...extraHeaders },
+      body,
+    });
+    return (await response.json()).code;
+  }
+
+  function expectCode(expectedCode, arbitrary, sendValue) {
+    return fc.assert(
+      fc.asyncProperty(arbitrary, async (value) => expect(await sendValue(value)).toBe(expectedCode)),
+      PROPERTY_OPTIONS,
+    );
+  }
+
+  test('any bytes that are not sent as JSON are artworkInvalid', async () => {
+    const contentTypes = fc.constantFrom('application/octet-stream', 'text/plain', 'image/jpeg');
+
+    await expectCode('artworkInvalid', fc.tuple(fc.uint8Array(), contentTypes), ([bytes, contentType]) =>
+      getRefusalCode(bytes, { 'Content-Type': contentType }),
+    );
+  });
+
+  test('any other JSON document is artworkInvalid', async () => {
+    const documents = fc.oneof(fc.array(fc.jsonValue()), fc.dictionary(fc.string(), fc.jsonValue()));
+
+    await expectCode('artworkInvalid', documents, (document) => getRefusalCode(JSON.stringify(document)));
+  });
+
+  test('any other value of a field is artworkInvalid', async () => {
+    const fieldNames = fc.constantFrom('postId', 'kind', 'artwork');
+    const values = fc.oneof(fc.jsonValue(), fc.constantFrom('../accounts/koala', '__id__', 'a'.repeat(2000)));
+
+    await expectCode('artworkInvalid', fc.tuple(fieldNames, values), ([name, value]) =>
+      getRefusalCode(JSON.stringify(buildUpload({ [name]: value }))),
+    );
+  });
+
+  test('any bytes after a JPEG signature are photoInvalid', async () => {
+    const photos = fc.uint8Array().map((bytes) => Buffer.from([0xff, 0xd8, 0xff, ...bytes]));
+
+    await expectCode('photoInvalid', photos, (photo) =>
+      getRefusalCode(JSON.stringify(buildUpload(buildPhotoFields(photo)))),
+    );
+  });
+
+  test('any other Authorization header is sessionEnded', async () => {
+    const tokens = fc.oneof(
+      fc.string(),
+      fc.array(fc.base64String()).map((parts) => parts.join('.')),
+    );
+
+    await expectCode('sessionEnded', tokens, (token) =>
+      getRefusalCode(JSON.stringify(buildUpload()), { Authorization: `Bearer ${token}` }),
+    );
+  });
+
+  // The platform's body parser answers before the function runs, so the reply has no code.
+  test('truncated JSON gets status 400', async () => {
+    const response = await fetch(`${FUNCTIONS_URL}/uploadMedia`, {
+      method: 'POST',
+      headers,
+      body: '{"postId":',
+    });
+
+    expect(response.status).toBe(400);
+  });
+
+  test('a compressed body is measured after decompression', async () => {
+    const body = gzipSync(JSON.stringify(buildUpload({ photoBase64: 'A'.repeat(MAX_UPLOAD_BYTES) })));
+
+    expect(await getRefusalCode(body, { 'Content-Encoding': 'gzip' })).toBe('artworkTooLarge');
+  });
+
+  test('a method other than POST is invalidRequest', async () => {
+    expect(await getRefusalCode(undefined, {}, 'GET')).toBe('invalidRequest');
+  });
 });

@@ -1,7 +1,6 @@
 // Drafts for tests that have no backend.
 import { createEmptyArtwork } from '@/domain/artwork/schema';
-import { writeDraft } from '@/services/drafts';
-import { buildDraft } from '@/store/draftThunks';
+import { buildDraft, writeDraft } from '@/services/drafts';
 
 export const SAMPLE_ARTWORK = {
   ...createEmptyArtwork(),

@@ -2,21 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { showErrorToast } from '@/components/errors';
 import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { MessageState, type MessageStateProps } from '@/components/ui/MessageState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
+import { showToast } from '@/components/ui/Toast';
 import type { ScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
-import type { Draft } from '@/domain/drafts/schema';
+import { type Draft, isDraftCancelable } from '@/domain/drafts/schema';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeedback } from '@/hooks/useFeedback';
-import { type RootState, useAppSelector } from '@/store';
+import { type RootState, useAppDispatch, useAppSelector } from '@/store';
+import { cancelQueuedDraft } from '@/store/draftThunks';
 
 import { DraftLoader } from '../DraftLoader';
 
 import { RefusalNotice } from './RefusalNotice';
+import { useReplaceFlow } from './useReplaceFlow';
 
 const BEING_CHECKED: StatusPillProps = { label: 'Being checked', icon: 'time', tint: 'yellow' };
 const WAITING_TO_SEND: StatusPillProps = { label: 'Waiting to send', icon: 'cloud-upload', tint: 'blue' };
@@ -33,6 +38,12 @@ const NOTICES = {
     pose: 'think',
     title: 'This is taking a while',
     message: 'Your post is safe, and we’ll keep trying to send it.',
+    pill: WAITING_TO_SEND,
+  },
+  storageFailed: {
+    pose: 'oops',
+    title: 'This device may be full',
+    message: 'Your post is safe. Ask a grown-up to make some room, and we’ll send it.',
     pill: WAITING_TO_SEND,
   },
   pictureSent: {
@@ -61,7 +72,9 @@ function getNoticeName({ drafts, session }: RootState, { id, kind }: Draft): key
   if (!draft) return 'published';
   if (draft.status.state === 'sent') return kind === 'text' ? 'textSent' : 'pictureSent';
   if (!session.isOnline) return 'offline';
-  return drafts.upload || draft.status.state === 'editing' ? 'sending' : 'retrying';
+  const failureCode = drafts.failureCodes[draft.postId];
+  if (failureCode === undefined) return 'sending';
+  return failureCode === 'storageFailed' ? 'storageFailed' : 'retrying';
 }
 
 function Celebration(): ReactNode {
@@ -70,18 +83,45 @@ function Celebration(): ReactNode {
   return <Confetti />;
 }
 
+function CancelButton({ draft }: { draft: Draft }): ReactNode {
+  const dispatch = useAppDispatch();
+  const replaceFlow = useReplaceFlow();
+
+  const cancelPost = async (): Promise<void> => {
+    if (!(await dispatch(cancelQueuedDraft(draft)))) {
+      return showToast({
+        kind: 'info',
+        title: 'It’s already on its way',
+        message: 'You can delete it from your posts.',
+      });
+    }
+    replaceFlow({ name: 'Create' });
+    showToast({ kind: 'success', title: 'We won’t send it', message: 'It’s back in your drafts.' });
+  };
+  return (
+    <Button label="Don’t send it" tone="neutral" onPress={() => void cancelPost().catch(showErrorToast)} />
+  );
+}
+
 function PendingNotice({ draft: openedDraft }: { draft: Draft }): ReactNode {
   const navigation = useNavigation();
   const draft = useAppSelector(({ drafts }) => drafts.byId[openedDraft.id]);
   const upload = useAppSelector(({ drafts }) => drafts.upload);
   const noticeName = useAppSelector((state) => getNoticeName(state, openedDraft));
+  useAnnouncement(draft?.status.state === 'refused' ? null : NOTICES[noticeName].title);
   if (draft?.status.state === 'refused') return <RefusalNotice draft={draft} reason={draft.status.reason} />;
 
   const notice = NOTICES[noticeName];
   const progress = upload?.draftId === openedDraft.id ? upload.progress : 0;
+  const footer = (
+    <>
+      {draft && isDraftCancelable(draft) && <CancelButton draft={draft} />}
+      <Button label="Done" onPress={() => navigation.goBack()} />
+    </>
+  );
   return (
     <>
-      <ScrollScreen background="warm" footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+      <ScrollScreen background="warm" footer={footer}>
         <MessageState pose={notice.pose} title={notice.title} message={notice.message}>
           <View style={styles.status}>
             {'pill' in notice ? (

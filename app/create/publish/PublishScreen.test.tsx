@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { listDrafts } from '@/services/drafts';
 import { watchMyGroups } from '@/services/groups';
+import { attemptFailed } from '@/store/draftsSlice';
 import { connectivityChanged } from '@/store/sessionSlice';
 import { storeDraft } from '@/tests/support/draftSamples';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
@@ -112,6 +113,29 @@ describe('Moderation Pending', () => {
     act(() => void store.dispatch(connectivityChanged(false)));
 
     expect(screen.getByText('Saved for later')).toBeOnTheScreen();
+  });
+
+  test('a canceled post returns to the drafts', async () => {
+    await renderDraft(ModerationPendingScreen, { status: { state: 'queued', isCancelable: true } });
+
+    await pressButton('Don’t send it');
+
+    expect(await listDrafts('koala')).toMatchObject([{ status: { state: 'editing' } }]);
+  });
+
+  test('a post that may be on the server cannot be canceled', async () => {
+    await renderDraft(ModerationPendingScreen, { status: { state: 'queued' } });
+
+    expect(screen.queryByRole('button', { name: 'Don’t send it' })).toBeNull();
+  });
+
+  test('a post that full storage holds up says so', async () => {
+    const postId = '7b0f4a52-3c1d-4e8a-9f6b-2d5c8e1a7b34';
+    const { store } = await renderDraft(ModerationPendingScreen, { postId, status: { state: 'queued' } });
+
+    act(() => void store.dispatch(attemptFailed({ postId, code: 'storageFailed' })));
+
+    expect(screen.getByText('This device may be full')).toBeOnTheScreen();
   });
 
   test('a second challenge entry is refused with the rule', async () => {

@@ -14,7 +14,7 @@ import { useAccount } from '@/context/AccountContext';
 import type { Draft } from '@/domain/drafts/schema';
 import { canShareDraft } from '@/domain/drafts/sharing';
 import { POST_LIMITS, type TextStyle } from '@/domain/posts/schema';
-import { buildDraft } from '@/store/draftThunks';
+import { buildDraft } from '@/services/drafts';
 
 import { DraftLoader } from '../DraftLoader';
 import { useDiscardIfBlank } from '../useDiscardIfBlank';

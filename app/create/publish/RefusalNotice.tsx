@@ -46,6 +46,8 @@ function RegularPostButton({ draft }: { draft: Draft }): ReactNode {
 export function RefusalNotice({ draft, reason }: { draft: Draft; reason: ErrorCode }): ReactNode {
   const dispatch = useAppDispatch();
   const replaceFlow = useReplaceFlow();
+  const isBackgroundRefused =
+    reason === 'backgroundHasFace' || (reason === 'photoInvalid' && draft.kind === 'art');
 
   useEffect(() => {
     if (draft.status.state !== 'refused' || draft.status.isSeen) return;
@@ -58,7 +60,7 @@ export function RefusalNotice({ draft, reason }: { draft: Draft; reason: ErrorCo
       header={<StackHeader title="Not sent" backIcon="close" />}
       footer={
         <>
-          {reason === 'backgroundHasFace' && <ShareWithoutPhotoButton draft={draft} />}
+          {isBackgroundRefused && <ShareWithoutPhotoButton draft={draft} />}
           {(reason === 'alreadyEntered' || reason === 'challengeClosed') && (
             <RegularPostButton draft={draft} />
           )}

@@ -7,7 +7,9 @@ import { listDrafts, readDraftPicture } from '@/services/drafts';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
 
+import { selfieCameraRequest } from './selfieCameraRequest';
 import { SelfieScreen } from './SelfieScreen';
+import { useResumeSelfie } from './useResumeSelfie';
 
 const PHOTO_URI = 'data:image/jpeg;base64,PLAIN';
 const FILTERED_URI = 'data:image/jpeg;base64,FILTERED';
@@ -142,4 +144,40 @@ test('a page that never answers is explained', async () => {
   act(() => jest.advanceTimersByTime(60_000));
 
   expect(screen.getByText('The disguises didn’t load')).toBeOnTheScreen();
+});
+
+describe('after Android ends the app behind the camera', () => {
+  function Home() {
+    useResumeSelfie();
+    return null;
+  }
+
+  function launchApp() {
+    return renderScreen(Home, { services: { photoPicker: { takePendingPhoto: async () => PHOTO_URI } } });
+  }
+
+  test('Selfie reopens with the photo', async () => {
+    choosePhoto.mockReturnValue(new Promise(() => {}));
+    await takePhoto();
+
+    const { onNavigate } = await launchApp();
+
+    expect(onNavigate).toHaveBeenCalledWith('Selfie', { photoUri: PHOTO_URI });
+  });
+
+  test('a sibling’s photo is dropped', async () => {
+    await selfieCameraRequest.write('panda', {});
+
+    const { onNavigate } = await launchApp();
+
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  test('the page receives the resumed photo', async () => {
+    await renderScreen(SelfieScreen, { params: { photoUri: PHOTO_URI }, services: { WebFrame } });
+
+    await sendPageMessage({ type: 'ready' });
+
+    expect(sendMessage).toHaveBeenCalledWith({ type: 'setPhoto', photoUri: PHOTO_URI });
+  });
 });

@@ -14,6 +14,7 @@ import { useAppDispatch } from '@/store';
 import { createDraft } from '@/store/draftThunks';
 
 import { FilterStage } from './FilterStage';
+import { selfieCameraRequest } from './selfieCameraRequest';
 import { SelfieFrame } from './SelfieFrame';
 import { SelfieIntroduction } from './SelfieIntroduction';
 import type { ExportedSelfie, PageFailure } from './useFilterPage';
@@ -31,22 +32,27 @@ const PAGE_UNREACHABLE_MESSAGE = {
 export function SelfieScreen({ route }: ScreenProps<'Selfie'>): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const denial = getFeatureDenial(useAccount(), 'filters');
+  const account = useAccount();
+  const { groupId, photoUri: resumedUri } = route.params ?? {};
+  const denial = getFeatureDenial(account, 'filters');
   const camera = usePhotoSource('camera');
-  // The unfiltered photo exists only in this state and in the filter page.
-  const [photo, setPhoto] = useState<{ uri: string; index: number } | null>(null);
+  // The unfiltered photo exists only in memory: here and in the filter page.
+  const [photo, setPhoto] = useState(resumedUri ? { uri: resumedUri, index: 0 } : null);
   const [failure, setFailure] = useState<PageFailure | null>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   const openCanvas = (draftId?: string): void => {
-    const params: RootStackParamList['Canvas'] = { draftId, groupId: route.params?.groupId };
+    const params: RootStackParamList['Canvas'] = { draftId, groupId };
     navigation.dispatch(StackActions.replace('Canvas', params));
   };
 
   const takePhoto = async (): Promise<void> => {
     if (isCameraOpen) return;
     setIsCameraOpen(true);
+    // A storage failure only disables `useResumeSelfie`.
+    await selfieCameraRequest.write(account.id, { groupId }).catch(() => {});
     const uri = await camera.pickPhoto().catch(showErrorToast);
+    await selfieCameraRequest.remove(account.id).catch(() => {});
     setIsCameraOpen(false);
     if (!uri) return;
     setPhoto({ uri, index: (photo?.index ?? 0) + 1 });

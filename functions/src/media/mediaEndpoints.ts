@@ -14,11 +14,16 @@ import { eraseMedia, findRendition, media } from './mediaRecords';
 
 export async function uploadMedia(request: HttpRequest, response: HttpResponse): Promise<void> {
   const account = await authorizeRequest(request, AUDIENCES.member);
-  if (Number(request.get('content-length')) > MAX_UPLOAD_BYTES) {
+  if (request.method !== 'POST') throw new CommandError('invalidRequest', 'The method must be POST.');
+  // A chunked or compressed request's Content-Length does not give the size of its body.
+  if (request.rawBody?.length > MAX_UPLOAD_BYTES) {
     throw new CommandError('artworkTooLarge', `The body exceeds ${MAX_UPLOAD_BYTES} bytes.`);
   }
   const upload = mediaUploadSchema.safeParse(request.body);
-  if (!upload.success) throw new CommandError('artworkInvalid', upload.error.issues[0]?.message);
+  if (!upload.success) {
+    const path = upload.error.issues[0]?.path.join('.') || '(root)';
+    throw new CommandError('artworkInvalid', `Invalid upload field: ${path}.`);
+  }
 
   // Imported here, so that no other function loads sharp and the face model.
   const { storeUpload } = await import('./storeUpload');

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import sharp from 'sharp';
 
 import { readPhoto } from '@/tests/fixtures/photos';
@@ -77,3 +78,26 @@ test.each([
 ])('refuses %s', async (_description, content) => {
   expect(await normalizePhoto(Buffer.from(content))).toBeNull();
 });
+
+test.each(['jpeg', 'png', 'webp'])(
+  'a %s file with overwritten bytes is refused or becomes a JPEG',
+  async (format) => {
+    const image = await createImage(16, 16).toFormat(format).toBuffer();
+    const overwrites = fc.array(fc.tuple(fc.nat(image.length - 1), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 8,
+    });
+
+    await fc.assert(
+      fc.asyncProperty(overwrites, async (pairs) => {
+        const damagedImage = Buffer.from(image);
+        for (const [offset, byte] of pairs) damagedImage[offset] = byte;
+
+        const photo = await normalizePhoto(damagedImage);
+
+        expect([undefined, 'ffd8ff']).toContain(photo?.toString('hex', 0, 3));
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  },
+);

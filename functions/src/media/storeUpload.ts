@@ -1,7 +1,6 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { getGifPlacements } from '@/domain/artwork/schema';
 import { CommandError } from '@/domain/errors';
 import { getMediaUrl, type MediaUpload } from '@/domain/posts/media';
 
@@ -47,7 +46,8 @@ export async function storeUpload({ account, now }: CommandContext, upload: Medi
   const record = {
     ownerId: account.id,
     kind,
-    gifs: getGifPlacements(artwork),
+    // The rendered image omits the GIFs, and the post stores their positions.
+    gifs: artwork.gifs,
     hasPhoto: artwork.hasPhoto,
     hasQrCode: await hasQrCode(images.full),
     expiresAt: addHours(now, UNATTACHED_LIFETIME_HOURS),
