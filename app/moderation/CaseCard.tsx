@@ -43,20 +43,6 @@ function CaseDetails({ claimedCase }: { claimedCase: ClaimedCase }): ReactNode {
   );
 }
 
-function QuizPreviewButton({ quizId }: { quizId: string }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <Button
-      label="Play it as a child would"
-      icon="play"
-      tone="neutral"
-      size="small"
-      style={styles.preview}
-      onPress={() => navigation.navigate('Quiz', { quizId })}
-    />
-  );
-}
-
 interface CaseCardProps {
   claimedCase: ClaimedCase;
   /** False for a case that is mounted out of sight, only so that its picture loads. */
@@ -99,7 +85,6 @@ export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): Rea
       )}
       {isCurrent && (
         <>
-          {targetType === 'quiz' && <QuizPreviewButton quizId={claimedCase.targetId} />}
           <CaseContent claimedCase={claimedCase} />
           <CaseDetails claimedCase={claimedCase} />
         </>
@@ -111,7 +96,6 @@ export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): Rea
 const styles = StyleSheet.create({
   preloading: { position: 'absolute', top: 0, width: '100%', opacity: 0, pointerEvents: 'none' },
   cover: { alignItems: 'center', justifyContent: 'center' },
-  preview: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   details: { gap: SPACING.sm, padding: SPACING.md },
   author: { flexDirection: 'row', alignItems: 'center' },
   findings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -12,6 +12,7 @@ import type { CaseContext, ClaimedCase } from '@/domain/moderation/cases';
 import { hasImage } from '@/domain/posts/schema';
 
 import { CaseConversation } from './CaseConversation';
+import { CaseQuiz } from './CaseQuiz';
 
 const THUMBNAIL_SIZE = 112;
 
@@ -39,11 +40,12 @@ function ConversationHeader({ context: { post, group } }: { context: CaseContext
 
 /** Everything of a case but its picture, in the form in which children see it. */
 export function CaseContent({
-  claimedCase: { text, tags, context },
+  claimedCase: { targetId, text, tags, context },
 }: {
   claimedCase: ClaimedCase;
 }): ReactNode {
-  const { post, group, pictureId, conversation } = context;
+  const { post, group, pictureId, quiz, conversation } = context;
+  if (quiz) return <CaseQuiz quizId={targetId} quiz={quiz} />;
   if (conversation.length > 0) {
     return (
       <View style={[styles.section, styles.conversation]}>

@@ -23,7 +23,7 @@ interface QueuePickerProps {
   onSelect: (queue: QueueId) => void;
 }
 
-function isAlarming({ queue, caseCount }: QueueSummary): boolean {
+function hasUrgentCases({ queue, caseCount }: QueueSummary): boolean {
   return queue === 'urgent' && caseCount > 0;
 }
 
@@ -36,7 +36,7 @@ export function QueueChips({ summaries, selectedQueue, onSelect }: QueuePickerPr
           key={summary.queue}
           label={formatQueueTitle(summary)}
           icon={summary.queue === 'urgent' ? 'alert-circle' : undefined}
-          background={isAlarming(summary) ? 'pink' : 'background'}
+          background={hasUrgentCases(summary) ? 'pink' : 'background'}
           isSelected={summary.queue === selectedQueue}
           onPress={() => onSelect(summary.queue)}
         />
@@ -69,7 +69,11 @@ export function QueueSidebar({
             aria-checked={isSelected}
             label={`${formatQueueTitle(summary)}. ${formatOldestWait(summary)}`}
             onPress={() => onSelect(summary.queue)}
-            style={[styles.row, isAlarming(summary) && styles.alarmingRow, isSelected && styles.selectedRow]}
+            style={[
+              styles.row,
+              hasUrgentCases(summary) && styles.urgentRow,
+              isSelected && styles.selectedRow,
+            ]}
           >
             <Icon name={icon} size={20} color={TINT_FOREGROUNDS[tint]} />
             <AppText variant="secondaryStrong" style={styles.title}>
@@ -121,7 +125,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.transparent,
     backgroundColor: colors.background,
   },
-  alarmingRow: { backgroundColor: colors.pink },
+  urgentRow: { backgroundColor: colors.pink },
   selectedRow: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   title: { flex: 1 },
   heading: { marginTop: SPACING.md },

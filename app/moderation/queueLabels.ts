@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { TintName } from '@/constants/theme';

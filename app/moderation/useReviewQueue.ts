@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { showErrorToast } from '@/components/errors';
 import { getErrorCode, isTransientError } from '@/domain/errors';
 import { canUndoDecision, type ClaimedCase, getCaseKey } from '@/domain/moderation/cases';
-import type { Decision } from '@/domain/moderation/commands';
+import { type Decision, MAX_SKIPPED_CASE_COUNT } from '@/domain/moderation/commands';
 import type { QueueId } from '@/domain/moderation/schema';
 import { useClaimCasesQuery, useDecideCaseMutation, useUndoDecisionMutation } from '@/store/moderationApi';
 
@@ -13,6 +13,7 @@ const POLLING_INTERVAL_MS = 10_000;
 /** Renewal stops after this long on one case, so that an unattended console does not hold urgent cases. */
 const IDLE_TIMEOUT_MS = 180_000;
 const MAX_UNDO_COUNT = 10;
+const NO_CASE_IDS: string[] = [];
 
 export interface SentDecision {
   claimedCase: ClaimedCase;
@@ -32,8 +33,12 @@ export interface ReviewQueue {
   /** The latest saved decision in this queue that can be undone. */
   lastDecision: SentDecision | undefined;
   isUndoing: boolean;
+  hasSkippedCases: boolean;
   refetch: () => void;
   selectCase: (claimedCase: ClaimedCase) => void;
+  /** Releases the case to other moderators, and withholds it from this one until `restoreSkippedCases`. */
+  skipCase: (claimedCase: ClaimedCase) => void;
+  restoreSkippedCases: () => void;
   decideCase: (claimedCase: ClaimedCase, decision: Decision) => Promise<void>;
   undoLastDecision: () => Promise<void>;
 }
@@ -42,7 +47,14 @@ export interface ReviewQueue {
 export function useReviewQueue(queue: QueueId): ReviewQueue {
   const [isIdle, setIsIdle] = useState(false);
   const pollingInterval = useIsFocused() && !isIdle ? POLLING_INTERVAL_MS : 0;
-  const { currentData: claimedCases, error, refetch } = useClaimCasesQuery({ queue }, { pollingInterval });
+  const [skippedIdsByQueue, setSkippedIdsByQueue] = useState<Partial<Record<QueueId, string[]>>>({});
+  const skippedCaseIds = skippedIdsByQueue[queue] ?? NO_CASE_IDS;
+  const { data, currentData, error, refetch } = useClaimCasesQuery(
+    { queue, skippedCaseIds },
+    { pollingInterval },
+  );
+  // A skip changes the query's argument. The previous result's cases stay leased, so they show meanwhile.
+  const claimedCases = currentData ?? (data?.[0]?.queue === queue ? data : undefined);
   const [sendDecision] = useDecideCaseMutation();
   const [sendUndo, { isLoading: isUndoing }] = useUndoDecisionMutation();
   const [decidedKeys, setDecidedKeys] = useState<string[]>([]);
@@ -79,12 +91,24 @@ export function useReviewQueue(queue: QueueId): ReviewQueue {
   }
 
   const undecidedCases = claimedCases?.filter(
-    (claimedCase) => !decidedKeys.includes(getCaseKey(claimedCase)),
+    (claimedCase) =>
+      !decidedKeys.includes(getCaseKey(claimedCase)) && !skippedCaseIds.includes(claimedCase.id),
   );
   const isAwaitingRefill = undecidedCases?.length === 0 && claimedCases?.length !== 0;
   const cases = isAwaitingRefill ? undefined : undecidedCases;
   const currentCase = cases?.find((claimedCase) => getCaseKey(claimedCase) === selectedKey) ?? cases?.[0];
   const currentKey = currentCase && getCaseKey(currentCase);
+
+  function skipCase({ id }: ClaimedCase): void {
+    const nextCase = cases?.find((claimedCase) => claimedCase.id !== id);
+    // The next result can be in another order, which must not replace the case on screen.
+    if (nextCase) selectCase(nextCase);
+    setFailure(null);
+    setSkippedIdsByQueue({
+      ...skippedIdsByQueue,
+      [queue]: [...skippedCaseIds, id].slice(-MAX_SKIPPED_CASE_COUNT),
+    });
+  }
 
   useEffect(() => {
     if (currentKey === undefined) return;
@@ -102,8 +126,11 @@ export function useReviewQueue(queue: QueueId): ReviewQueue {
     failure,
     lastDecision,
     isUndoing,
+    hasSkippedCases: skippedCaseIds.length > 0,
     refetch,
     selectCase,
+    skipCase,
+    restoreSkippedCases: () => setSkippedIdsByQueue({ ...skippedIdsByQueue, [queue]: NO_CASE_IDS }),
     decideCase,
     undoLastDecision,
   };

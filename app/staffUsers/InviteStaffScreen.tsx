@@ -5,6 +5,7 @@ import { AvatarPicker } from '@/components/AvatarPicker';
 import { ErrorNote } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
@@ -62,30 +63,40 @@ export function InviteStaffScreen(): ReactNode {
   );
 
   return (
-    <ScrollScreen header={<StackHeader title="Invite staff" />} footer={footer}>
-      <SegmentedControl segments={ROLE_SEGMENTS} selectedValue={role} onSelect={setRole} />
-      <AppText variant="secondary" color="textSecondary">
-        {ROLE_DESCRIPTIONS[role]}
-      </AppText>
-      <TextField
-        label="Display name"
-        autoCapitalize="words"
-        value={displayName}
-        error={isSubmitted ? nameError : null}
-        characterLimit={MAX_DISPLAY_NAME_LENGTH}
-        onChangeText={setDisplayName}
-      />
-      <TextField
-        label="E-mail address"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={email}
-        error={isSubmitted ? emailError : null}
-        onChangeText={setEmail}
-      />
-      <AppText variant="secondaryStrong">Avatar</AppText>
-      <AvatarPicker selectedId={avatarId} onSelect={setAvatarId} />
+    <ScrollScreen
+      background="surface"
+      header={<StackHeader title="Invite staff" background="surface" />}
+      footer={footer}
+    >
+      <Card>
+        {' '}
+        <SegmentedControl segments={ROLE_SEGMENTS} selectedValue={role} onSelect={setRole} />
+        <AppText variant="secondary" color="textSecondary">
+          {ROLE_DESCRIPTIONS[role]}
+        </AppText>
+        <TextField
+          label="Display name"
+          autoCapitalize="words"
+          value={displayName}
+          error={isSubmitted ? nameError : null}
+          characterLimit={MAX_DISPLAY_NAME_LENGTH}
+          onChangeText={setDisplayName}
+        />
+        <TextField
+          label="E-mail address"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={email}
+          error={isSubmitted ? emailError : null}
+          onChangeText={setEmail}
+        />
+      </Card>
+      <Card>
+        {' '}
+        <AppText variant="secondaryStrong">Avatar</AppText>
+        <AvatarPicker selectedId={avatarId} onSelect={setAvatarId} />
+      </Card>
       <ConfirmSheet
         isVisible={exitAction !== null}
         title="Discard this invitation?"

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorNote } from '@/components/errors';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
 import { QueryList } from '@/components/lists/QueryList';
+import { ConfirmationStep } from '@/components/moderation/ConfirmationStep';
 import { ReasonTiles } from '@/components/moderation/ReasonTiles';
+import { REMOVAL_EFFECTS } from '@/components/moderation/removalEffects';
 import { MediaImage } from '@/components/posts/MediaImage';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -61,21 +62,28 @@ interface RemoveSheetProps {
 
 function RemoveSheet({ onClose, ...content }: RemoveSheetProps): ReactNode {
   const [removeContent, { error, isLoading }] = useRemoveContentMutation();
+  const [selectedReason, setSelectedReason] = useState<RejectReason | null>(null);
 
-  async function selectReason(reason: RejectReason): Promise<void> {
+  async function submitRemoval(reason: RejectReason): Promise<void> {
     const result = await removeContent({ ...content, reason });
     if (!result.error) onClose();
   }
 
   return (
-    <Sheet isVisible title="Why is it removed?" onClose={onClose}>
-      <Banner icon="warning" tint="yellow" title="This can’t be undone." />
+    <Sheet isVisible title={selectedReason ? 'Are you sure?' : 'What’s the reason?'} onClose={onClose}>
       <ErrorNote error={error} />
-      <ReasonTiles
-        reasons={CONTENT_REJECT_REASON_IDS}
-        disabled={isLoading}
-        onSelect={(reason) => void selectReason(reason)}
-      />
+      {selectedReason ? (
+        <ConfirmationStep
+          reason={selectedReason}
+          effect={REMOVAL_EFFECTS[content.contentType]}
+          confirmLabel="Remove for good"
+          isLoading={isLoading}
+          onConfirm={() => void submitRemoval(selectedReason)}
+          onBack={() => setSelectedReason(null)}
+        />
+      ) : (
+        <ReasonTiles reasons={CONTENT_REJECT_REASON_IDS} onSelect={setSelectedReason} />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,8 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { TintName } from '@/constants/theme';
 import type { NamedAuditEntry } from '@/domain/moderation/audit';
 import { REJECT_REASONS, rejectReasonSchema } from '@/domain/moderation/rejectReasons';
 
@@ -16,6 +21,37 @@ const TARGET_NOUNS: Record<string, string> = {
 /** Their `detail` is a role or an id. */
 const ACTIONS_WITHOUT_REASON = ['setRole', 'pickChallengeWinner', 'closeChallenge'];
 
+interface ActionSymbol {
+  icon: IconName;
+  tint: TintName;
+}
+
+const CATALOGUE_SYMBOL: ActionSymbol = { icon: 'create', tint: 'peach' };
+
+const ACTION_SYMBOLS: Record<string, ActionSymbol> = {
+  approved: { icon: 'checkmark', tint: 'green' },
+  rejected: { icon: 'close', tint: 'pink' },
+  undoApproval: { icon: 'arrow-undo', tint: 'blue' },
+  undoRejection: { icon: 'arrow-undo', tint: 'blue' },
+  removeContent: { icon: 'trash', tint: 'pink' },
+  mute: { icon: 'volume-mute', tint: 'yellow' },
+  unmute: { icon: 'volume-high', tint: 'green' },
+  ban: { icon: 'ban', tint: 'pink' },
+  unban: { icon: 'lock-open', tint: 'green' },
+  setRole: { icon: 'person-add', tint: 'blue' },
+  revoke: { icon: 'person-remove', tint: 'pink' },
+  scheduleChallenge: { icon: 'calendar', tint: 'violet' },
+  unscheduleChallenge: { icon: 'calendar-clear', tint: 'violet' },
+  pickChallengeWinner: { icon: 'trophy', tint: 'violet' },
+  closeChallenge: { icon: 'flag', tint: 'violet' },
+};
+
+/** A Daily Challenge's id is its date. */
+function formatChallengeDay(targetId: string | null): string {
+  const date = parseISO(targetId ?? '');
+  return Number.isNaN(date.getTime()) ? 'one day' : format(date, 'MMM d');
+}
+
 function formatAction({ action, subjectName, targetId, detail }: NamedAuditEntry): string {
   const subject = subjectName ?? 'a deleted account';
   const isReport = targetId?.startsWith('report_');
@@ -24,7 +60,7 @@ function formatAction({ action, subjectName, targetId, detail }: NamedAuditEntry
   const phrases: Record<string, string> = {
     approved: isReport ? `dismissed a report of ${target}` : `approved ${target}`,
     rejected: isReport ? `upheld a report of ${target}` : `rejected ${target}`,
-    undoApproval: `undid the approval of ${target}`,
+    undoApproval: isReport ? `reopened a report of ${target}` : `undid the approval of ${target}`,
     undoRejection: `undid the rejection of ${target}`,
     removeContent: `removed ${target}`,
     mute: `muted ${subject}`,
@@ -33,8 +69,8 @@ function formatAction({ action, subjectName, targetId, detail }: NamedAuditEntry
     unban: `lifted ${subject}’s ban`,
     setRole: `made ${subject} a ${detail || 'staff member'}`,
     revoke: `revoked ${subject}’s access`,
-    scheduleChallenge: `scheduled the Daily Challenge for ${targetId}`,
-    unscheduleChallenge: `unscheduled the Daily Challenge for ${targetId}`,
+    scheduleChallenge: `scheduled the Daily Challenge for ${formatChallengeDay(targetId)}`,
+    unscheduleChallenge: `unscheduled the Daily Challenge for ${formatChallengeDay(targetId)}`,
     pickChallengeWinner: `picked ${subject} as a challenge winner`,
     closeChallenge: 'closed a challenge with no winner',
     saveQuiz: 'saved a quiz',
@@ -60,7 +96,11 @@ function formatReason({ action, detail }: NamedAuditEntry): string {
   });
 }
 
-export function describeAuditEntry(entry: NamedAuditEntry): { title: string; reason: string } {
+export function describeAuditEntry(entry: NamedAuditEntry): ActionSymbol & { title: string; reason: string } {
   const actor = entry.actorName ?? (entry.actorId === null ? 'The operator' : 'A former moderator');
-  return { title: `${actor} ${formatAction(entry)}`, reason: formatReason(entry) };
+  return {
+    ...(ACTION_SYMBOLS[entry.action] ?? CATALOGUE_SYMBOL),
+    title: `${actor} ${formatAction(entry)}`,
+    reason: formatReason(entry),
+  };
 }

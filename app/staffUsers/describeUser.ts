@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import type { Role } from '@/domain/accounts/schema';

@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { TextButton } from '@/components/ui/TextButton';
+import { SPACING } from '@/constants/theme';
+import type { ClaimedCase } from '@/domain/moderation/cases';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { getDecisionLabels } from './getDecisionLabels';
+import { RejectSheet } from './RejectSheet';
+import type { ReviewQueue, SentDecision } from './useReviewQueue';
+
+function formatDecision({ claimedCase, decision }: SentDecision): string {
+  const outcomeLabel = decision.outcome === 'approved' ? getDecisionLabels(claimedCase).approved : 'Rejected';
+  return `${outcomeLabel} · ${claimedCase.author.username}`;
+}
+
+function UndoRow({ reviewQueue }: { reviewQueue: ReviewQueue }): ReactNode {
+  const { lastDecision, isUndoing, undoLastDecision } = reviewQueue;
+  const summary = lastDecision && formatDecision(lastDecision);
+  useAnnouncement(summary);
+  if (!summary) return null;
+  return (
+    <View style={styles.undoRow}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+        {summary}
+      </AppText>
+      <TextButton
+        label="Undo"
+        icon="arrow-undo"
+        disabled={isUndoing}
+        onPress={() => void undoLastDecision()}
+      />
+    </View>
+  );
+}
+
+interface DecisionBarProps {
+  reviewQueue: ReviewQueue;
+  /** False until the moderator has had all of the current case in view. */
+  canApprove: boolean;
+}
+
+/** Undo, Reject and Approve. A sheet keeps the case that opened it, even if the current case changes. */
+export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): ReactNode {
+  const { currentCase, failure, decideCase } = reviewQueue;
+  const [caseToReject, setCaseToReject] = useState<ClaimedCase | null>(null);
+  const [formToApprove, setFormToApprove] = useState<ClaimedCase | null>(null);
+  const failedDecision = failure?.claimedCase.id === caseToReject?.id ? failure?.decision : undefined;
+
+  function approveCase(claimedCase: ClaimedCase): void {
+    setFormToApprove(null);
+    void decideCase(claimedCase, { outcome: 'approved' });
+  }
+
+  return (
+    <>
+      <UndoRow reviewQueue={reviewQueue} />
+      {currentCase && (
+        <View style={styles.actions}>
+          <Button
+            label={getDecisionLabels(currentCase).reject}
+            icon="close"
+            tone="caution"
+            style={styles.action}
+            onPress={() => setCaseToReject(currentCase)}
+          />
+          <Button
+            label={getDecisionLabels(currentCase).approve}
+            icon="checkmark"
+            tone="success"
+            disabled={!canApprove}
+            style={styles.action}
+            onPress={() =>
+              currentCase.targetType === 'consentForm'
+                ? setFormToApprove(currentCase)
+                : approveCase(currentCase)
+            }
+          />
+        </View>
+      )}
+      {caseToReject && (
+        <RejectSheet
+          moderationCase={caseToReject}
+          initialNote={failedDecision?.outcome === 'rejected' ? failedDecision.note : undefined}
+          onReject={(decision) => void decideCase(caseToReject, decision)}
+          onClose={() => setCaseToReject(null)}
+        />
+      )}
+      {formToApprove && (
+        <ConfirmSheet
+          isVisible
+          title="Are you sure?"
+          message={`This can’t be undone. ${formToApprove.author.username} can share selfies, and the photo of the form is erased.`}
+          confirmLabel="Approve form"
+          onConfirm={() => approveCase(formToApprove)}
+          onCancel={() => setFormToApprove(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  undoRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.gutter },
+  fill: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  action: { flex: 1 },
+});
