@@ -1,7 +1,8 @@
 // What users do, through the product's own server functions. The demo and the tests share these.
 import { randomUUID } from 'node:crypto';
 
-import { format, subYears } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subYears } from 'date-fns/subYears';
 
 import type { AvatarId } from '@/domain/accounts/avatars';
 import type { Account, Toggles } from '@/domain/accounts/schema';
@@ -17,11 +18,11 @@ import { approveConsent } from '@/functions/src/consent/decideConsent';
 import { acceptFriendRequest, sendFriendRequest } from '@/functions/src/friends/friendRequests';
 import { storeUpload } from '@/functions/src/media/storeUpload';
 import { getCaseId } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
 import { countLike, likes } from '@/functions/src/posts/countLike';
 import { screenPost } from '@/functions/src/posts/screenPost';
 
+import { decideCurrentCase } from './caseActions';
 import { completeScreening } from './triggers';
 
 export interface ChildDetails {
@@ -97,7 +98,7 @@ export function decidePost(
   decision: Decision,
   now = Date.now(),
 ): Promise<void> {
-  return decideCase({ account: moderator, now }, { caseId: getCaseId('post', postId), decision });
+  return decideCurrentCase({ account: moderator, now }, { caseId: getCaseId('post', postId), decision });
 }
 
 export async function likePost(userId: string, postId: string, now = Date.now()): Promise<void> {

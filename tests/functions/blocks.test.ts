@@ -1,13 +1,18 @@
 import { getContext, makeFriends } from '@/dev/demo/actions';
+import { submitComment } from '@/dev/demo/commentActions';
 import { getFollowId } from '@/domain/friends/schema';
 import { toAlphanumericKey } from '@/domain/typedInput';
 import { accounts } from '@/functions/src/accounts/collections';
+import { comments } from '@/functions/src/comments/collections';
 import { blockUser, unblockUser } from '@/functions/src/friends/blockUser';
 import { follows } from '@/functions/src/friends/collections';
 import { declineFriendRequest, sendFriendRequest } from '@/functions/src/friends/friendRequests';
+import { posts } from '@/functions/src/posts/collections';
+import { likes } from '@/functions/src/posts/countLike';
 
 import { callCommand } from '../support/callServer';
-import { createChild, createCreator } from '../support/fixtures';
+import { createChild, createCreator, createTextPost } from '../support/fixtures';
+import { waitUntil } from '../support/waitUntil';
 
 import { expectRefusal, listNotifications } from './helpers';
 
@@ -65,6 +70,35 @@ test('a blocked child’s request finds no one', async () => {
   await runCommand(blockUser, child, other);
 
   await expectRefusal(runCommand(sendFriendRequest, other, child), 'usernameNotFound');
+});
+
+test('a like that is counted after a block notifies no one', async () => {
+  const postId = await createTextPost(child);
+  await runCommand(blockUser, child, other);
+
+  await likes.doc(`${postId}_${other.id}`).create({ postId, userId: other.id, createdAt: new Date() });
+
+  await waitUntil(async () => (await posts.get(postId)).likeCount === 1, 'the like to be counted');
+  expect(await listNotifications(child.id, 'like')).toEqual([]);
+});
+
+test('a comment that is screened after a block is erased', async () => {
+  const postId = await createTextPost(child);
+  await runCommand(blockUser, child, other);
+
+  const commentId = await submitComment(other.id, postId, 'Great job!');
+
+  expect(await comments.get(commentId)).toMatchObject({ state: 'removed', text: '' });
+});
+
+test('a friend’s mention does not lead a blocked child to the blocker’s post', async () => {
+  const [commenter, postId] = await Promise.all([createChild(), createTextPost(child)]);
+  await makeFriends(commenter, other);
+  await runCommand(blockUser, child, other);
+
+  await submitComment(commenter.id, postId, `Look @${other.username}`);
+
+  expect(await listNotifications(other.id, 'mention')).toEqual([]);
 });
 
 test('a child cannot block themself', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { getContext, makeFriends } from '@/dev/demo/actions';
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitComment } from '@/dev/demo/commentActions';
 import { banUser } from '@/functions/src/accounts/banUser';
 import { users } from '@/functions/src/accounts/collections';
@@ -10,7 +11,6 @@ import { comments } from '@/functions/src/comments/collections';
 import { deleteComment } from '@/functions/src/comments/removeComment';
 import { screenComment } from '@/functions/src/comments/screenComment';
 import { moderationCases } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { screenMissedDocuments } from '@/functions/src/moderation/screening';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
@@ -45,7 +45,10 @@ async function listPostNotifications(userId, type) {
 }
 
 function decideComment(commentId, decision) {
-  return decideCase({ account: moderator, now: Date.now() }, { caseId: `comment_${commentId}`, decision });
+  return decideCurrentCase(
+    { account: moderator, now: Date.now() },
+    { caseId: `comment_${commentId}`, decision },
+  );
 }
 
 test('the trigger rejects and erases blocked text from a client that skips the filter', async () => {

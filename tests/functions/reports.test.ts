@@ -1,7 +1,7 @@
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitComment, submitReport } from '@/dev/demo/commentActions';
 import { comments } from '@/functions/src/comments/collections';
 import { moderationCases } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 import { reports } from '@/functions/src/reports/collections';
@@ -35,7 +35,7 @@ function findPostCase() {
 }
 
 function decideReports(decision, caseId = `report_post_${postId}`) {
-  return decideCase({ account: moderator, now: Date.now() }, { caseId, decision });
+  return decideCurrentCase({ account: moderator, now: Date.now() }, { caseId, decision });
 }
 
 test('the reports of one target merge into one case', async () => {

@@ -31,7 +31,7 @@ export async function publishComment(
     transaction.update(comments.doc(comment.id), { state: 'removed', text: '' });
     return;
   }
-  const mentionedUsers = await resolveMentions(transaction, author, comment.text, comment.groupId);
+  const mentionedUsers = await resolveMentions(transaction, author, comment.text, post);
 
   transaction.update(comments.doc(comment.id), { state: 'published', mentionedUsers });
   transaction.update(posts.doc(post.id), { commentCount: FieldValue.increment(1) });

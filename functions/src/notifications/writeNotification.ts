@@ -32,11 +32,17 @@ function buildNotification({ actor, ...fields }: NewNotification, now: number): 
   };
 }
 
+/** A trigger can run after a block that followed the action. */
+function isBlocked({ actor, userId }: NewNotification): boolean {
+  return actor?.hiddenUserIds.includes(userId) ?? false;
+}
+
 export function writeNotification(
   transaction: Transaction,
   notification: NewNotification,
   now: number,
 ): void {
+  if (isBlocked(notification)) return;
   transaction.set(notifications.doc(getNotificationId(notification)), buildNotification(notification, now));
 }
 
@@ -46,6 +52,7 @@ export function writeGroupedNotification(
   notification: NewNotification,
   now: number,
 ): void {
+  if (isBlocked(notification)) return;
   transaction.set(
     notifications.doc(getNotificationId(notification)),
     { ...buildNotification(notification, now), actorCount: FieldValue.increment(1) },

@@ -4,7 +4,7 @@ import type { Post } from '@/domain/posts/schema';
 import { firestore } from '../core/firebase';
 
 /** Whether the user belongs to the Group. Everyone belongs to Community, whose `groupId` is null. */
-export async function isInAudience(userId: string, groupId: string | null): Promise<boolean> {
+async function isInAudience(userId: string, groupId: string | null): Promise<boolean> {
   return groupId === null || (await firestore.doc(`groupMembers/${groupId}_${userId}`).get()).exists;
 }
 

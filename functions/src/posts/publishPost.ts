@@ -20,7 +20,7 @@ export async function publishPost(transaction: Transaction, post: Post, now: num
     accounts.get(post.authorId, transaction),
     users.get(post.authorId, transaction),
   ]);
-  const mentionedUsers = await resolveMentions(transaction, author, post.caption, post.groupId);
+  const mentionedUsers = await resolveMentions(transaction, author, post.caption, post);
 
   transaction.update(posts.doc(post.id), {
     state: 'published',

@@ -6,14 +6,14 @@ import type { CommandRequest } from '@/domain/commands';
 import { accounts, users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
-import { forEachDocument } from '../core/forEachDocument';
 import { consumeRateLimitInTransaction } from '../core/rateLimit';
-import { posts } from '../posts/collections';
 
-/** Each change rewrites every published post of the caller. */
+import { updateAuthorCopies } from './updateAuthorCopies';
+
+/** Each change rewrites every copy of the caller's profile. */
 const AVATAR_LIMIT = { name: 'setAvatar', maxCount: 20, windowMs: millisecondsInDay };
 
-/** Repeating the command finishes an interrupted update of the posts. */
+/** Repeating the command finishes an interrupted update of the copies. */
 export async function setAvatar(
   { account, now }: CommandContext,
   { avatarId }: CommandRequest<'setAvatar'>,
@@ -23,10 +23,5 @@ export async function setAvatar(
     transaction.update(accounts.doc(account.id), { avatarId });
     transaction.update(users.doc(account.id), { avatarId });
   });
-
-  const author = toAuthor({ ...account, avatarId });
-  await forEachDocument(
-    posts.ref.where('authorId', '==', account.id).where('state', '==', 'published'),
-    ({ ref }) => ref.update({ author }),
-  );
+  await updateAuthorCopies(account.id, toAuthor({ ...account, avatarId }));
 }
