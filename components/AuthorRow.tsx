@@ -6,6 +6,7 @@ import type { Author } from '@/domain/accounts/schema';
 
 import { Avatar } from './Avatar';
 import { AppText } from './ui/AppText';
+import { Username } from './Username';
 
 /** An avatar, a name and one line of detail. It takes the free width of its row. */
 export function AuthorRow({ author, detail }: { author: Author; detail?: string }): ReactNode {
@@ -13,9 +14,7 @@ export function AuthorRow({ author, detail }: { author: Author; detail?: string 
     <View style={styles.row}>
       <Avatar avatarId={author.avatarId} isCreator={author.isCreator} size={42} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {author.username}
-        </AppText>
+        <Username username={author.username} variant="bodyStrong" />
         {!!detail && (
           <AppText variant="caption" color="textSecondary">
             {detail}

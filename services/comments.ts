@@ -1,30 +1,46 @@
-import { and, collection, type Firestore, limit, or, orderBy, query, where } from 'firebase/firestore';
+import { and, collection, type Firestore, or, type Query, query, where } from 'firebase/firestore';
 
 import { commentSchema, type NewComment, type PostComment } from '@/domain/comments/schema';
 
-import { type LiveQuery, watchDocuments } from './firebase/reads';
+import type { LiveQuery, Page } from './firebase/reads';
 import { createOwnDocument } from './firebase/writes';
+import { fetchOlderPage, type OlderPageRequest, watchNewest } from './timeline';
 
-/** A post's newest published comments, with the user's own pending and rejected ones. */
-export function watchComments(
-  firestore: Firestore,
-  userId: string,
-  postId: string,
-  maxCount: number,
-): LiveQuery<PostComment[]> {
+export const NEWEST_COMMENT_COUNT = 30;
+
+/** A post's published comments, with the user's own pending and rejected ones. */
+function buildCommentsQuery(firestore: Firestore, userId: string, postId: string): Query {
   const isOwnUnpublished = and(
     where('authorId', '==', userId),
     where('state', 'in', ['pending', 'rejected']),
   );
-  return watchDocuments(
-    commentSchema,
-    query(
-      collection(firestore, 'comments'),
-      and(where('postId', '==', postId), or(where('state', '==', 'published'), isOwnUnpublished)),
-      orderBy('createdAt', 'desc'),
-      limit(maxCount),
-    ),
+  return query(
+    collection(firestore, 'comments'),
+    and(where('postId', '==', postId), or(where('state', '==', 'published'), isOwnUnpublished)),
   );
+}
+
+export function watchComments(
+  firestore: Firestore,
+  userId: string,
+  postId: string,
+  boundaryTime: number | null,
+): LiveQuery<PostComment[]> {
+  return watchNewest(
+    commentSchema,
+    buildCommentsQuery(firestore, userId, postId),
+    NEWEST_COMMENT_COUNT,
+    boundaryTime,
+  );
+}
+
+export function fetchOlderComments(
+  firestore: Firestore,
+  userId: string,
+  postId: string,
+  request: OlderPageRequest,
+): Promise<Page<PostComment>> {
+  return fetchOlderPage(commentSchema, buildCommentsQuery(firestore, userId, postId), request);
 }
 
 export function createComment(

@@ -1,36 +1,41 @@
-import {
-  collection,
-  doc,
-  type Firestore,
-  limit,
-  orderBy,
-  query,
-  where,
-  writeBatch,
-} from 'firebase/firestore';
+import { collection, doc, type Firestore, type Query, query, updateDoc, where } from 'firebase/firestore';
 
 import { type AppNotification, notificationSchema } from '@/domain/notifications';
 
 import { withTimeout } from './firebase/errors';
-import { type LiveQuery, watchDocuments } from './firebase/reads';
+import type { LiveQuery, Page } from './firebase/reads';
+import { fetchOlderPage, type OlderPageRequest, watchNewest } from './timeline';
 
-const NOTIFICATION_LIMIT = 50;
+/** Every launch reads these, for the bell and the banners. */
+export const NEWEST_NOTIFICATION_COUNT = 10;
 
-/** The newest notifications first. */
-export function watchNotifications(firestore: Firestore, userId: string): LiveQuery<AppNotification[]> {
-  return watchDocuments(
+function buildNotificationsQuery(firestore: Firestore, userId: string): Query {
+  return query(collection(firestore, 'notifications'), where('userId', '==', userId));
+}
+
+export function watchNotifications(
+  firestore: Firestore,
+  userId: string,
+  boundaryTime: number | null = null,
+): LiveQuery<AppNotification[]> {
+  return watchNewest(
     notificationSchema,
-    query(
-      collection(firestore, 'notifications'),
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      limit(NOTIFICATION_LIMIT),
-    ),
+    buildNotificationsQuery(firestore, userId),
+    NEWEST_NOTIFICATION_COUNT,
+    boundaryTime,
   );
 }
 
-export function markNotificationsRead(firestore: Firestore, notificationIds: string[]): Promise<void> {
-  const batch = writeBatch(firestore);
-  for (const id of notificationIds) batch.update(doc(firestore, 'notifications', id), { read: true });
-  return withTimeout(batch.commit());
+export function fetchOlderNotifications(
+  firestore: Firestore,
+  userId: string,
+  request: OlderPageRequest,
+): Promise<Page<AppNotification>> {
+  return fetchOlderPage(notificationSchema, buildNotificationsQuery(firestore, userId), request);
+}
+
+/** The writes are separate, because a notification that the server has since deleted would fail a batch. */
+export async function markNotificationsRead(firestore: Firestore, notificationIds: string[]): Promise<void> {
+  const writes = notificationIds.map((id) => updateDoc(doc(firestore, 'notifications', id), { read: true }));
+  await withTimeout(Promise.all(writes));
 }

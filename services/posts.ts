@@ -15,32 +15,32 @@ export interface NewPost extends PostContent {
   textStyle: TextStyle | null;
 }
 
-/** Reads the viewer's likes of `posts` (at most 30) in one query. */
+/** Returns which of `postIds` (1 to 30) the user likes, in one query. */
+async function fetchLikedPostIds(firestore: Firestore, userId: string, postIds: string[]): Promise<string[]> {
+  const likes = await fetchDocuments(
+    z.object({ postId: z.string() }),
+    query(collection(firestore, 'likes'), where('userId', '==', userId), where('postId', 'in', postIds)),
+  );
+  return likes.map(({ postId }) => postId);
+}
+
 export async function attachLikes(
   firestore: Firestore,
   userId: string,
   posts: Post[],
 ): Promise<ViewedPost[]> {
   if (posts.length === 0) return [];
-  const likes = await fetchDocuments(
-    z.object({ postId: z.string() }),
-    query(
-      collection(firestore, 'likes'),
-      where('userId', '==', userId),
-      where(
-        'postId',
-        'in',
-        posts.map(({ id }) => id),
-      ),
-    ),
-  );
-  return posts.map((post) => ({ ...post, isLiked: likes.some(({ postId }) => postId === post.id) }));
+  const postIds = posts.map(({ id }) => id);
+  const likedIds = await fetchLikedPostIds(firestore, userId, postIds);
+  return posts.map((post) => ({ ...post, isLiked: likedIds.includes(post.id) }));
 }
 
 export async function fetchPost(firestore: Firestore, userId: string, postId: string): Promise<ViewedPost> {
-  const post = await fetchDocument(postSchema, doc(firestore, 'posts', postId));
-  const [viewedPost = { ...post, isLiked: false }] = await attachLikes(firestore, userId, [post]);
-  return viewedPost;
+  const [post, likedIds] = await Promise.all([
+    fetchDocument(postSchema, doc(firestore, 'posts', postId)),
+    fetchLikedPostIds(firestore, userId, [postId]),
+  ]);
+  return { ...post, isLiked: likedIds.includes(postId) };
 }
 
 /** An image post needs its upload first. */

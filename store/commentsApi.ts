@@ -2,12 +2,15 @@ import type { NewComment } from '@/domain/comments/schema';
 import { createComment } from '@/services/comments';
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
+import { requireConnection } from './requireConnection';
 
 const commentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     createComment: build.mutation({
-      queryFn: createQueryFn((comment: NewComment, { firestore, getAccount }) =>
-        createComment(firestore, getAccount().id, comment),
+      queryFn: requireConnection(
+        createQueryFn((comment: NewComment, { firestore, getAccount }) =>
+          createComment(firestore, getAccount().id, comment),
+        ),
       ),
     }),
     deleteComment: build.mutation({ queryFn: createCommandQueryFn('deleteComment') }),

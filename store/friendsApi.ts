@@ -1,6 +1,7 @@
 import { setFollow } from '@/services/follows';
 
 import { createCommandQueryFn, createQueryFn } from './api';
+import { requireConnection } from './requireConnection';
 import { usersApi } from './usersApi';
 
 const friendsApi = usersApi.injectEndpoints({
@@ -14,9 +15,14 @@ const friendsApi = usersApi.injectEndpoints({
       queryFn: createCommandQueryFn('unblockUser'),
       invalidatesTags: ['Creators'],
     }),
-    setFollow: build.mutation<void, { creatorId: string; isFollowing: boolean }>({
-      queryFn: createQueryFn(({ creatorId, isFollowing }, { firestore, getAccount }) =>
-        setFollow(firestore, getAccount().id, creatorId, isFollowing),
+    setFollow: build.mutation({
+      queryFn: requireConnection(
+        createQueryFn(
+          (
+            { creatorId, isFollowing }: { creatorId: string; isFollowing: boolean },
+            { firestore, getAccount },
+          ) => setFollow(firestore, getAccount().id, creatorId, isFollowing),
+        ),
       ),
     }),
   }),

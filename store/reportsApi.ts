@@ -2,12 +2,15 @@ import type { NewReport } from '@/domain/reports/schema';
 import { createReport } from '@/services/reports';
 
 import { api, createQueryFn } from './api';
+import { requireConnection } from './requireConnection';
 
 const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     createReport: build.mutation({
-      queryFn: createQueryFn((report: NewReport, { firestore, getAccount }) =>
-        createReport(firestore, getAccount().id, report),
+      queryFn: requireConnection(
+        createQueryFn((report: NewReport, { firestore, getAccount }) =>
+          createReport(firestore, getAccount().id, report),
+        ),
       ),
     }),
   }),

@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import type { User } from '@/domain/accounts/schema';
 import { fetchCreators, fetchUsers } from '@/services/users';
 
@@ -7,6 +9,8 @@ export const usersApi = api.enhanceEndpoints({ addTagTypes: ['Creators'] }).inje
   endpoints: (build) => ({
     listUsers: build.query<User[], string[]>({
       queryFn: createQueryFn((userIds, { firestore }) => fetchUsers(firestore, userIds)),
+      // Each profile is one read, and every mention lists all friends again.
+      keepUnusedDataFor: secondsInHour,
     }),
     /** Every creator who is not hidden from the caller, by name. */
     listCreators: build.query<User[], void>({

@@ -18,6 +18,7 @@ import { screenText } from '@/domain/screening/screenText';
 import { useSafetyReminder } from '@/hooks/useSafetyReminder';
 import { useTextScreening } from '@/hooks/useTextScreening';
 
+import { useCommentDraft } from './useCommentDraft';
 import { useSendComment } from './useSendComment';
 
 interface CommentComposerProps {
@@ -28,23 +29,22 @@ interface CommentComposerProps {
 
 function CommentForm({ post, onSend }: CommentComposerProps): ReactNode {
   const navigation = useNavigation();
-  const [text, setText] = useState('');
+  const { text, hasStorageFailed, changeText, sendDraft } = useCommentDraft(post.id);
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const sendComment = useSendComment(post);
   const acceptScreeningResult = useTextScreening();
   const { runAfterReminder, reminderSheet } = useSafetyReminder('comment');
-  usePreventRemove(text.trim() !== '', ({ data }) => setExitAction(data.action));
+  usePreventRemove(hasStorageFailed && text.trim() !== '', ({ data }) => setExitAction(data.action));
 
   const sendPreset = (presetText: string): void => {
     onSend();
     void sendComment(presetText);
   };
 
-  const sendTypedText = async (): Promise<void> => {
+  const sendTypedText = (): void => {
     if (!acceptScreeningResult(screenText(text))) return;
-    setText('');
     onSend();
-    if (!(await sendComment(text.trim()))) setText((newText) => `${text} ${newText}`.trim());
+    void sendDraft(sendComment);
   };
 
   return (
@@ -64,19 +64,19 @@ function CommentForm({ post, onSend }: CommentComposerProps): ReactNode {
           </ChipRow>
         </View>
       )}
-      <MentionSuggestions text={text} onChangeText={setText} />
+      <MentionSuggestions text={text} onChangeText={changeText} />
       <Composer
         label="Say something kind"
         value={text}
         characterLimit={MAX_COMMENT_LENGTH}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSend={() => runAfterReminder(sendTypedText)}
       />
       {reminderSheet}
       <ConfirmSheet
         isVisible={exitAction !== null}
         title="Leave without sending?"
-        message="Your comment won’t be saved."
+        message="This device is full, so we can’t keep your comment."
         confirmLabel="Leave"
         cancelLabel="Keep writing"
         isDestructive

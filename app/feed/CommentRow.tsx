@@ -9,6 +9,7 @@ import { PostStatusPill } from '@/components/posts/PostStatusPill';
 import { ContentMenu } from '@/components/reports/ContentMenu';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { Username } from '@/components/Username';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { createStyles } from '@/context/ThemeContext';
@@ -17,7 +18,12 @@ import type { PostComment } from '@/domain/comments/schema';
 import { REJECT_REASONS } from '@/domain/moderation/rejectReasons';
 import { useDeleteCommentMutation } from '@/store/commentsApi';
 
-export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
+interface CommentRowProps {
+  comment: PostComment;
+  onRemoved: () => void;
+}
+
+export function CommentRow({ comment, onRemoved }: CommentRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const account = useAccount();
@@ -37,9 +43,7 @@ export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
       <View style={[styles.bubble, authorId === account.id && styles.ownBubble]}>
         <View style={styles.content}>
           <View style={styles.byline}>
-            <AppText variant="secondaryStrong" numberOfLines={1}>
-              {author.username}
-            </AppText>
+            <Username username={author.username} variant="secondaryStrong" style={styles.username} />
             <AppText variant="caption" color="textSecondary">
               {formatTimeAgo(createdAt)}
             </AppText>
@@ -61,6 +65,7 @@ export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
           targetType="comment"
           content={comment}
           deleteContent={() => deleteComment({ commentId: id }).unwrap()}
+          onRemoved={onRemoved}
         />
       </View>
     </View>
@@ -78,5 +83,6 @@ const useStyles = createStyles((colors) => ({
   },
   ownBubble: { backgroundColor: colors.primaryTint },
   content: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.md, paddingVertical: SPACING.md },
+  username: { flexShrink: 1 },
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 }));

@@ -15,6 +15,7 @@ export function ForYouFeed({ isActive }: { isActive: boolean }): ReactNode {
   return (
     <FeedList
       feed={{ kind: 'community', tag: topicId }}
+      isWide
       isActive={isActive}
       header={
         <FeedHeader>

@@ -35,6 +35,7 @@ export function FriendsFeed({
   return (
     <FeedList
       feed={feed}
+      isWide
       isActive={isActive}
       header={
         hasPosts &&

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { CommandError } from '@/domain/errors';
 import { watchChallenge } from '@/services/challenges';
@@ -9,6 +10,7 @@ import { watchFollows } from '@/services/follows';
 import { watchNotifications } from '@/services/notifications';
 import { setLike } from '@/services/posts';
 import { createReport } from '@/services/reports';
+import { connectivityChanged } from '@/store/sessionSlice';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, buildPost } from '@/tests/support/samples';
 
@@ -126,14 +128,31 @@ describe('feeds', () => {
 describe('offline copy', () => {
   const cachedPost = buildPost({ caption: 'A saved whale', tags: [] });
 
-  test('the cached feed shows, marked as offline, before the server answers', async () => {
+  test('the cached feed shows before the server answers', async () => {
     await writeCachedFeed('koala', 'community', [cachedPost]);
     fetchFeedPage.mockReturnValue(new Promise(() => {}));
 
     await renderScreen(HomeScreen);
 
     expect(await screen.findByText('A saved whale')).toBeOnTheScreen();
-    expect(screen.getByText('Offline copy · Just now')).toBeOnTheScreen();
+    expect(screen.queryByText(/Offline copy/)).not.toBeOnTheScreen();
+  });
+
+  test('the cached feed is marked as offline when the server cannot be reached', async () => {
+    await writeCachedFeed('koala', 'community', [cachedPost]);
+    fetchFeedPage.mockRejectedValue(new CommandError('unreachable'));
+
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText('Offline copy · Just now')).toBeOnTheScreen();
+  });
+
+  test('a corrupt cached feed is ignored', async () => {
+    await AsyncStorage.setItem('doodlecove/koala/feeds/community/v1', '{"savedAt":1,"po');
+
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText(/Meet Bubbles!/)).toBeOnTheScreen();
   });
 
   test('the server’s page replaces the cached one', async () => {
@@ -183,6 +202,39 @@ describe('cards', () => {
 
     await screen.findByText('That didn’t go through');
     expect(screen.getByRole('checkbox', { name: 'Like, 3 so far' })).not.toBeChecked();
+  });
+
+  test('a like and its undo that both fail leave the post unliked', async () => {
+    const rejections = [];
+    setLike.mockImplementation(() => new Promise((_resolve, reject) => rejections.push(reject)));
+    await renderScreen(HomeScreen);
+    await press('checkbox', 'Like, 3 so far');
+    await press('checkbox', 'Like, 4 so far');
+
+    await act(async () => rejections.forEach((reject) => reject(new CommandError('unreachable'))));
+
+    expect(screen.getByRole('checkbox', { name: 'Like, 3 so far' })).not.toBeChecked();
+  });
+
+  test('a like is refused at once while offline', async () => {
+    setLike.mockReset();
+    const { store } = await renderScreen(HomeScreen);
+    act(() => void store.dispatch(connectivityChanged(false)));
+
+    await press('checkbox', 'Like, 3 so far');
+
+    expect(await screen.findByText('Can’t connect')).toBeOnTheScreen();
+    expect(setLike).not.toHaveBeenCalled();
+  });
+
+  test('a mention of a blocked user is not a link', async () => {
+    const mentionedUsers = [{ id: 'frog', username: 'ZippyFrog64' }];
+    mockFeed(buildPost({ caption: 'For @ZippyFrog64', tags: [], mentionedUsers }));
+
+    await renderScreen(HomeScreen, { account: buildAccount({ hiddenUserIds: ['frog'] }) });
+
+    await screen.findByText('For @ZippyFrog64');
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
   });
 
   test.each([

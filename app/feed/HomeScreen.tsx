@@ -74,7 +74,7 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen header={header}>
+    <Screen isWide header={header}>
       <SegmentPanel isActive={segment === 'forYou'}>
         <ForYouFeed isActive={segment === 'forYou'} />
       </SegmentPanel>

@@ -1,10 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { commentSchema } from '@/domain/comments/schema';
 import { CommandError } from '@/domain/errors';
 import { useFriends } from '@/hooks/useFriends';
-import { createComment, watchComments } from '@/services/comments';
+import { createComment, fetchOlderComments, watchComments } from '@/services/comments';
 import { fetchPost } from '@/services/posts';
+import { connectivityChanged } from '@/store/sessionSlice';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, buildPost, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
 
@@ -46,7 +48,8 @@ async function pressButton(name) {
 }
 
 async function typeComment(text) {
-  fireEvent.changeText(await screen.findByLabelText('Say something kind'), text);
+  const field = await screen.findByLabelText('Say something kind');
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 async function sendFirstComment(text) {
@@ -73,14 +76,63 @@ test('a post shows its comments and their count', async () => {
   expect(screen.getByRole('heading', { name: 'Comments · 1' })).toBeOnTheScreen();
 });
 
-test('reaching the end of a full page listens to more comments', async () => {
-  const page = Array.from({ length: 30 }, (_, index) => buildComment({ id: `comment${index}` }));
-  watchComments.mockReturnValue(createLiveResult(page));
-  await renderPost();
+describe('more comments than the listener holds', () => {
+  const nextCursor = { seconds: 1, nanoseconds: 0, id: 'older' };
 
-  fireEvent(await screen.findByText('Meet Bubbles!'), 'endReached');
+  async function reachEnd() {
+    const caption = await screen.findByText('Meet Bubbles!');
+    await act(async () => fireEvent(caption, 'endReached'));
+  }
 
-  expect(watchComments).toHaveBeenLastCalledWith({}, 'koala', 'post', 60);
+  beforeEach(() => {
+    const newestComments = Array.from({ length: 30 }, (_, index) => buildComment({ id: `comment${index}` }));
+    watchComments.mockReturnValue(createLiveResult(newestComments));
+    fetchOlderComments.mockReset().mockResolvedValue({ items: [buildComment({ id: 'older' })], nextCursor });
+  });
+
+  test('the first older page fixes the listener’s boundary, so that new comments leave no gap', async () => {
+    await renderPost();
+
+    await reachEnd();
+
+    expect(watchComments).toHaveBeenLastCalledWith({}, 'koala', 'post', SAMPLE_TIME);
+  });
+
+  test('a further page is one query after the last cursor', async () => {
+    await renderPost();
+    await reachEnd();
+    watchComments.mockClear();
+    fetchOlderComments.mockClear();
+
+    await reachEnd();
+
+    expect(fetchOlderComments.mock.calls).toEqual([
+      [{}, 'koala', 'post', { boundaryTime: SAMPLE_TIME, cursor: nextCursor }],
+    ]);
+    expect(watchComments).not.toHaveBeenCalled();
+  });
+
+  test('a failed page can be retried', async () => {
+    fetchOlderComments.mockRejectedValueOnce(new CommandError('unreachable'));
+    await renderPost();
+    await reachEnd();
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText('Can’t connect')).not.toBeOnTheScreen();
+  });
+});
+
+test('a blocked user’s comment is not counted', async () => {
+  await renderPost({ hiddenUserIds: ['frog'] });
+
+  expect(await screen.findByRole('heading', { name: 'Comments' })).toBeOnTheScreen();
+});
+
+test('a blocked user’s post says that it is gone', async () => {
+  await renderPost({ hiddenUserIds: ['panda'] });
+
+  expect(await screen.findByText('It’s not here anymore')).toBeOnTheScreen();
 });
 
 test('a blocked user’s comment is hidden', async () => {
@@ -155,6 +207,59 @@ test('a failed comment returns to the field and is retried under the same id', a
   await waitFor(() => expect(createComment).toHaveBeenCalledTimes(2));
   const [firstAttempt, secondAttempt] = listSentComments();
   expect(secondAttempt).toEqual(firstAttempt);
+});
+
+describe('a typed comment', () => {
+  async function reopenPost() {
+    screen.unmount();
+    await renderPost();
+    return screen.findByLabelText('Say something kind');
+  }
+
+  test('is there when the post is opened again', async () => {
+    await renderPost();
+    await typeComment('Nice col');
+
+    expect(await reopenPost()).toHaveDisplayValue('Nice col');
+  });
+
+  test('is resent under the same id when the screen closed before the server answered', async () => {
+    createComment.mockReturnValueOnce(new Promise(() => {}));
+    await renderPost();
+    await sendFirstComment('Nice colors');
+    await reopenPost();
+
+    await pressButton('Send');
+
+    const [firstAttempt, secondAttempt] = listSentComments();
+    expect(secondAttempt).toEqual(firstAttempt);
+  });
+
+  test('is not kept once it is sent', async () => {
+    await renderPost();
+    await sendFirstComment('Nice colors');
+
+    expect(await reopenPost()).toHaveDisplayValue('');
+  });
+
+  test('stays in the field while offline', async () => {
+    const { store } = await renderPost();
+    act(() => void store.dispatch(connectivityChanged(false)));
+
+    await sendFirstComment('Nice colors');
+
+    expect(await screen.findByDisplayValue('Nice colors')).toBeOnTheScreen();
+    expect(createComment).not.toHaveBeenCalled();
+  });
+
+  test('is sent when the device is full', async () => {
+    await renderPost();
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+
+    await sendFirstComment('Nice colors');
+
+    expect(listSentComments()).toMatchObject([{ text: 'Nice colors' }]);
+  });
 });
 
 test('a comment over 150 characters cannot be sent', async () => {

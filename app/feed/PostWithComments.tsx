@@ -49,7 +49,9 @@ export function PostWithComments({
       <QueryList
         ref={listRef}
         source={{ ...comments, refetch }}
-        renderItem={(comment) => <CommentRow comment={comment} />}
+        renderItem={(comment) => (
+          <CommentRow comment={comment} onRemoved={() => comments.removeItem(comment.id)} />
+        )}
         header={
           <FeedHeader>
             <Gutter>

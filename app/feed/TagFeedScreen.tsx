@@ -12,9 +12,10 @@ export function TagFeedScreen({ route }: ScreenProps<'TagFeed'>): ReactNode {
   const navigation = useNavigation();
   const { tag } = route.params;
   return (
-    <Screen header={<StackHeader title={`#${tag}`} />}>
+    <Screen isWide header={<StackHeader title={`#${tag}`} />}>
       <FeedList
         key={tag}
+        isWide
         feed={{ kind: 'community', tag }}
         header={
           <Gutter>

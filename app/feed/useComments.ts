@@ -1,43 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import type { PostComment } from '@/domain/comments/schema';
 import type { Post } from '@/domain/posts/schema';
 import type { ListSource } from '@/hooks/listSource';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { watchComments } from '@/services/comments';
+import { useTimeline } from '@/hooks/useTimeline';
+import { fetchOlderComments, NEWEST_COMMENT_COUNT, watchComments } from '@/services/comments';
 import { useAppDispatch } from '@/store';
 import { setCommentCount } from '@/store/postsApi';
 
-const PAGE_SIZE = 30;
+interface CommentSource extends ListSource<PostComment> {
+  commentCount: number;
+  removeItem: (commentId: string) => void;
+}
 
 /** Listens to a published post's comments, newest first and without those of blocked users. */
-export function useComments(post: Post): ListSource<PostComment> & { commentCount: number } {
+export function useComments(post: Post): CommentSource {
   const dispatch = useAppDispatch();
   const { id: userId, hiddenUserIds } = useAccount();
-  // A further page restarts the listener with a higher limit; the earlier comments show meanwhile.
-  const [paging, setPaging] = useState<{ maxCount: number; earlierComments?: PostComment[] }>({
-    maxCount: PAGE_SIZE,
+  const { data, isComplete, ...timeline } = useTimeline<PostComment>({
+    newestCount: NEWEST_COMMENT_COUNT,
+    watchNewest: (firestore, boundaryTime) => watchComments(firestore, userId, post.id, boundaryTime),
+    fetchOlderPage: (firestore, request) => fetchOlderComments(firestore, userId, post.id, request),
   });
-  const { data, error, refetch } = useLiveQuery(watchComments, userId, post.id, paging.maxCount);
-  const comments = data ?? paging.earlierComments;
-  const isComplete = data !== undefined && data.length < paging.maxCount;
-  const commentCount = isComplete
-    ? data.filter(({ state }) => state === 'published').length
-    : post.commentCount;
+  const comments = data?.filter(({ authorId }) => !hiddenUserIds.includes(authorId));
+  const commentCount =
+    comments && isComplete ? comments.filter(({ state }) => state === 'published').length : post.commentCount;
 
   useEffect(() => {
     if (isComplete) dispatch(setCommentCount(post.id, commentCount));
   }, [commentCount, dispatch, isComplete, post.id]);
 
-  const fetchNextPage = (): void =>
-    data ? setPaging({ maxCount: paging.maxCount + PAGE_SIZE, earlierComments: data }) : undefined;
-
-  return {
-    data: comments?.filter(({ authorId }) => !hiddenUserIds.includes(authorId)),
-    error,
-    refetch,
-    fetchNextPage: comments && !isComplete && !error ? fetchNextPage : undefined,
-    commentCount,
-  };
+  return { ...timeline, data: comments, commentCount };
 }

@@ -5,12 +5,15 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
 import { QueryList } from '@/components/lists/QueryList';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { AppText } from '@/components/ui/AppText';
+import { Gutter } from '@/components/ui/Gutter';
 import { StackHeader } from '@/components/ui/Header';
 import { PictureCircle } from '@/components/ui/PictureCircle';
 import { Screen } from '@/components/ui/Screen';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
+import { Username } from '@/components/Username';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import type { AppNotification } from '@/domain/notifications';
@@ -21,6 +24,19 @@ import { describeNotification } from './describeNotification';
 
 const PICTURE_SIZE = 52;
 
+/** Only the actor's name is bold. A title without one is bold throughout. */
+function NotificationTitle({ title, actorName }: { title: string; actorName?: string }): ReactNode {
+  if (!actorName || !title.includes(actorName)) return <AppText variant="bodyStrong">{title}</AppText>;
+  const [before, after] = title.split(actorName);
+  return (
+    <AppText>
+      {before}
+      <Username username={actorName} variant="bodyStrong" />
+      {after}
+    </AppText>
+  );
+}
+
 function NotificationRow({ notification }: { notification: AppNotification }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -28,8 +44,9 @@ function NotificationRow({ notification }: { notification: AppNotification }): R
   return (
     <Touchable
       label={[!notification.read && 'New', title, message].filter(Boolean).join('. ')}
+      accessibilityHint={formatTimeAgo(notification.createdAt)}
       onPress={() => openTarget(navigation)}
-      style={styles.row}
+      style={[styles.row, !notification.read && styles.unreadRow]}
     >
       {notification.actor ? (
         <View>
@@ -42,7 +59,7 @@ function NotificationRow({ notification }: { notification: AppNotification }): R
         <PictureCircle pictureId={pictureId} tint={tint} size={PICTURE_SIZE} />
       )}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <NotificationTitle title={title} actorName={notification.actor?.username} />
         {!!message && <AppText variant="secondary">{message}</AppText>}
         <AppText variant="caption" color="textSecondary">
           {formatTimeAgo(notification.createdAt)}
@@ -68,6 +85,11 @@ export function NotificationsScreen(): ReactNode {
     <Screen header={<StackHeader title="Notifications" />}>
       <QueryList
         source={notifications}
+        header={
+          <Gutter>
+            <OfflineBanner />
+          </Gutter>
+        }
         renderItem={(notification) => <NotificationRow notification={notification} />}
         skeleton={<RowsSkeleton />}
         empty={{
@@ -81,7 +103,16 @@ export function NotificationsScreen(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: -SPACING.sm,
+    marginVertical: -SPACING.xs,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  unreadRow: { backgroundColor: colors.warm },
   typeBadge: {
     position: 'absolute',
     right: -SPACING.xs,

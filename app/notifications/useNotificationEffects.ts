@@ -3,11 +3,14 @@ import { useEffect, useRef } from 'react';
 
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/context/ServicesContext';
+import type { NotificationType } from '@/domain/notifications';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useAppDispatch } from '@/store';
 import { api } from '@/store/api';
 
 import { describeNotification } from './describeNotification';
+
+const POST_DECISION_TYPES: NotificationType[] = ['postApproved', 'postRejected', 'postRemoved'];
 
 /** Shows each push message as a banner that opens its target. */
 export function usePushBanners(): void {
@@ -31,8 +34,7 @@ export function usePushBanners(): void {
 export function useRefreshOnModeration(): void {
   const dispatch = useAppDispatch();
   const { data } = useNotifications();
-  const decisionTime =
-    data && (data.find(({ type }) => type === 'postApproved' || type === 'postRejected')?.createdAt ?? 0);
+  const decisionTime = data && (data.find(({ type }) => POST_DECISION_TYPES.includes(type))?.createdAt ?? 0);
   const knownDecisionTime = useRef<number>(undefined);
 
   useEffect(() => {

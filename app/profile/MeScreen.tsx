@@ -18,6 +18,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchUser } from '@/services/users';
 
 import { AvatarSheet } from './AvatarSheet';
+import { BadgesSheet } from './BadgesSheet';
 import { ProfileFrame, ProfileHeader } from './ProfileHeader';
 import { useRequesterIds } from './useRequesterIds';
 
@@ -30,12 +31,14 @@ const SEGMENTS = [
 export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean }): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
-  const profile = useLiveQuery(watchUser, account.id).data;
+  const { data: profile, error } = useLiveQuery(watchUser, account.id);
   const requestCount = useRequesterIds().data?.length ?? 0;
   const [segment, setSegment] = useState<'posts' | 'drafts'>('posts');
-  const [isEditingAvatar, setIsEditingAvatar] = useState(false);
+  const [sheet, setSheet] = useState<'avatar' | 'badges' | null>(null);
+  const openBadges = (): void => setSheet('badges');
+  const closeSheet = (): void => setSheet(null);
   const openFriends = (): void => navigation.navigate('Friends');
-  const unknownStatistic = <SkeletonBlock flex={1} borderRadius={RADIUS.control} />;
+  const statisticSkeleton = !error && <SkeletonBlock flex={1} borderRadius={RADIUS.control} />;
 
   const header = (
     <>
@@ -51,14 +54,19 @@ export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean })
             onPress={() => navigation.navigate('Settings')}
           />
         }
-        onEditAvatar={() => setIsEditingAvatar(true)}
+        onOpenBadges={openBadges}
+        onEditAvatar={() => setSheet('avatar')}
       >
         <View style={styles.statistics}>
-          {profile ? <StatCard value={profile.postCount} label="Creations" /> : unknownStatistic}
+          {profile ? <StatCard value={profile.postCount} label="Creations" /> : statisticSkeleton}
           {account.role === 'child' && (
             <StatCard value={account.friendIds.length} label="Friends" onPress={openFriends} />
           )}
-          {profile ? <StatCard value={profile.badges.length} label="Badges" /> : unknownStatistic}
+          {profile ? (
+            <StatCard value={profile.badges.length} label="Badges" onPress={openBadges} />
+          ) : (
+            statisticSkeleton
+          )}
         </View>
         {requestCount > 0 && (
           <Button
@@ -94,7 +102,10 @@ export function MeScreen({ hasBackButton = false }: { hasBackButton?: boolean })
           }}
         />
       )}
-      {isEditingAvatar && <AvatarSheet onClose={() => setIsEditingAvatar(false)} />}
+      {sheet === 'avatar' && <AvatarSheet onClose={closeSheet} />}
+      {sheet === 'badges' && profile && (
+        <BadgesSheet earnedIds={profile.badges} showsUnearned onClose={closeSheet} />
+      )}
     </ProfileFrame>
   );
 }

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/Avatar';
-import { AppText } from '@/components/ui/AppText';
 import { Wave } from '@/components/ui/Backdrop';
-import { ChipRow } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Gutter } from '@/components/ui/Gutter';
 import { IconButton } from '@/components/ui/IconButton';
-import { Picture } from '@/components/ui/Picture';
 import { Screen } from '@/components/ui/Screen';
+import { Username } from '@/components/Username';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles, useColors } from '@/context/ThemeContext';
 import { AVATAR_TINTS, type AvatarId } from '@/domain/accounts/avatars';
@@ -20,12 +19,12 @@ import type { Author } from '@/domain/accounts/schema';
 const AVATAR_SIZE = 112;
 const COVER_HEIGHT = 136;
 
-/** Continues the cover's color behind the status bar, and beside the content on a tablet. */
+/** Continues the cover's color behind the status bar. */
 export function ProfileFrame({ avatarId, children }: { avatarId: AvatarId; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen background={AVATAR_TINTS[avatarId]}>
+    <Screen isWide background={AVATAR_TINTS[avatarId]}>
       <View style={styles.content}>{children}</View>
       <View style={[styles.bottomInset, { height: bottom }]} />
     </Screen>
@@ -37,6 +36,7 @@ interface ProfileHeaderProps {
   badges: BadgeId[];
   hasBackButton: boolean;
   rightAction: ReactNode;
+  onOpenBadges: () => void;
   /** Adds the edit button to the avatar. */
   onEditAvatar?: () => void;
   /** Shown between the name and the badges. */
@@ -48,6 +48,7 @@ export function ProfileHeader({
   badges,
   hasBackButton,
   rightAction,
+  onOpenBadges,
   onEditAvatar,
   children,
 }: ProfileHeaderProps): ReactNode {
@@ -88,22 +89,25 @@ export function ProfileHeader({
           </View>
         )}
       </View>
-      <Gutter>
-        <AppText role="heading" variant="title" isCentered>
-          {author.username}
-        </AppText>
-        {children}
-      </Gutter>
-      {badges.length > 0 && (
-        <ChipRow>
-          {BADGE_IDS.filter((badgeId) => badges.includes(badgeId)).map((badgeId) => (
-            <View key={badgeId} style={[styles.badge, { backgroundColor: colors[BADGES[badgeId].tint] }]}>
-              <Picture pictureId={BADGES[badgeId].pictureId} size={24} />
-              <AppText variant="secondaryStrong">{BADGES[badgeId].label}</AppText>
-            </View>
-          ))}
-        </ChipRow>
-      )}
+      <View style={styles.details}>
+        <Gutter>
+          <Username username={author.username} role="heading" variant="title" isCentered />
+          {children}
+        </Gutter>
+        {badges.length > 0 && (
+          <ChipRow>
+            {BADGE_IDS.filter((badgeId) => badges.includes(badgeId)).map((badgeId) => (
+              <Chip
+                key={badgeId}
+                label={BADGES[badgeId].label}
+                pictureId={BADGES[badgeId].pictureId}
+                background={BADGES[badgeId].tint}
+                onPress={onOpenBadges}
+              />
+            ))}
+          </ChipRow>
+        )}
+      </View>
     </View>
   );
 }
@@ -136,12 +140,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.background,
   },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
-  },
+  details: { gap: SPACING.md },
 }));

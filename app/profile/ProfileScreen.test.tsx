@@ -8,6 +8,7 @@ import { watchUser } from '@/services/users';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, SAMPLE_AUTHOR } from '@/tests/support/samples';
 
+import { MeScreen } from './MeScreen';
 import { ProfileScreen } from './ProfileScreen';
 
 jest.mock('@/services/feeds');
@@ -90,4 +91,31 @@ test('the user’s own profile changes their avatar', async () => {
   await pressButton('That’s me!');
 
   expect(setAvatar).toHaveBeenCalledWith({ avatarId: 'fox' });
+});
+
+test('Me counts the waiting friend requests', async () => {
+  watchIncomingRequests.mockReturnValue(createLiveResult([{ fromUserId: 'frog' }]));
+  const { onNavigate } = await renderScreen(MeScreen);
+
+  await pressButton('1 friend request');
+
+  expect(onNavigate).toHaveBeenCalledWith('Friends', undefined);
+});
+
+test('Me lists the badges that are still to earn', async () => {
+  await renderScreen(MeScreen);
+
+  await pressButton('0 Badges');
+
+  expect(screen.getByText('Finish a quiz')).toBeOnTheScreen();
+});
+
+test('another user’s profile lists only the badges that they earned', async () => {
+  watchUser.mockReturnValue(createLiveResult({ ...PANDA, badges: ['firstGroup'] }));
+  await renderProfile();
+
+  await pressButton('Group starter');
+
+  expect(screen.getByText('Start a Group')).toBeOnTheScreen();
+  expect(screen.queryByText('Finish a quiz')).not.toBeOnTheScreen();
 });

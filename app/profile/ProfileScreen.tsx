@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CreatorShelf } from '@/components/catalogue/CreatorShelf';
 import { ErrorState } from '@/components/errors';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { FollowButton } from '@/components/people/FollowButton';
 import { FeedList } from '@/components/posts/FeedList';
 import { PostTilesSkeleton } from '@/components/posts/PostTile';
@@ -23,6 +24,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchBlocks } from '@/services/friends';
 import { watchUser } from '@/services/users';
 
+import { BadgesSheet } from './BadgesSheet';
 import { FriendshipControl } from './FriendshipControl';
 import { MeScreen } from './MeScreen';
 import { ProfileFrame, ProfileHeader } from './ProfileHeader';
@@ -64,7 +66,9 @@ function ProfileSkeleton(): ReactNode {
 
 function UserProfile({ user }: { user: User }): ReactNode {
   const isViewerChild = useAccount().role === 'child';
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'options' | 'badges' | null>(null);
+  const openBadges = (): void => setSheet('badges');
+  const closeSheet = (): void => setSheet(null);
 
   const header = (
     <>
@@ -72,22 +76,28 @@ function UserProfile({ user }: { user: User }): ReactNode {
         author={user}
         badges={user.badges}
         hasBackButton
+        onOpenBadges={openBadges}
         rightAction={
           <IconButton
             label="More options"
             icon="ellipsis-horizontal"
             background="background"
-            onPress={() => setAreOptionsOpen(true)}
+            onPress={() => setSheet('options')}
           />
         }
       >
         {user.isCreator && <StatusPill label="Verified creator" icon="sparkles" tint="blue" isCentered />}
         <View style={styles.statistics}>
           <StatCard value={user.postCount} label="Creations" />
-          <StatCard value={user.badges.length} label="Badges" />
+          <StatCard
+            value={user.badges.length}
+            label="Badges"
+            onPress={user.badges.length > 0 ? openBadges : undefined}
+          />
         </View>
         {user.isCreator && <FollowButton creatorId={user.id} size="regular" />}
         {!user.isCreator && isViewerChild && <FriendshipControl user={user} />}
+        <OfflineBanner />
       </ProfileHeader>
       {user.isCreator && (
         <>
@@ -108,7 +118,10 @@ function UserProfile({ user }: { user: User }): ReactNode {
         header={header}
         empty={{ pose: 'paint', title: 'No creations yet', message: 'What they share shows up here.' }}
       />
-      {areOptionsOpen && <UserOptionsSheet user={user} onClose={() => setAreOptionsOpen(false)} />}
+      {sheet === 'options' && <UserOptionsSheet user={user} onClose={closeSheet} />}
+      {sheet === 'badges' && (
+        <BadgesSheet earnedIds={user.badges} showsUnearned={false} onClose={closeSheet} />
+      )}
     </ProfileFrame>
   );
 }

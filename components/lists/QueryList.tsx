@@ -19,6 +19,8 @@ export interface QueryListProps<Item> {
   /** Scrolls with the list, and reaches the screen's edges. */
   header?: ReactNode;
   columnCount?: number;
+  /** Puts each item in the shortest column, for items of different heights. */
+  isMasonry?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -33,7 +35,7 @@ function ListFooter<Item>({
   const { data, error, refetch, fetchNextPage } = source;
   const colors = useColors();
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
-  if (error && data.length > 0) {
+  if (error && (data.length > 0 || fetchNextPage)) {
     return (
       <>
         <ErrorNote error={error} />
@@ -51,6 +53,7 @@ export function QueryList<Item extends { id: string }>({
   renderItem,
   header,
   columnCount = 1,
+  isMasonry = false,
   ref,
   ...footerProps
 }: QueryListProps<Item>): ReactNode {
@@ -73,6 +76,7 @@ export function QueryList<Item extends { id: string }>({
       ref={ref}
       data={data ?? []}
       numColumns={columnCount}
+      masonry={isMasonry}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useFeedPosts } from '@/hooks/useFeedPosts';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import type { Feed } from '@/services/feeds';
 import type { ViewedPost } from '@/services/posts';
 
@@ -14,12 +15,14 @@ import { Gutter } from '../ui/Gutter';
 import { StatusPill } from '../ui/StatusPill';
 
 import { PostCard, PostCardSkeleton } from './PostCard';
-import { PostTile, PostTilesSkeleton } from './PostTile';
+import { PostTile, PostTilesSkeleton, useTileColumnCount } from './PostTile';
 
 interface FeedListProps extends Pick<QueryListProps<ViewedPost>, 'header' | 'empty'> {
   feed: Feed;
-  /** Two columns of tiles instead of one of cards. */
+  /** Square tiles instead of cards. */
   isGrid?: boolean;
+  /** For a screen that uses a tablet's whole width, where cards take two columns. */
+  isWide?: boolean;
   /** False for a list that is mounted behind another, which then ignores its tab. */
   isActive?: boolean;
 }
@@ -41,11 +44,14 @@ function CachedFeedLabel({ cachedAt }: { cachedAt: number }): ReactNode {
 export function FeedList({
   feed,
   isGrid = false,
+  isWide = false,
   isActive = true,
   header,
   ...listProps
 }: FeedListProps): ReactNode {
   const source = useFeedPosts(feed);
+  const tileColumnCount = useTileColumnCount();
+  const cardColumnCount = useIsWideWindow() && isWide ? 2 : 1;
   const listRef = useRef<FlashListRef<ViewedPost>>(null);
   const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
   useImperativeHandle(tabPressRef, () => ({
@@ -61,9 +67,10 @@ export function FeedList({
     <QueryList
       ref={listRef}
       source={source}
-      columnCount={isGrid ? 2 : 1}
+      columnCount={isGrid ? tileColumnCount : cardColumnCount}
+      isMasonry={!isGrid && cardColumnCount > 1}
       renderItem={(post) => (isGrid ? <PostTile post={post} /> : <PostCard post={post} />)}
-      skeleton={isGrid ? <PostTilesSkeleton /> : <PostCardSkeleton />}
+      skeleton={isGrid ? <PostTilesSkeleton /> : <PostCardSkeleton columnCount={cardColumnCount} />}
       header={
         <>
           {header}

@@ -10,6 +10,7 @@ import Animated, {
 
 import type { ViewedPost } from '@/services/posts';
 import { useAppSelector } from '@/store';
+import { selectChangedLike } from '@/store/likesSlice';
 import { useSetLikeMutation } from '@/store/postsApi';
 
 import { showErrorToast } from '../errors';
@@ -19,7 +20,7 @@ import { CountButton } from './CountButton';
 
 export function LikeButton({ post }: { post: ViewedPost }): ReactNode {
   const [setLike] = useSetLikeMutation({ selectFromResult: () => ({}) });
-  const isLiked = useAppSelector(({ likes }) => likes[post.id] ?? post.isLiked);
+  const isLiked = useAppSelector((state) => selectChangedLike(state, post.id) ?? post.isLiked);
   const likeCount = Math.max(Number(isLiked), post.likeCount + Number(isLiked) - Number(post.isLiked));
   const scale = useSharedValue(1);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

@@ -1,18 +1,18 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useServices } from '@/context/ServicesContext';
 import { createStyles } from '@/context/ThemeContext';
 import type { GifPlacement } from '@/domain/artwork/schema';
 import type { Rendition } from '@/domain/posts/media';
-import type { MediaSource } from '@/services/mediaStore';
 import { useAppSelector } from '@/store';
 
 import { GifOverlay } from '../artwork/GifOverlay';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+
+import { useMediaSource } from './useMediaSource';
 
 const BLUR_RADIUS = 40;
 
@@ -36,29 +36,9 @@ export function MediaImage({
   onLoad,
 }: MediaImageProps): ReactNode {
   const styles = useStyles();
-  const { mediaStore } = useServices();
-  const isOnline = useAppSelector(({ session }) => session.isOnline);
   // A moderator sees signed forms and unapproved pictures, which must not stay on the device.
   const isModerator = useAppSelector(({ session }) => session.account?.role === 'moderator');
-  // Tagged with its URL, because a list recycles this component for other posts. A null source failed.
-  const [result, setResult] = useState<{ mediaUrl: string; source: MediaSource | null }>();
-  const source = result?.mediaUrl === mediaUrl ? result.source : undefined;
-  const shouldLoad = source === undefined;
-
-  useEffect(() => {
-    if (mediaUrl === null || !shouldLoad) return;
-    let isCurrent = true;
-    void mediaStore
-      .get(mediaUrl, rendition)
-      .catch(() => null)
-      .then((nextSource) => isCurrent && setResult({ mediaUrl, source: nextSource }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [mediaStore, mediaUrl, rendition, shouldLoad]);
-
-  // A change of connection gives a failed picture another try.
-  useEffect(() => () => setResult((last) => (last?.source ? last : undefined)), [isOnline]);
+  const { source, reportFailure } = useMediaSource(mediaUrl, rendition);
 
   return (
     <View testID="media-frame" style={styles.frame}>
@@ -73,7 +53,7 @@ export function MediaImage({
             transition={120}
             blurRadius={isBlurred ? BLUR_RADIUS : 0}
             onLoad={onLoad}
-            onError={() => setResult({ mediaUrl, source: null })}
+            onError={reportFailure}
             style={StyleSheet.absoluteFill}
           />
           <GifOverlay placements={gifs} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TextVariant } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
 import { splitMentions } from '@/domain/posts/mentions';
 import type { MentionedUser } from '@/domain/posts/schema';
 
@@ -21,6 +22,7 @@ function MentionLink({
   isUnderlined,
 }: LinkStyleProps & { text: string; userId: string }): ReactNode {
   const navigation = useNavigation();
+  if (useAccount().hiddenUserIds.includes(userId)) return text;
   return (
     <AppText
       role="link"
@@ -34,7 +36,7 @@ function MentionLink({
   );
 }
 
-/** The content of an `AppText`. Only a mention that the server resolved is a link. */
+/** The content of an `AppText`. A mention is a link only if the server resolved it and its user is not hidden. */
 export function MentionText({
   text,
   mentionedUsers,

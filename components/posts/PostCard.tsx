@@ -33,13 +33,15 @@ interface PostCardProps {
 function PostAuthor({ post: { author, authorId, publishedAt, createdAt } }: { post: ViewedPost }): ReactNode {
   const navigation = useNavigation();
   if (!author) return <View style={styles.author} />;
+  const timeAgo = formatTimeAgo(publishedAt ?? createdAt);
   return (
     <Touchable
       label={`${author.username}’s profile`}
+      accessibilityHint={author.isCreator ? `Verified creator. ${timeAgo}` : timeAgo}
       onPress={() => navigation.navigate('Profile', { userId: authorId })}
       style={styles.author}
     >
-      <AuthorRow author={author} detail={formatTimeAgo(publishedAt ?? createdAt)} />
+      <AuthorRow author={author} detail={timeAgo} />
     </Touchable>
   );
 }
@@ -115,20 +117,22 @@ export const PostCard = memo(function PostCard({
   );
 });
 
-export function PostCardSkeleton(): ReactNode {
+export function PostCardSkeleton({ columnCount = 1 }: { columnCount?: number }): ReactNode {
   return (
-    <Skeleton>
-      <Card isFullBleed>
-        <View style={styles.header}>
-          <SkeletonBlock width={42} height={42} borderRadius={RADIUS.pill} />
-          <SkeletonBlock width={140} height={14} />
-        </View>
-        <SkeletonBlock aspectRatio={1} borderRadius={0} />
-        <View style={styles.footer}>
-          <SkeletonBlock width="70%" height={14} />
-          <SkeletonBlock width={76} height={44} borderRadius={RADIUS.pill} />
-        </View>
-      </Card>
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Card key={index} isFullBleed style={styles.skeletonCard}>
+          <View style={styles.header}>
+            <SkeletonBlock width={42} height={42} borderRadius={RADIUS.pill} />
+            <SkeletonBlock width={140} height={14} />
+          </View>
+          <SkeletonBlock aspectRatio={1} borderRadius={0} />
+          <View style={styles.footer}>
+            <SkeletonBlock width="70%" height={14} />
+            <SkeletonBlock width={76} height={44} borderRadius={RADIUS.pill} />
+          </View>
+        </Card>
+      ))}
     </Skeleton>
   );
 }
@@ -138,5 +142,7 @@ const styles = StyleSheet.create({
   footer: { gap: SPACING.sm, padding: SPACING.md },
   author: { flex: 1, minHeight: SIZES.touchTarget },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  skeleton: { flexDirection: 'row', gap: SPACING.md },
+  skeletonCard: { flex: 1 },
   marker: { marginLeft: 'auto' },
 });

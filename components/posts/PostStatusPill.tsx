@@ -4,7 +4,7 @@ import type { Post } from '@/domain/posts/schema';
 
 import { StatusPill, type StatusPillProps } from '../ui/StatusPill';
 
-const STATE_PILLS: Partial<Record<Post['state'], StatusPillProps>> = {
+export const STATE_PILLS: Partial<Record<Post['state'], StatusPillProps>> = {
   pending: { label: 'Being checked', icon: 'time', tint: 'yellow' },
   rejected: { label: 'Not shared', icon: 'close-circle', tint: 'pink' },
 };

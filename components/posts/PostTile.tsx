@@ -4,19 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Post } from '@/domain/posts/schema';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 
-import { PostStatusPill } from './PostStatusPill';
+import { PostStatusPill, STATE_PILLS } from './PostStatusPill';
 import { getPostLabel, PostVisual } from './PostVisual';
 
-/** A square of a two-column grid, which opens the post. */
+export function useTileColumnCount(): number {
+  return useIsWideWindow() ? 3 : 2;
+}
+
+/** A square of a grid, which opens the post. */
 export function PostTile({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
   return (
     <Touchable
       label={getPostLabel(post)}
+      accessibilityHint={STATE_PILLS[post.state]?.label}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
       style={styles.tile}
     >
@@ -29,10 +35,12 @@ export function PostTile({ post }: { post: Post }): ReactNode {
 }
 
 export function PostTilesSkeleton(): ReactNode {
+  const columnCount = useTileColumnCount();
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock flex={1} aspectRatio={1} borderRadius={RADIUS.control} />
-      <SkeletonBlock flex={1} aspectRatio={1} borderRadius={RADIUS.control} />
+      {Array.from({ length: columnCount }, (_, index) => (
+        <SkeletonBlock key={index} flex={1} aspectRatio={1} borderRadius={RADIUS.control} />
+      ))}
     </Skeleton>
   );
 }

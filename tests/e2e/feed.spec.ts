@@ -33,9 +33,14 @@ test('e2e feed: a comment appears live for the post’s author', async ({ openAp
   await expect(friendPage.getByRole('button', { name: 'Comments, 1 so far' })).toBeVisible();
 });
 
-test('e2e feed: leaving with an unsent comment asks first', async ({ openApp }) => {
+test('e2e feed: leaving with a comment that a full device cannot keep asks first', async ({ openApp }) => {
   const page = await openApp((await createChildWithFriendPost()).child);
   await openFriendPost(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full.', 'QuotaExceededError');
+    };
+  });
   await page.getByRole('textbox', { name: 'Say something kind' }).fill('Mine too');
 
   await pressButton(page, 'Back');
