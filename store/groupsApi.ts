@@ -3,6 +3,9 @@ import { countMembersAmong, fetchGroupsByOwners, searchGroups } from '@/services
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
 
+/** A list of Groups that is older than this is read again when it is shown. */
+export const GROUP_LIST_MAX_AGE_SECONDS = 30;
+
 const groupsApi = api.enhanceEndpoints({ addTagTypes: ['Groups', 'ChatReadTimes'] }).injectEndpoints({
   endpoints: (build) => ({
     listGroupsByOwners: build.query({

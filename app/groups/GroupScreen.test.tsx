@@ -5,11 +5,11 @@ import { CommandError } from '@/domain/errors';
 import { storedReadTimes } from '@/services/chatReadTimes';
 import { listStoredNames, removeStoredValues } from '@/services/deviceStorage';
 import { fetchFeedPage } from '@/services/feeds';
-import { countMembersAmong, watchGroup, watchMembership } from '@/services/groups';
+import { countMembersAmong, watchGroup, watchMembers, watchMembership } from '@/services/groups';
 import { createMessage, watchMessages } from '@/services/messages';
 import { buildGroup, buildMessage } from '@/tests/support/groupSamples';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
-import { buildAccount, SAMPLE_TIME } from '@/tests/support/samples';
+import { buildAccount, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
 
 import { GroupDetailsScreen } from './GroupDetailsScreen';
 import { GroupScreen } from './GroupScreen';
@@ -279,6 +279,40 @@ describe('the Group page', () => {
     await renderScreen(GroupScreen, { params });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a failed join is stated and can be repeated', async () => {
+    const joinGroup = () => Promise.reject(new CommandError('unreachable'));
+    watchMembership.mockReturnValue(createLiveResult(null));
+    await renderScreen(GroupScreen, { params, commands: { joinGroup } });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Join Group' }));
+
+    expect(await screen.findByText('Can’t connect')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join Group' })).toBeEnabled();
+  });
+
+  test('a failed leave is stated and keeps the child in the chat', async () => {
+    const leaveGroup = () => Promise.reject(new CommandError('unreachable'));
+    const { onNavigate } = await renderChat([], { commands: { leaveGroup } });
+    await userEvent.press(screen.getByRole('button', { name: 'Group options' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Leave Group' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+
+    expect(await screen.findByText('Can’t connect')).toBeOnTheScreen();
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  test('the member list names the leader', async () => {
+    fetchFeedPage.mockResolvedValue({ items: [], nextCursor: null });
+    const owner = { id: 'dragons_panda', userId: 'panda', user: SAMPLE_AUTHOR, role: 'owner' };
+    watchMembers.mockReturnValue(createLiveResult([owner]));
+    await renderScreen(GroupDetailsScreen, { params });
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Members' }));
+
+    expect(await screen.findByRole('button', { name: 'JollyPanda88, leader' })).toBeOnTheScreen();
   });
 
   test('a post made from the page targets the Group', async () => {

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { GROUP_LIMITS } from '@/domain/groups/schema';
 import { getSearchWords } from '@/domain/groups/search';
-import { useSearchGroupsQuery } from '@/store/groupsApi';
+import { GROUP_LIST_MAX_AGE_SECONDS, useSearchGroupsQuery } from '@/store/groupsApi';
 
 import { PublicGroupsList } from './PublicGroupsList';
 import { TopicChips } from './TopicChips';
@@ -21,7 +21,9 @@ export function GroupSearch({ header }: { header: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const [words, setWords] = useState<string[]>([]);
-  const { data, error, refetch } = useSearchGroupsQuery(words, { refetchOnMountOrArgChange: true });
+  const { data, error, refetch } = useSearchGroupsQuery(words, {
+    refetchOnMountOrArgChange: GROUP_LIST_MAX_AGE_SECONDS,
+  });
 
   useEffect(() => {
     const timer = setTimeout(

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
-import { useListGroupsByOwnersQuery } from '@/store/groupsApi';
+import { GROUP_LIST_MAX_AGE_SECONDS, useListGroupsByOwnersQuery } from '@/store/groupsApi';
 
 import { GroupSearch } from './GroupSearch';
 import { MyGroupsList } from './MyGroupsList';
@@ -23,7 +23,9 @@ const SEGMENTS = [
 ] as const;
 
 function FriendsGroupsList({ header, onSearch }: { header: ReactNode; onSearch: () => void }): ReactNode {
-  const source = useListGroupsByOwnersQuery(useAccount().friendIds, { refetchOnMountOrArgChange: true });
+  const source = useListGroupsByOwnersQuery(useAccount().friendIds, {
+    refetchOnMountOrArgChange: GROUP_LIST_MAX_AGE_SECONDS,
+  });
   return (
     <PublicGroupsList
       source={source}

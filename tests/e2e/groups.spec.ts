@@ -92,6 +92,27 @@ test('e2e group: a message reaches the other child', async ({ openApp }) => {
   await expect(getVisibleText(ownerPage, /^Sent$/)).toBeVisible();
 });
 
+test('e2e group: a message written offline is sent after a restart', async ({ openApp }) => {
+  const child = await createChild();
+  await createTestGroup(child);
+  const page = await openChat(openApp, child);
+  await expect(getVisibleText(page, 'Say hi!')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'New messages will show up soon.')).toBeVisible();
+  await getComposer(page).fill('My kite is a dragon');
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Got it!');
+  await expect(getVisibleText(page, 'Not sent')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await page.reload();
+  await selectTab(page, 'Groups');
+  await pressButton(page, /^Kite Flyers/);
+  await pressButton(page, 'Send again');
+
+  await expect(getVisibleText(page, /^Sent$/)).toBeVisible();
+});
+
 test('e2e group: scrolling up loads older messages', async ({ openApp }) => {
   const { owner, member, groupId } = await createSharedGroup();
   const texts = ['The very first message', ...Array(32).fill('Hello')];

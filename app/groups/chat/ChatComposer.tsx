@@ -78,11 +78,10 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   bar: {
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    padding: SPACING.md,
     backgroundColor: colors.background,
   },
 }));

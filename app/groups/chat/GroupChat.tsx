@@ -36,7 +36,7 @@ function ChatHeader({ group, onOpenPage }: { group: Group; onOpenPage: () => voi
     <View style={styles.header}>
       <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
       <Touchable label={`About ${group.name}`} onPress={onOpenPage} style={styles.identity}>
-        <GroupIcon iconId={group.iconId} size={SIZES.touchTarget} />
+        <GroupIcon iconId={group.iconId} size={40} />
         <View style={styles.title}>
           <AppText variant="button" numberOfLines={1}>
             {group.name}
@@ -88,12 +88,18 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  identity: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   title: { flex: 1 },
   notice: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   chat: { flex: 1, backgroundColor: colors.warm },

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   skeleton: { gap: SPACING.lg, padding: SPACING.lg },
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });
