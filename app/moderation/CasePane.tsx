@@ -6,7 +6,6 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { PostCardSkeleton } from '@/components/posts/PostCard';
 import { MascotNote } from '@/components/ui/MascotNote';
 import { MessageState, type MessageStateProps } from '@/components/ui/MessageState';
-import { TextButton } from '@/components/ui/TextButton';
 import { getErrorMessage } from '@/constants/errorMessages';
 import { SIZES, SPACING } from '@/constants/theme';
 import { getCaseKey } from '@/domain/moderation/cases';
@@ -30,7 +29,7 @@ interface CasePaneProps {
 
 /** The current case above its decision buttons. */
 export function CasePane({ reviewQueue, emptyState }: CasePaneProps): ReactNode {
-  const { cases, currentCase, error, failure, refetch, skipCase } = reviewQueue;
+  const { cases, currentCase, error, failure, refetch } = reviewQueue;
   const [seenCaseKey, setSeenCaseKey] = useState<string | null>(null);
   const scrollView = useRef<ScrollView>(null);
   const currentKey = currentCase && getCaseKey(currentCase);
@@ -55,14 +54,6 @@ export function CasePane({ reviewQueue, emptyState }: CasePaneProps): ReactNode 
               onSeen={setSeenCaseKey}
             />
           ))}
-          {currentCase && (
-            <TextButton
-              label="Skip"
-              icon="play-skip-forward"
-              color="textSecondary"
-              onPress={() => skipCase(currentCase)}
-            />
-          )}
         </View>
       </ScrollView>
       <DecisionBar reviewQueue={reviewQueue} canApprove={seenCaseKey === currentKey} />

@@ -18,22 +18,28 @@ function formatDecision({ claimedCase, decision }: SentDecision): string {
   return `${outcomeLabel} · ${claimedCase.author.username}`;
 }
 
-function UndoRow({ reviewQueue }: { reviewQueue: ReviewQueue }): ReactNode {
-  const { lastDecision, isUndoing, undoLastDecision } = reviewQueue;
+function SkipAndUndoRow({ reviewQueue }: { reviewQueue: ReviewQueue }): ReactNode {
+  const { currentCase, lastDecision, isUndoing, skipCase, undoLastDecision } = reviewQueue;
   const summary = lastDecision && formatDecision(lastDecision);
   useAnnouncement(summary);
-  if (!summary) return null;
   return (
-    <View style={styles.undoRow}>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
-        {summary}
-      </AppText>
-      <TextButton
-        label="Undo"
-        icon="arrow-undo"
-        disabled={isUndoing}
-        onPress={() => void undoLastDecision()}
-      />
+    <View style={styles.row}>
+      {currentCase && (
+        <TextButton label="Skip" icon="play-skip-forward" onPress={() => skipCase(currentCase)} />
+      )}
+      {lastDecision && (
+        <>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.summary}>
+            {summary}
+          </AppText>
+          <TextButton
+            label="Undo"
+            icon="arrow-undo"
+            disabled={isUndoing}
+            onPress={() => void undoLastDecision()}
+          />
+        </>
+      )}
     </View>
   );
 }
@@ -44,7 +50,7 @@ interface DecisionBarProps {
   canApprove: boolean;
 }
 
-/** Undo, Reject and Approve. A sheet keeps the case that opened it, even if the current case changes. */
+/** Skip, Undo, Reject and Approve. A sheet keeps the case that opened it, even if the current case changes. */
 export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): ReactNode {
   const { currentCase, failure, decideCase } = reviewQueue;
   const [caseToReject, setCaseToReject] = useState<ClaimedCase | null>(null);
@@ -58,7 +64,7 @@ export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): Reac
 
   return (
     <>
-      <UndoRow reviewQueue={reviewQueue} />
+      <SkipAndUndoRow reviewQueue={reviewQueue} />
       {currentCase && (
         <View style={styles.actions}>
           <Button
@@ -105,14 +111,14 @@ export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  undoRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.gutter },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+  summary: { flex: 1, textAlign: 'right' },
   actions: {
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  action: { flex: 1 },
+  // The buttons are equally wide, unless large text needs more room for the longer label.
+  action: { minWidth: '42%', flexGrow: 1, flexShrink: 1 },
 });

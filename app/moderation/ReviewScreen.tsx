@@ -22,6 +22,8 @@ import { QueueChips, QueueSidebar } from './QueuePickers';
 import { type ReviewQueue, useReviewQueue } from './useReviewQueue';
 
 const SUMMARY_POLLING_INTERVAL_MS = 5000;
+/** Large text wraps at this width, which leaves the title its room on a small phone. */
+const MAX_OLDEST_WAIT_WIDTH = 104;
 
 function ReviewHeader({ summary }: { summary?: QueueSummary }): ReactNode {
   const navigation = useNavigation();
@@ -117,6 +119,6 @@ export function ReviewScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
-  oldestWait: { alignSelf: 'center' },
+  oldestWait: { maxWidth: MAX_OLDEST_WAIT_WIDTH, textAlign: 'right' },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center', paddingTop: SPACING.sm },
 });

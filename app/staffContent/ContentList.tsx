@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { matchesSearch, parseSearchTags } from '@/domain/catalogue/search';
 import type { ListSource } from '@/hooks/listSource';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 
 import { type ContentEntry, ContentRow } from './ContentRow';
 
@@ -24,6 +25,7 @@ interface ContentListProps {
 
 /** One kind of content in title order, with a search by title, topic or tag and a filter by state. */
 export function ContentList({ source, pluralNoun, emptyMessage, onSelect }: ContentListProps): ReactNode {
+  const isWide = useIsWideWindow();
   const [searchText, setSearchText] = useState('');
   const [isUnpublishedOnly, setIsUnpublishedOnly] = useState(false);
   const searchTags = parseSearchTags(searchText);
@@ -36,20 +38,22 @@ export function ContentList({ source, pluralNoun, emptyMessage, onSelect }: Cont
 
   const header = (
     <Gutter style={styles.header}>
-      <Card style={styles.filters}>
-        <TextField
-          label={`Search ${pluralNoun}`}
-          isLabelHidden
-          icon="search"
-          placeholder="Title, topic or tag"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      <Card style={[styles.filters, isWide && styles.row]}>
+        <View style={isWide && styles.fill}>
+          <TextField
+            label={`Search ${pluralNoun}`}
+            isLabelHidden
+            icon="search"
+            placeholder="Title, topic or tag"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
         {totalCount > 0 && (
-          <View style={styles.summary}>
+          <View style={[styles.row, isWide && styles.fill]}>
             <AppText variant="secondary" color="textSecondary" style={styles.count}>
               {publishedCount} of {totalCount} published
             </AppText>
@@ -68,6 +72,7 @@ export function ContentList({ source, pluralNoun, emptyMessage, onSelect }: Cont
     <QueryList
       source={{ ...source, data: entries }}
       header={header}
+      columnCount={isWide ? 2 : 1}
       renderItem={(entry) => <ContentRow entry={entry} onPress={() => onSelect(entry.id)} />}
       skeleton={<RowsSkeleton />}
       empty={
@@ -80,8 +85,9 @@ export function ContentList({ source, pluralNoun, emptyMessage, onSelect }: Cont
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.xs },
+  header: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   filters: { gap: SPACING.sm, padding: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   count: { flex: 1, paddingLeft: SPACING.sm },
 });

@@ -28,7 +28,12 @@ export function ContentRow({ entry, onPress }: { entry: ContentEntry; onPress: (
         {/* The poster of a withdrawn video is not served. */}
         {'posterUrl' in cover &&
           (state === 'published' ? (
-            <Image source={cover.posterUrl} recyclingKey={id} style={StyleSheet.absoluteFill} />
+            <Image
+              source={cover.posterUrl}
+              recyclingKey={id}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
           ) : (
             <Icon name="videocam-off" color="textSecondary" />
           ))}
@@ -50,6 +55,7 @@ export function ContentRow({ entry, onPress }: { entry: ContentEntry; onPress: (
 
 const useStyles = createStyles((colors) => ({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

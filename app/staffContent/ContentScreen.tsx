@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Gutter } from '@/components/ui/Gutter';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPACING } from '@/constants/theme';
 
 import { GameList } from './GameList';
 import { QuizList } from './QuizList';
 import { VideoList } from './VideoList';
 
-const SEGMENTS = [
+const KINDS = [
   { value: 'quiz', label: 'Quizzes' },
   { value: 'puzzle', label: 'Puzzles' },
   { value: 'arcade', label: 'Games' },
@@ -24,7 +21,7 @@ const NEW_LABELS = { quiz: 'New quiz', puzzle: 'New puzzle', arcade: 'New game' 
 
 export function ContentScreen(): ReactNode {
   const navigation = useNavigation();
-  const [kind, setKind] = useState<(typeof SEGMENTS)[number]['value']>('quiz');
+  const [kind, setKind] = useState<(typeof KINDS)[number]['value']>('quiz');
 
   const header = (
     <>
@@ -42,21 +39,25 @@ export function ContentScreen(): ReactNode {
           />
         )}
       </TabHeader>
-      <Gutter style={styles.segments}>
-        <SegmentedControl segments={SEGMENTS} selectedValue={kind} onSelect={setKind} />
-      </Gutter>
+      <ChipRow>
+        {KINDS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            background="background"
+            isSelected={value === kind}
+            onPress={() => setKind(value)}
+          />
+        ))}
+      </ChipRow>
     </>
   );
 
   return (
-    <Screen background="surface" header={header}>
+    <Screen background="surface" isWide header={header}>
       {kind === 'quiz' && <QuizList />}
       {(kind === 'puzzle' || kind === 'arcade') && <GameList key={kind} kind={kind} />}
       {kind === 'video' && <VideoList />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingBottom: SPACING.xs },
-});

@@ -4,6 +4,7 @@ import { CommandError } from '@/domain/errors';
 import { buildSampleGame } from '@/tests/support/playSamples';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
+import { PHONE_WIDTH, setWindowWidth, TABLET_WIDTH } from '@/tests/support/setWindowWidth';
 
 import { GameEditorScreen } from './GameEditorScreen';
 
@@ -19,6 +20,16 @@ async function renderEditor(saveGame = jest.fn()) {
 function pressButton(name) {
   return userEvent.press(screen.getByRole('button', { name }));
 }
+
+beforeEach(() => setWindowWidth(PHONE_WIDTH));
+
+test('a tablet shows both sections at once', async () => {
+  setWindowWidth(TABLET_WIDTH);
+
+  await renderEditor();
+
+  expect(screen.getByLabelText(/^Time in seconds/)).toBeOnTheScreen();
+});
 
 test('blocked text is explained and never sent', async () => {
   const saveGame = jest.fn();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
-import { FieldError } from '@/components/editor/FieldError';
+import { FieldError } from '@/components/ui/FieldError';
 import { ErrorNote, showErrorToast } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +13,13 @@ import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/Toast';
 import type { ScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { createEmptyGameForm, type GameForm, toGameForm, validateGameForm } from '@/domain/games/form';
 import type { GameDefinition } from '@/domain/games/schema';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useStoredDraft } from '@/hooks/useStoredDraft';
 import { getGameDraftStorage } from '@/services/staffContent';
 import { useSaveGameMutation } from '@/store/staffContentApi';
@@ -31,6 +33,7 @@ import { GAME_NOUNS } from './gameNouns';
 export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNode {
   const { kind, definition: savedGame } = route.params;
   const navigation = useNavigation();
+  const isWide = useIsWideWindow();
   const { draft, hasStorageFailed, updateForm, discardDraft } = useStoredDraft(
     getGameDraftStorage(savedGame?.id ?? kind),
     () => ({
@@ -47,7 +50,14 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
     setRemoval({ noun: 'unsaved draft', remove: () => navigation.dispatch(data.action) }),
   );
 
-  if (!draft) return null;
+  const title = `${savedGame ? 'Edit' : 'New'} ${GAME_NOUNS[kind]}`;
+  if (!draft) {
+    return (
+      <ScrollScreen background="surface" isWide header={<StackHeader title={title} background="surface" />}>
+        <RowsSkeleton />
+      </ScrollScreen>
+    );
+  }
 
   const { gameId, form } = draft;
   const errors = isValidating ? validateGameForm(gameId, form).errors : {};
@@ -76,7 +86,7 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
 
   const header = (
     <>
-      <StackHeader title={`${savedGame ? 'Edit' : 'New'} ${GAME_NOUNS[kind]}`} background="surface">
+      <StackHeader title={title} background="surface">
         <IconButton
           label="Start over"
           icon="trash-outline"
@@ -84,9 +94,11 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
           onPress={() => setRemoval({ noun: 'draft', remove: startOver })}
         />
       </StackHeader>
-      <Gutter style={styles.sections}>
-        <SegmentedControl segments={SECTIONS} selectedValue={sectionId} onSelect={setSectionId} />
-      </Gutter>
+      {!isWide && (
+        <Gutter style={styles.sections}>
+          <SegmentedControl segments={SECTIONS} selectedValue={sectionId} onSelect={setSectionId} />
+        </Gutter>
+      )}
     </>
   );
   const footer = (
@@ -114,10 +126,20 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
   );
 
   return (
-    <ScrollScreen key={sectionId} background="surface" header={header} footer={footer}>
+    <ScrollScreen key={sectionId} background="surface" isWide header={header} footer={footer}>
       {hasStorageFailed && <ErrorNote error={{ code: 'storageFailed' }} />}
-      {sectionId === 'about' && <AboutSection {...sectionProps} />}
-      {sectionId === 'play' && <PlaySection {...sectionProps} isEngineLocked={savedGame !== undefined} />}
+      <View style={styles.columns}>
+        {(isWide || sectionId === 'about') && (
+          <View style={styles.column}>
+            <AboutSection {...sectionProps} />
+          </View>
+        )}
+        {(isWide || sectionId === 'play') && (
+          <View style={styles.column}>
+            <PlaySection {...sectionProps} isEngineLocked={savedGame !== undefined} />
+          </View>
+        )}
+      </View>
       {!hasStorageFailed && (
         <AppText variant="caption" color="textSecondary" isCentered>
           Your work is kept on this device until you publish it.
@@ -130,6 +152,8 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
 
 const styles = StyleSheet.create({
   sections: { paddingBottom: SPACING.xs },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1, gap: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.md },
   action: { flex: 1 },
 });

@@ -69,7 +69,6 @@ export function InviteStaffScreen(): ReactNode {
       footer={footer}
     >
       <Card>
-        {' '}
         <SegmentedControl segments={ROLE_SEGMENTS} selectedValue={role} onSelect={setRole} />
         <AppText variant="secondary" color="textSecondary">
           {ROLE_DESCRIPTIONS[role]}
@@ -93,7 +92,6 @@ export function InviteStaffScreen(): ReactNode {
         />
       </Card>
       <Card>
-        {' '}
         <AppText variant="secondaryStrong">Avatar</AppText>
         <AvatarPicker selectedId={avatarId} onSelect={setAvatarId} />
       </Card>

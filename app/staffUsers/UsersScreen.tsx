@@ -40,7 +40,7 @@ export function UsersScreen(): ReactNode {
         {isWide && (
           <View style={styles.fill}>
             {selectedUserId === null ? (
-              <MessageState pose="think" title="Choose a user" message="Their record opens here." />
+              <MessageState pose="wave" title="Choose a user" message="Their record opens here." />
             ) : (
               <UserRecordPane key={selectedUserId} userId={selectedUserId} />
             )}

@@ -1,4 +1,5 @@
-import { subDays, subMinutes } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import sharp from 'sharp';
 
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';

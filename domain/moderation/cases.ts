@@ -4,8 +4,10 @@ import { groupSchema } from '../groups/schema';
 import { messageSchema } from '../messages/schema';
 import { pictureIdSchema } from '../pictures';
 import { type Post, postSchema } from '../posts/schema';
+import { quizDefinitionSchema } from '../quizzes/schema';
 
 import { authorHistorySchema } from './history';
+import { CONTENT_REJECT_REASON_IDS, FORM_REJECT_REASON_IDS, type RejectReason } from './rejectReasons';
 import { type ModerationCase, moderationCaseSchema } from './schema';
 
 /** Firestore bills a count per 1,000 matches, so counting no further keeps it at one read. */
@@ -28,6 +30,7 @@ const caseContextSchema = z.object({
   group: groupSchema.nullable(),
   /** The picture of a creator's challenge. */
   pictureId: pictureIdSchema.nullable(),
+  quiz: quizDefinitionSchema.nullable(),
   /** A comment or message among its neighbors, oldest first. */
   conversation: z.array(conversationEntrySchema),
 });
@@ -48,12 +51,13 @@ export function getCaseKey({ id, createdAt, reportReasons }: ModerationCase): st
   return `${id}_${createdAt}_${reportReasons.length}`;
 }
 
+export function listRejectReasons({ targetType }: ModerationCase): RejectReason[] {
+  return targetType === 'consentForm' ? FORM_REJECT_REASON_IDS : CONTENT_REJECT_REASON_IDS;
+}
+
 /** Upholding a report erases the content, and deciding a consent form erases its photo. */
-export function canUndoDecision(
-  { targetType, queue }: Pick<ModerationCase, 'targetType' | 'queue'>,
-  outcome: 'approved' | 'rejected',
-): boolean {
-  return queue !== 'consentForms' && !(targetType === 'report' && outcome === 'rejected');
+export function canUndoDecision({ targetType }: ModerationCase, outcome: 'approved' | 'rejected'): boolean {
+  return targetType !== 'consentForm' && !(targetType === 'report' && outcome === 'rejected');
 }
 
 /** A text post that screening blocked is erased, which leaves nothing to look at again. */

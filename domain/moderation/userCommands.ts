@@ -10,7 +10,7 @@ import { postSchema } from '../posts/schema';
 
 import { namedAuditEntrySchema } from './audit';
 import { authorHistorySchema } from './history';
-import { rejectReasonSchema } from './rejectReasons';
+import { CONTENT_REJECT_REASON_IDS } from './rejectReasons';
 
 export const MAX_REASON_LENGTH = 300;
 export const MAX_DISPLAY_NAME_LENGTH = 30;
@@ -82,7 +82,11 @@ export const USER_COMMANDS = {
   ),
   removeContent: defineCommand(
     'moderator',
-    z.object({ contentType: contentTypeSchema, contentId: idSchema, reason: rejectReasonSchema }),
+    z.object({
+      contentType: contentTypeSchema,
+      contentId: idSchema,
+      reason: z.enum(CONTENT_REJECT_REASON_IDS),
+    }),
     z.null(),
   ),
   muteUser: defineCommand(

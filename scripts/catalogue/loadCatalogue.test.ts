@@ -66,6 +66,14 @@ test('names the file and position of invalid JSON', () => {
   expect(() => loadCatalogue(contentDirectory)).toThrow('games.json: line 2, column 11: Invalid JSON');
 });
 
+test('names the position of a control character in a text', () => {
+  writeContent('challengePrompts.json', '[{"prompt":"Draw\\u0000","pictureId":"cat"}]');
+
+  expect(() => loadCatalogue(contentDirectory)).toThrow(
+    'challengePrompts.json: line 1, column 12: Text must not',
+  );
+});
+
 test('rejects an empty file', () => {
   writeContent('games.json', '');
 

@@ -12,12 +12,18 @@ export type ReadResult<Value> = { value?: Value; issues: CatalogueIssue[] };
 /** `JSON.parse` omits the position from several of its messages, so a scanner locates the error. */
 function findSyntaxIssues(file: string, text: string): CatalogueIssue[] {
   const issues: CatalogueIssue[] = [];
+  const addIssue = (line: number, column: number, message: string): void => {
+    issues.push({ file, location: `line ${line + 1}, column ${column + 1}`, message });
+  };
   visit(
     text,
     {
-      onError: (code, _offset, _length, line, column) => {
-        const location = `line ${line + 1}, column ${column + 1}`;
-        issues.push({ file, location, message: `Invalid JSON (${printParseErrorCode(code)}).` });
+      onError: (code, _offset, _length, line, column) =>
+        addIssue(line, column, `Invalid JSON (${printParseErrorCode(code)}).`),
+      onLiteralValue: (value: unknown, _offset, _length, line, column) => {
+        if (typeof value === 'string' && /\p{Cc}/u.test(value)) {
+          addIssue(line, column, 'Text must not hold a line break, tab or other control character.');
+        }
       },
     },
     { disallowComments: true },

@@ -20,9 +20,8 @@ import { openConsoleOnCase, openUserRecord } from '../support/moderationSteps';
 
 const pollState = (collection, id) => expect.poll(async () => (await collection.get(id)).state);
 
-async function rejectCase(page, buttonName, reasonName) {
-  await pressButton(page, buttonName);
-  await pressButton(page, reasonName);
+async function upholdReport(page) {
+  for (const name of ['Remove', 'Unkind', 'Remove for good']) await pressButton(page, name);
 }
 
 /** Returns the id of the report's case without its `report_` prefix. */
@@ -44,15 +43,11 @@ test('e2e moderator: an urgent message is shown in its conversation and rejected
   const groupId = await createTestGroup(author);
   await submitMessage(author, groupId, { text: 'My kite is green' });
   const targetId = await submitMessage(author, groupId, { text: 'where do you live' });
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'message',
-    targetId,
-    queueLabel: 'Urgent',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'message', targetId });
   await expect(page.getByRole('article')).toContainText('My kite is green');
 
-  await rejectCase(page, 'Reject', 'Unsafe');
+  await pressButton(page, 'Reject');
+  await pressButton(page, 'Unsafe');
 
   await pollState(messages, targetId).toBe('rejected');
 });
@@ -60,12 +55,7 @@ test('e2e moderator: an urgent message is shown in its conversation and rejected
 test('e2e moderator: an approved picture comes back with Undo', async ({ openApp }) => {
   const author = await createChild();
   const targetId = await createPendingDrawing(author);
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'post',
-    targetId,
-    queueLabel: 'Pictures',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'post', targetId });
   await pressButton(page, 'Approve');
   await pollState(posts, targetId).toBe('published');
 
@@ -78,12 +68,7 @@ test('e2e moderator: an approved picture comes back with Undo', async ({ openApp
 test('e2e moderator: a reported picture cannot be kept while it is blurred', async ({ openApp }) => {
   const author = await createChild();
   const targetId = await reportContent('post', await createPublishedDrawing(author));
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'report',
-    targetId,
-    queueLabel: 'Reports',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'report', targetId });
   await expect(page.getByRole('article').locator('img[src^="blob:"]')).toHaveCSS('filter', /blur/);
   await expect(page.getByRole('button', { name: 'Keep' })).toBeDisabled();
 
@@ -97,14 +82,9 @@ test('e2e moderator: a reported message is removed', async ({ openApp }) => {
   const author = await createChild();
   const messageId = await submitMessage(author, await createTestGroup(author), { text: 'My kite is better' });
   const targetId = await reportContent('message', messageId);
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'report',
-    targetId,
-    queueLabel: 'Text',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'report', targetId });
 
-  await rejectCase(page, 'Remove', 'Unkind');
+  await upholdReport(page);
 
   await pollState(messages, messageId).toBe('rejected');
 });
@@ -113,14 +93,9 @@ test('e2e moderator: a reported Group is removed', async ({ openApp }) => {
   const author = await createChild();
   const groupId = await createTestGroup(author);
   const targetId = await reportContent('group', groupId);
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'report',
-    targetId,
-    queueLabel: 'Groups',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'report', targetId });
 
-  await rejectCase(page, 'Remove', 'Unkind');
+  await upholdReport(page);
 
   await pollState(groups, groupId).toBe('removed');
 });
@@ -134,12 +109,7 @@ test('e2e moderator: a child’s appeal is approved by another moderator', async
   await pressButton(authorPage, /We couldn’t share your post/);
   await pressButton(authorPage, 'Ask for a second look');
   await expect(getVisibleText(authorPage, 'We’re taking a second look')).toBeVisible();
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'post',
-    targetId,
-    queueLabel: 'Appeals',
-    text: author.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'post', targetId });
 
   await pressButton(page, 'Approve');
 
@@ -150,14 +120,10 @@ test('e2e moderator: an approved consent form lets the child share selfies', asy
   const child = await createChild();
   const photoBase64 = readPhoto('no-face-coffee').toString('base64');
   await callCommand(child.parentId, 'submitSelfieForm', { childId: child.id, photoBase64 });
-  const page = await openConsoleOnCase(openApp, {
-    targetType: 'consentForm',
-    targetId: child.id,
-    queueLabel: 'Forms',
-    text: child.username,
-  });
+  const page = await openConsoleOnCase(openApp, { targetType: 'consentForm', targetId: child.id });
 
   await pressButton(page, 'Approve');
+  await pressButton(page, 'Approve form');
 
   await expect.poll(async () => (await accounts.get(child.id)).hasSelfieConsent).toBe(true);
 });

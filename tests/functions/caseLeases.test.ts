@@ -1,6 +1,6 @@
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { auditLog } from '@/functions/src/moderation/auditLog';
 import { claimCases, listQueueSummaries } from '@/functions/src/moderation/claimCases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 
 import { createChild, createModerator } from '../support/fixtures';
 import { createBareCases, deleteCases } from '../support/moderationFixtures';
@@ -13,17 +13,19 @@ let author;
 let caseIds;
 
 beforeEach(async () => {
-  firstModerator = await createModerator();
-  secondModerator = await createModerator();
-  author = await createChild();
+  [firstModerator, secondModerator, author] = await Promise.all([
+    createModerator(),
+    createModerator(),
+    createChild(),
+  ]);
   // Older than every other case in the shared queue.
   caseIds = await createBareCases(author, 'groups', CASE_COUNT, -Date.now() - 60_000);
 });
 
 afterEach(() => deleteCases(caseIds));
 
-async function claimIds(account, { queue = 'groups', now = Date.now() } = {}) {
-  const claimedCases = await claimCases({ account, now }, { queue });
+async function claimIds(account, { now = Date.now(), ...request } = {}) {
+  const claimedCases = await claimCases({ account, now }, { queue: 'groups', ...request });
   return claimedCases.map(({ id }) => id).filter((id) => caseIds.includes(id));
 }
 
@@ -35,7 +37,7 @@ async function clearQueue(account) {
     claimedIds.length > 0;
     claimedIds = await claimIds(account)
   ) {
-    await decideCase(
+    await decideCurrentCase(
       { account, now: Date.now() },
       { caseId: claimedIds[0], decision: { outcome: 'approved' } },
     );
@@ -70,6 +72,24 @@ test('moving to another queue releases the leases', async () => {
   await claimIds(firstModerator, { queue: 'text' });
 
   expect(await claimIds(secondModerator)).toEqual(caseIds.slice(0, 4));
+});
+
+test('a skipped case is replaced by the next one', async () => {
+  await claimIds(firstModerator);
+
+  expect(await claimIds(firstModerator, { skippedCaseIds: [caseIds[0]] })).toEqual(caseIds.slice(1, 5));
+});
+
+test('a skipped case goes to the next moderator', async () => {
+  await claimIds(firstModerator);
+
+  await claimIds(firstModerator, { skippedCaseIds: [caseIds[0]] });
+
+  expect(await claimIds(secondModerator)).toEqual([caseIds[0], ...caseIds.slice(5, 8)]);
+});
+
+test('cases are found beyond the first page of the queue', async () => {
+  expect(await claimIds(firstModerator, { skippedCaseIds: caseIds.slice(0, 7) })).toEqual(caseIds.slice(7));
 });
 
 test('a summary gives the time of its queue’s oldest case', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { decidePost } from '@/dev/demo/actions';
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitComment, submitReport } from '@/dev/demo/commentActions';
 import { submitMessage } from '@/dev/demo/groupActions';
 import { users } from '@/functions/src/accounts/collections';
@@ -14,7 +15,6 @@ import { getAuthorHistory } from '@/functions/src/moderation/auditLog';
 import { getCaseContext } from '@/functions/src/moderation/caseContext';
 import { moderationCases } from '@/functions/src/moderation/cases';
 import { claimCases } from '@/functions/src/moderation/claimCases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { undoDecision } from '@/functions/src/moderation/undoDecision';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
@@ -48,15 +48,15 @@ beforeEach(async () => {
 });
 
 const buildContext = (account) => ({ account, now: Date.now() });
-const sendDecision = (caseId, decision) => decideCase(buildContext(moderator), { caseId, decision });
+const sendDecision = (caseId, decision) => decideCurrentCase(buildContext(moderator), { caseId, decision });
 const sendUndo = (caseId = `post_${postId}`) => undoDecision(buildContext(moderator), { caseId });
 const sendAppeal = (account = author) => appealPost(buildContext(account), { postId });
 
-/** Returns the ids of a report of a published post and of its case. */
+/** Returns the ids of a published post, of a report of it, and of the report's case. */
 async function reportPost() {
   const targetId = await createTextPost(author);
   const reportId = await submitReport(reporter.id, { targetType: 'post', targetId, reason: 'spam' });
-  return { reportId, caseId: `report_post_${targetId}` };
+  return { targetId, reportId, caseId: `report_post_${targetId}` };
 }
 
 describe('a note', () => {
@@ -139,6 +139,27 @@ describe('undo', () => {
     await sendUndo(caseId);
 
     expect((await reports.get(reportId)).state).toBe('open');
+  });
+
+  test('leaves the reports of an earlier decision dismissed', async () => {
+    const { targetId, reportId, caseId } = await reportPost();
+    await sendDecision(caseId, APPROVAL);
+    await submitReport((await createChild()).id, { targetType: 'post', targetId, reason: 'unkind' });
+    await sendDecision(caseId, APPROVAL);
+
+    await sendUndo(caseId);
+
+    expect((await reports.get(reportId)).state).toBe('dismissed');
+  });
+
+  test('withdraws the reporter’s notification', async () => {
+    const { reportId, caseId } = await reportPost();
+    await sendDecision(caseId, APPROVAL);
+
+    await sendUndo(caseId);
+
+    const notifications = await listNotifications(reporter.id, 'reportReviewed');
+    expect(notifications.map(({ refId }) => refId)).not.toContain(reportId);
   });
 
   test('is refused for an upheld report, whose content is erased', async () => {

@@ -1,6 +1,8 @@
 import { decidePost } from '@/dev/demo/actions';
+import { getCaseKey } from '@/domain/moderation/cases';
 import { users } from '@/functions/src/accounts/collections';
 import { auditLog } from '@/functions/src/moderation/auditLog';
+import { moderationCases } from '@/functions/src/moderation/cases';
 import { posts } from '@/functions/src/posts/collections';
 
 import { callCommand } from '../support/callServer';
@@ -14,6 +16,7 @@ const REJECTION = { outcome: 'rejected', reason: 'realPerson' };
 let moderator;
 let author;
 let postId;
+let caseKey;
 
 beforeAll(async () => {
   moderator = await createModerator();
@@ -22,10 +25,11 @@ beforeAll(async () => {
 beforeEach(async () => {
   author = await createChild();
   postId = await createPendingDrawing(author);
+  caseKey = getCaseKey(await moderationCases.get(`post_${postId}`));
 });
 
 function sendDecision(decision) {
-  return callCommand(moderator.id, 'decideCase', { caseId: `post_${postId}`, decision });
+  return callCommand(moderator.id, 'decideCase', { caseId: `post_${postId}`, caseKey, decision });
 }
 
 function listAuditEntries() {
@@ -48,6 +52,10 @@ test('a rejection gives its reason to the author', async () => {
 
 test('a rejection needs a reason', async () => {
   await expectRefusal(sendDecision({ outcome: 'rejected' }), 'invalidRequest');
+});
+
+test('a post cannot be rejected with a form’s reason', async () => {
+  await expectRefusal(sendDecision({ outcome: 'rejected', reason: 'formUnreadable' }), 'invalidRequest');
 });
 
 test('the audit log names the moderator and the reason', async () => {
@@ -85,6 +93,12 @@ test('a post that its author deleted cannot be approved', async () => {
   await callCommand(author.id, 'deletePost', { postId });
 
   await expectRefusal(sendDecision(APPROVAL), 'notFound');
+});
+
+test('a decision without a case key is refused', async () => {
+  const request = { caseId: `post_${postId}`, decision: APPROVAL };
+
+  await expectRefusal(callCommand(moderator.id, 'decideCase', request), 'invalidRequest');
 });
 
 test('a decision on an earlier version of the case is refused', async () => {

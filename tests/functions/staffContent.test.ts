@@ -2,7 +2,7 @@ import '@/dev/backendEnvironment';
 
 import { randomUUID } from 'node:crypto';
 
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { games } from '@/functions/src/games/collections';
 import { auditLog } from '@/functions/src/moderation/auditLog';

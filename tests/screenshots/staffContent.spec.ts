@@ -1,21 +1,17 @@
 import { getVisibleText, pressButton, selectTab, test } from '../support/browser';
 import { fillField, openContent, writeWordSearch } from '../support/staffContentSteps';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
+import { capture, captureLayouts } from './capture';
 
-const SIZES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
-
-for (const [suffix, options] of Object.entries(SIZES)) {
-  test(`content${suffix}`, async ({ openApp }) => {
-    const page = await openApp('moderator', options);
-    await openContent(page, 'Quizzes');
-    await capture(page, `content-quizzes${suffix}`);
-    await writeWordSearch(page, '#night');
-    await capture(page, `content-editor-words${suffix}`);
-    await selectTab(page, 'About');
-    await capture(page, `content-editor-about${suffix}`);
-  });
-}
+test('content', async ({ openApp }) => {
+  const page = await openApp('moderator');
+  await openContent(page, 'Quizzes');
+  await captureLayouts(page, 'content-quizzes');
+  await writeWordSearch(page, '#night');
+  await captureLayouts(page, 'content-editor-words');
+  await selectTab(page, 'About');
+  await capture(page, 'content-editor-about');
+});
 
 test('content game', async ({ openApp }) => {
   const page = await openApp('moderator');

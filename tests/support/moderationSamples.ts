@@ -19,7 +19,7 @@ export function buildClaimedCase(fields = {}) {
     image: null,
     reviewCategory: 'unsafeContact',
     createdAt: SAMPLE_TIME,
-    context: { post: null, group: null, pictureId: null, conversation: [] },
+    context: { post: null, group: null, pictureId: null, quiz: null, conversation: [] },
     history: SAMPLE_HISTORY,
     ...fields,
   });

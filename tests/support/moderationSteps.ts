@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { QUEUE_LABELS } from '@/app/moderation/queueLabels';
 import type { Account } from '@/domain/accounts/schema';
-import type { TargetType } from '@/domain/moderation/schema';
+import type { QueueId, TargetType } from '@/domain/moderation/schema';
 import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
+import { buildLease } from '@/functions/src/moderation/leases';
 
 import { createModerator } from './fixtures';
 import { waitUntil } from './waitUntil';
@@ -14,22 +16,37 @@ export async function moveCaseToFront(targetType: TargetType, targetId: string) 
   await moderationCases.doc(caseId).update({ createdAt: new Date(-Date.now()) });
 }
 
-interface CaseLocation {
-  targetType: TargetType;
-  targetId: string;
-  queueLabel: string;
-  text: string;
+/** Answers the staff command `name` with `getResult(request)`, or sends it when that is undefined. */
+export function stubStaffCommand(page: Page, name: string, getResult) {
+  return page.route('**/handleStaffCommand', (route) => {
+    const { data } = route.request().postDataJSON();
+    const result = data.name === name ? getResult(data.request) : undefined;
+    return result === undefined ? route.fallback() : route.fulfill({ json: { result } });
+  });
 }
 
-/** Opens the console of a new moderator on a case, and waits until it shows `text`. */
+export function selectQueue(page: Page, queue: QueueId) {
+  return page.getByRole('checkbox', { name: new RegExp(`^${QUEUE_LABELS[queue].label}`) }).click();
+}
+
+/**
+ * Opens the console of a new moderator with one case on screen, whatever else its queue holds: the
+ * server returns a moderator's leased cases first.
+ */
 export async function openConsoleOnCase(
   openApp: (user: Account) => Promise<Page>,
-  { targetType, targetId, queueLabel, text }: CaseLocation,
+  { targetType, targetId }: { targetType: TargetType; targetId: string },
 ) {
-  await moveCaseToFront(targetType, targetId);
-  const page = await openApp(await createModerator());
-  await page.getByRole('checkbox', { name: new RegExp(`^${queueLabel}`) }).click();
-  await page.getByRole('article').filter({ hasText: text }).waitFor();
+  const caseId = getCaseId(targetType, targetId);
+  const { queue, author } = await waitUntil(() => moderationCases.find(caseId), `the case ${caseId}`);
+  const moderator = await createModerator();
+  await moderationCases.doc(caseId).update(buildLease(moderator.id, Date.now()));
+
+  const page = await openApp(moderator);
+  // The console can open on another queue, and claiming that one would release the lease.
+  await stubStaffCommand(page, 'claimCases', (request) => (request.queue === queue ? undefined : []));
+  await selectQueue(page, queue);
+  await page.getByRole('article').filter({ hasText: author.username }).waitFor();
   return page;
 }
 

@@ -6,7 +6,7 @@ import { fillIllustratedField } from './quizSteps';
 /** From any moderator tab. */
 export async function openContent(page: Page, kind: 'Quizzes' | 'Puzzles' | 'Games' | 'Videos') {
   await selectTab(page, 'Content');
-  await selectTab(page, kind);
+  await page.getByRole('checkbox', { name: kind, exact: true }).click();
 }
 
 export function fillField(page: Page, name: string | RegExp, text: string) {

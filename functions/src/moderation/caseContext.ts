@@ -8,14 +8,15 @@ import type { Collection } from '../core/defineCollection';
 import { groups } from '../groups/collections';
 import { messages } from '../messages/collections';
 import { posts } from '../posts/collections';
+import { quizzes } from '../quizzes/collections';
 import { parseSubjectKey } from '../reports/reportCases';
 
 const PRECEDING_COUNT = 3;
 const FOLLOWING_COUNT = 2;
 
-const EMPTY_CONTEXT: CaseContext = { post: null, group: null, pictureId: null, conversation: [] };
+const EMPTY_CONTEXT: CaseContext = { post: null, group: null, pictureId: null, quiz: null, conversation: [] };
 
-type Utterance = Pick<ConversationEntry, 'id' | 'author' | 'text'> & { state: string };
+type ThreadEntry = Pick<ConversationEntry, 'id' | 'author' | 'text'> & { state: string };
 
 interface Thread {
   field: 'postId' | 'groupId';
@@ -24,7 +25,7 @@ interface Thread {
 }
 
 /** Returns `target` between its published neighbors. Erased text is restored from the case's copy. */
-async function listConversation<Entry extends Utterance, Stored extends object>(
+async function listConversation<Entry extends ThreadEntry, Stored extends object>(
   collection: Collection<Entry, Stored>,
   { field, id, orderField }: Thread,
   target: Entry,
@@ -49,6 +50,9 @@ export async function getCaseContext(moderationCase: ModerationCase): Promise<Ca
 
   if (targetType === 'post') return { ...EMPTY_CONTEXT, post: await posts.find(targetId) };
   if (targetType === 'group') return { ...EMPTY_CONTEXT, group: await groups.find(targetId) };
+  if (targetType === 'quiz') {
+    return { ...EMPTY_CONTEXT, quiz: (await quizzes.find(targetId))?.definition ?? null };
+  }
   if (targetType === 'challenge') {
     return { ...EMPTY_CONTEXT, pictureId: (await challenges.find(targetId))?.pictureId ?? null };
   }

@@ -1,6 +1,12 @@
 import type { CommandRequest } from '@/domain/commands';
+import { parseDocument } from '@/domain/documents';
 import { type ClaimedCase, MAX_QUEUE_COUNT, type QueueSummary } from '@/domain/moderation/cases';
-import { type ModerationCase, QUEUE_IDS, type QueueId } from '@/domain/moderation/schema';
+import {
+  type ModerationCase,
+  moderationCaseSchema,
+  QUEUE_IDS,
+  type QueueId,
+} from '@/domain/moderation/schema';
 
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
@@ -13,7 +19,8 @@ import { buildLease, isLeasable, isRecused, LEASE_DURATION_MS, NO_LEASE } from '
 /** Enough that the next case is loaded while earlier decisions are still in flight. */
 const BUFFER_SIZE = 4;
 /** Reaches past the buffers of 14 other moderators in the same queue. */
-const SCAN_SIZE = 60;
+const MAX_SCAN_COUNT = 60;
+const SCAN_PAGE_SIZE = 8;
 
 function buildQueueQuery(queue: QueueId): ReturnType<typeof moderationCases.ref.where> {
   return moderationCases.ref.where('state', '==', 'open').where('queue', '==', queue).orderBy('createdAt');
@@ -29,6 +36,17 @@ export function listQueueSummaries(): Promise<QueueSummary[]> {
       return { queue, caseCount: countSnapshot.data().count, oldestCreatedAt: oldestCase?.createdAt ?? null };
     }),
   );
+}
+
+/** Yields a queue's oldest cases. A page is read only when the caller asks for its first case. */
+async function* scanQueue(queue: QueueId, maxCaseCount: number): AsyncGenerator<ModerationCase> {
+  let pageQuery = buildQueueQuery(queue).limit(SCAN_PAGE_SIZE);
+  for (let caseCount = 0; caseCount < maxCaseCount; caseCount += SCAN_PAGE_SIZE) {
+    const { docs } = await pageQuery.get();
+    yield* docs.map((snapshot) => parseDocument(moderationCaseSchema, snapshot));
+    if (docs.length < SCAN_PAGE_SIZE) return;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
+  }
 }
 
 /** Returns whether the caller holds the lease afterward. One transaction per case locks no other case. */
@@ -61,29 +79,31 @@ async function addDetails(moderationCase: ModerationCase): Promise<ClaimedCase> 
 }
 
 /**
- * Renews the caller's leases in `queue`, tops them up with its oldest free cases, and releases their
- * leases in every other queue.
+ * Renews the caller's leases in `queue` and tops them up with its oldest free cases. Releases their leases
+ * on `skippedCaseIds` and in every other queue.
  */
 export async function claimCases(
   context: CommandContext,
-  { queue }: CommandRequest<'claimCases'>,
+  { queue, skippedCaseIds = [] }: CommandRequest<'claimCases'>,
 ): Promise<ClaimedCase[]> {
   const moderatorId = context.account.id;
-  const [heldCases, oldestCases] = await Promise.all([
-    moderationCases.list(moderationCases.ref.where('leaseHolderId', '==', moderatorId).orderBy('createdAt')),
-    moderationCases.list(buildQueueQuery(queue).limit(SCAN_SIZE)),
-  ]);
-  const candidates = [
-    ...heldCases.filter((heldCase) => heldCase.queue === queue),
-    ...oldestCases.filter(({ id }) => !heldCases.some((heldCase) => heldCase.id === id)),
-  ];
-
+  const heldCases = await moderationCases.list(
+    moderationCases.ref.where('leaseHolderId', '==', moderatorId).orderBy('createdAt'),
+  );
   const leasedCases: ModerationCase[] = [];
-  for (const candidate of candidates) {
-    if (leasedCases.length >= BUFFER_SIZE && candidate.leaseHolderId !== moderatorId) break;
-    if (await acquireLease(context, candidate)) leasedCases.push(candidate);
+  for (const heldCase of heldCases) {
+    if (heldCase.queue !== queue || skippedCaseIds.includes(heldCase.id)) {
+      await releaseLease(heldCase.id, moderatorId);
+    } else if (await acquireLease(context, heldCase)) leasedCases.push(heldCase);
   }
-  const otherQueueCases = heldCases.filter((heldCase) => heldCase.queue !== queue);
-  await Promise.all(otherQueueCases.map(({ id }) => releaseLease(id, moderatorId)));
+
+  if (leasedCases.length < BUFFER_SIZE) {
+    const excludedIds = [...skippedCaseIds, ...heldCases.map(({ id }) => id)];
+    for await (const candidate of scanQueue(queue, MAX_SCAN_COUNT + skippedCaseIds.length)) {
+      if (excludedIds.includes(candidate.id) || !(await acquireLease(context, candidate))) continue;
+      leasedCases.push(candidate);
+      if (leasedCases.length === BUFFER_SIZE) break;
+    }
+  }
   return Promise.all(leasedCases.map(addDetails));
 }

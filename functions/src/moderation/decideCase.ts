@@ -1,6 +1,6 @@
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
-import { getCaseKey } from '@/domain/moderation/cases';
+import { getCaseKey, listRejectReasons } from '@/domain/moderation/cases';
 import { screenText } from '@/domain/screening/screenText';
 
 import type { CommandContext } from '../commands/context';
@@ -26,8 +26,15 @@ export async function decideCase(
     const { state, targetType, targetId, authorId } = moderationCase;
     if (state === decision.outcome) return;
     if (state !== 'open') throw new CommandError('alreadyDecided', `Case ${caseId} is already ${state}.`);
-    if (caseKey !== undefined && caseKey !== getCaseKey(moderationCase))
-      throw new CommandError('caseChanged');
+    if (caseKey !== getCaseKey(moderationCase)) {
+      throw new CommandError('caseChanged', `caseKey is not the current version of case ${caseId}.`);
+    }
+    if (decision.outcome === 'rejected' && !listRejectReasons(moderationCase).includes(decision.reason)) {
+      throw new CommandError(
+        'invalidRequest',
+        `decision.reason ${reason} does not apply to a ${targetType}.`,
+      );
+    }
     if (await isRecused(moderationCase, account.id)) {
       throw new CommandError('forbidden', `Case ${caseId} appeals the caller's own decision.`);
     }

@@ -1,6 +1,6 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { TargetType } from '@/domain/moderation/schema';
+import type { ModerationCase, TargetType } from '@/domain/moderation/schema';
 import type { NotificationType } from '@/domain/notifications';
 import type { Post } from '@/domain/posts/schema';
 
@@ -17,7 +17,7 @@ import { reports } from '../reports/collections';
 import { parseSubjectKey } from '../reports/reportCases';
 
 /** Returns decided content to `pending`, or returns false when it is gone. Reads and then writes. */
-type ReopenContent = (transaction: Transaction, targetId: string) => Promise<boolean>;
+type ReopenContent = (transaction: Transaction, moderationCase: ModerationCase) => Promise<boolean>;
 
 const PENDING_FIELDS = { state: 'pending', rejectReason: null } as const;
 
@@ -40,7 +40,7 @@ export async function isReplacedEntry(transaction: Transaction, post: Post): Pro
   return entries.some(({ createdAt }) => createdAt > post.createdAt);
 }
 
-const reopenPost: ReopenContent = async (transaction, postId) => {
+const reopenPost: ReopenContent = async (transaction, { targetId: postId }) => {
   const post = await posts.find(postId, transaction);
   if (!post || post.state === 'removed' || (await isReplacedEntry(transaction, post))) return false;
   if (post.state === 'published') {
@@ -51,7 +51,7 @@ const reopenPost: ReopenContent = async (transaction, postId) => {
   return true;
 };
 
-const reopenComment: ReopenContent = async (transaction, commentId) => {
+const reopenComment: ReopenContent = async (transaction, { targetId: commentId }) => {
   const comment = await comments.find(commentId, transaction);
   if (!comment?.text) return false;
   uncountComment(transaction, comment);
@@ -60,19 +60,19 @@ const reopenComment: ReopenContent = async (transaction, commentId) => {
   return true;
 };
 
-const reopenMessage: ReopenContent = async (transaction, messageId) => {
+const reopenMessage: ReopenContent = async (transaction, { targetId: messageId }) => {
   if (!(await messages.find(messageId, transaction))?.text) return false;
   transaction.update(messages.doc(messageId), PENDING_FIELDS);
   return true;
 };
 
-const reopenGroup: ReopenContent = async (transaction, groupId) => {
+const reopenGroup: ReopenContent = async (transaction, { targetId: groupId }) => {
   if (!(await groups.find(groupId, transaction))?.ownerId) return false;
   transaction.update(groups.doc(groupId), PENDING_FIELDS);
   return true;
 };
 
-const reopenQuiz: ReopenContent = async (transaction, quizId) => {
+const reopenQuiz: ReopenContent = async (transaction, { targetId: quizId }) => {
   const quiz = await quizzes.find(quizId, transaction);
   if (!quiz?.authorId || !['published', 'rejected'].includes(quiz.state)) return false;
   transaction.update(quizzes.doc(quizId), PENDING_FIELDS);
@@ -80,7 +80,7 @@ const reopenQuiz: ReopenContent = async (transaction, quizId) => {
   return true;
 };
 
-const reopenChallenge: ReopenContent = async (transaction, challengeId) => {
+const reopenChallenge: ReopenContent = async (transaction, { targetId: challengeId }) => {
   const challenge = await challenges.find(challengeId, transaction);
   if (!challenge?.authorId || !['open', 'rejected'].includes(challenge.state)) return false;
   transaction.update(challenges.doc(challengeId), PENDING_FIELDS);
@@ -91,13 +91,21 @@ const reopenChallenge: ReopenContent = async (transaction, challengeId) => {
   return true;
 };
 
-const reopenReports: ReopenContent = async (transaction, subjectKey) => {
+const reopenReports: ReopenContent = async (transaction, { targetId: subjectKey, reportReasons }) => {
   const { targetType, targetId } = parseSubjectKey(subjectKey);
   const subjectReports = await reports.list(
     reports.ref.where('targetType', '==', targetType).where('targetId', '==', targetId),
     transaction,
   );
-  for (const { id } of subjectReports) transaction.update(reports.doc(id), { state: 'open' });
+  // The case holds the newest reports. Older ones belong to earlier decisions, which stand.
+  const caseReports = subjectReports
+    .filter(({ state }) => state === 'dismissed')
+    .sort((first, second) => second.createdAt - first.createdAt)
+    .slice(0, reportReasons.length);
+  for (const { id, reporterId } of caseReports) {
+    transaction.update(reports.doc(id), { state: 'open' });
+    deleteNotifications(transaction, reporterId, id, ['reportReviewed']);
+  }
   return true;
 };
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Query } from 'firebase-admin/firestore';
 
 import type { RejectReason } from '@/domain/moderation/rejectReasons';

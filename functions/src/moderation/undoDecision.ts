@@ -17,12 +17,12 @@ export function undoDecision(
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const moderationCase = await moderationCases.get(caseId, transaction);
-    const { state, targetType, targetId, authorId, decidedById, leaseHolderId } = moderationCase;
+    const { state, targetType, authorId, decidedById, leaseHolderId } = moderationCase;
     if (state === 'open' && leaseHolderId === account.id) return;
 
     const isUndoable =
       state !== 'open' && decidedById === account.id && canUndoDecision(moderationCase, state);
-    if (!isUndoable || !(await CONTENT_REOPENERS[targetType]?.(transaction, targetId))) {
+    if (!isUndoable || !(await CONTENT_REOPENERS[targetType]?.(transaction, moderationCase))) {
       throw new CommandError('cannotUndo', `The caller has no reversible decision on case ${caseId}.`);
     }
 

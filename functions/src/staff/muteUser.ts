@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type { CommandRequest } from '@/domain/commands';
 import { MUTE_DURATIONS } from '@/domain/moderation/userCommands';

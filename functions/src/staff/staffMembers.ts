@@ -31,7 +31,7 @@ export async function inviteStaff(
     subject: `You’re invited to be a Doodlecove ${role}`,
     paragraphs: [
       `${account.username} invited you to join Doodlecove as a ${role}.`,
-      'Open the Doodlecove app, choose “I have an account” and “Creator or staff”, and type this e-mail address. We’ll send you a code each time you sign in.',
+      'Open the Doodlecove app, choose “For grown-ups” and then “Creator or staff”, and type this e-mail address. We’ll send you a code each time you sign in.',
     ],
     footnote: 'If you did not expect this, you can ignore it.',
   });
