@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -31,7 +32,14 @@ export function DevApp({ services, host }: Omit<DevMenuProps, 'onClose'>): React
       <View style={styles.app}>
         <App services={services} />
       </View>
-      {isMenuOpen && <DevMenu services={services} host={host} onClose={() => setIsMenuOpen(false)} />}
+      {/* A sheet needs a KeyboardProvider, and the app's own is out of reach. */}
+      {isMenuOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <KeyboardProvider>
+            <DevMenu services={services} host={host} onClose={() => setIsMenuOpen(false)} />
+          </KeyboardProvider>
+        </View>
+      )}
       <SamplePhotoSheet />
     </SafeAreaProvider>
   );
