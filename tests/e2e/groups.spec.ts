@@ -12,6 +12,7 @@ import {
   createOwnedGroups,
   createTestGroup,
   generateSearchWord,
+  storePublishedMessages,
 } from '../support/groupFixtures';
 
 const CHAT_OFF_NOTICE = 'Chat is turned off by your grown-up';
@@ -116,9 +117,7 @@ test('e2e group: a message written offline is sent after a restart', async ({ op
 test('e2e group: scrolling up loads older messages', async ({ openApp }) => {
   const { owner, member, groupId } = await createSharedGroup();
   const texts = ['The very first message', ...Array(32).fill('Hello')];
-  await Promise.all(
-    texts.map((text, index) => submitMessage(owner, groupId, { text }, Date.now() - (40 - index) * 60_000)),
-  );
+  await storePublishedMessages(owner, groupId, texts);
   const page = await openChat(openApp, member);
 
   await expect(async () => {

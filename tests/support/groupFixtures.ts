@@ -2,8 +2,13 @@ import '@/dev/backendEnvironment';
 
 import { randomUUID } from 'node:crypto';
 
+import { subMinutes } from 'date-fns/subMinutes';
+
 import { submitGroup } from '@/dev/demo/groupActions';
-import type { Account } from '@/domain/accounts/schema';
+import { type Account, toAuthor } from '@/domain/accounts/schema';
+import { EMPTY_MESSAGE_CONTENT } from '@/domain/messages/schema';
+import { firestore } from '@/functions/src/core/firebase';
+import { messages } from '@/functions/src/messages/collections';
 
 import { createChild } from './fixtures';
 
@@ -25,6 +30,28 @@ export function createTestGroup(owner: Account, members: Account[] = [], fields 
 
 export async function createOwnedGroups(owner: Account, groupCount: number): Promise<void> {
   for (let index = 0; index < groupCount; index++) await createTestGroup(owner);
+}
+
+/** Writes `texts` in one batch, oldest first and a minute apart, without screening. */
+export async function storePublishedMessages(
+  author: Account,
+  groupId: string,
+  texts: string[],
+): Promise<void> {
+  const batch = firestore.batch();
+  for (const [index, text] of texts.entries()) {
+    batch.create(messages.doc(randomUUID()), {
+      ...EMPTY_MESSAGE_CONTENT,
+      text,
+      groupId,
+      authorId: author.id,
+      author: toAuthor(author),
+      state: 'published',
+      isScreened: true,
+      sentAt: subMinutes(Date.now(), texts.length - index),
+    });
+  }
+  await batch.commit();
 }
 
 /** Returns a word that no other Group has. Without vowels or digits, it cannot spell anything that is blocked. */
