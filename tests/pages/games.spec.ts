@@ -33,13 +33,13 @@ async function startWithPausedClock(page: Page, gameId: string): Promise<GameHos
   return host;
 }
 
-test('Bubble Pop reports 150 for fifteen targets', async ({ page }) => {
+test('Bubble Pop reports 70 for seven targets, across a change of target', async ({ page }) => {
   const { frame, startGame, finishedScores } = await openGame(page, server, getGame('bubble-pop'));
   await startGame();
 
-  await playBubblePop(page, frame, 150);
+  await playBubblePop(page, frame, 70);
 
-  await expect.poll(() => finishedScores).toEqual([150]);
+  await expect.poll(() => finishedScores).toEqual([70]);
 });
 
 test('the catch game scores the treats that the player steers to', async ({ page }) => {

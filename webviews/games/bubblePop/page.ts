@@ -1,7 +1,7 @@
 import type { EngineSettings } from '@/domain/games/schema';
 import { getPictureLabel } from '@/domain/pictures/label';
 
-import { createElement, createPicture, getCenter, setVariables } from '../shared/dom';
+import { createElement, createPicture, getCenter } from '../shared/dom';
 import type { Game, GameContext } from '../shared/game';
 import { addPressListener } from '../shared/input';
 import { runGamePage } from '../shared/runGamePage';
@@ -12,11 +12,16 @@ import { advanceBubbles, createBubbleState, POINTS_PER_TARGET, popBubble, type B
 import './style.css';
 
 const MISMATCH_SECONDS = 1;
+const SWAY_DEGREES = 9;
 
 function createBubblePop(settings: EngineSettings<'bubblePop'>, context: GameContext): Game {
   const { effects, random } = context;
   const scene = createScene(context.field, settings.scene, settings.pictureIds);
-  const renderBubbles = createSpriteRenderer(scene, createBubbleButton);
+  const renderBubbles = createSpriteRenderer(
+    scene,
+    createBubbleSprite,
+    context.reducedMotion ? 0 : SWAY_DEGREES,
+  );
   let state = createBubbleState(settings.pictureIds, random);
 
   function renderTarget(): void {
@@ -49,13 +54,13 @@ function createBubblePop(settings: EngineSettings<'bubblePop'>, context: GameCon
     }
   }
 
-  function createBubbleButton({ id, pictureId }: Bubble): HTMLElement {
-    const body = createElement('span', 'bubble-body', createPicture(pictureId));
-    const button = createElement('button', 'bubble sprite', body);
+  /** The button sits in a `div`, whose transform Chromium updates ten times faster than a button's. */
+  function createBubbleSprite({ id, pictureId }: Bubble): HTMLElement {
+    const button = createElement('button', 'bubble-body', createPicture(pictureId));
     button.setAttribute('aria-label', `${getPictureLabel(pictureId)} bubble`);
-    setVariables(button, { phase: id % 7 });
-    addPressListener(button, () => pressBubble(id, body));
-    return button;
+    const sprite = createElement('div', 'bubble sprite', button);
+    addPressListener(sprite, () => pressBubble(id, button));
+    return sprite;
   }
 
   renderTarget();

@@ -19,7 +19,7 @@
 }
 
 .bubble {
-  --size: 23;
+  --size: 22;
 }
 
 .bubble-body {
@@ -32,18 +32,8 @@
   background:
     radial-gradient(13% 9% at 29% 17%, #fff 90%, #0000),
     radial-gradient(closest-side, #fffe, #fffa 55%, #fff6 82%, #fffc);
-  animation: wobble 1.3s ease-in-out calc(var(--phase) * -0.37s) infinite alternate;
 }
 
 .bubble-body img {
   width: 68%;
-}
-
-@keyframes wobble {
-  from {
-    transform: translateX(-3%) rotate(-6deg) scale(0.98, 0.94);
-  }
-  to {
-    transform: translateX(3%) rotate(6deg) scale(0.94, 0.99);
-  }
 }

@@ -26,6 +26,7 @@ import './style.css';
 
 const FULL_STREAK = CATCHES_PER_MULTIPLIER * (MAX_MULTIPLIER - 1);
 const TILT_DEGREES_PER_WIDTH = 70;
+const SWAY_DEGREES = 16;
 
 function createFallingCatch(settings: EngineSettings<'fallingCatch'>, context: GameContext): Game {
   const { effects } = context;
@@ -42,8 +43,11 @@ function createFallingCatch(settings: EngineSettings<'fallingCatch'>, context: G
     return kind === 'gift' ? 'gift' : hazardPictureId;
   }
 
-  const renderItems = createSpriteRenderer(scene, (item: FallingItem) =>
-    createElement('div', `item sprite is-${item.kind}`, createPicture(getItemPictureId(item))),
+  const renderItems = createSpriteRenderer(
+    scene,
+    (item: FallingItem) =>
+      createElement('div', `item sprite is-${item.kind}`, createPicture(getItemPictureId(item))),
+    context.reducedMotion ? 0 : SWAY_DEGREES,
   );
 
   function renderStreak(): void {

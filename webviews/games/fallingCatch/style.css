@@ -5,7 +5,6 @@
 
 .item img {
   width: 100%;
-  animation: sway 0.8s ease-in-out infinite alternate;
 }
 
 .item.is-gift {

@@ -20,14 +20,31 @@
   background: var(--white);
 }
 
-.ripple {
+.burst {
   position: absolute;
   width: 6rem;
   height: 6rem;
   margin: -3rem;
   border: 0.4rem solid var(--white);
   border-radius: 50%;
-  animation: ripple 0.35s ease-out forwards;
+  animation: burst 0.5s cubic-bezier(0.1, 0.8, 0.3, 1) forwards;
+}
+
+/* The dots are shadows of one element, so a burst in mid-play costs one layer and one animation. */
+.burst::before {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 0.35rem);
+  border-radius: 50%;
+  box-shadow:
+    4.2rem 0 var(--tint-strong-1),
+    2.6rem 2.6rem var(--white),
+    0 4.2rem var(--tint-strong-3),
+    -2.6rem 2.6rem var(--tint-strong-6),
+    -4.2rem 0 var(--tint-strong-4),
+    -2.6rem -2.6rem var(--white),
+    0 -4.2rem var(--tint-strong-5),
+    2.6rem -2.6rem var(--tint-strong-6);
 }
 
 .label {
@@ -65,13 +82,16 @@
   animation-name: fade-out !important;
 }
 
-@keyframes ripple {
-  from {
-    transform: scale(0.5);
+@keyframes burst {
+  0% {
+    transform: scale(0.3);
   }
-  to {
+  50% {
+    opacity: 1;
+  }
+  100% {
     opacity: 0;
-    transform: scale(1.3);
+    transform: scale(1.15) rotate(30deg);
   }
 }
 

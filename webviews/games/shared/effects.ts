@@ -1,8 +1,8 @@
 import { createElement, getTint, setVariables } from './dom';
 import { createRange, type Point } from './math';
 
-const BURST_PARTICLE_COUNT = 8;
 const CONFETTI_PARTICLE_COUNT = 30;
+const CONFETTI_DURATION_MS = 1400;
 
 const MOTIONS = {
   bounce: ['scale(1)', 'scale(1.16)', 'scale(0.96)', 'scale(1)'],
@@ -40,10 +40,12 @@ export function createEffects(reducedMotion: boolean): Effects {
     layer.append(element);
   }
 
-  function addParticles(origin: Point, count: number, radius: number, duration: number): void {
+  function showConfetti(): void {
     if (reducedMotion) return;
-    for (const index of createRange(count)) {
-      const angle = ((index + Math.random()) / count) * 2 * Math.PI;
+    const origin = { x: innerWidth / 2, y: innerHeight * 0.45 };
+    const radius = innerWidth * 0.6;
+    for (const index of createRange(CONFETTI_PARTICLE_COUNT)) {
+      const angle = ((index + Math.random()) / CONFETTI_PARTICLE_COUNT) * 2 * Math.PI;
       const distance = radius * (0.5 + Math.random() / 2);
       const [x, y] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
       const particle = createElement('i', 'particle');
@@ -54,7 +56,8 @@ export function createEffects(reducedMotion: boolean): Effects {
         { transform: `translate(${x}px, ${y}px) rotate(200deg) scale(1)`, offset: 0.6, easing: 'ease-in' },
         { transform: `translate(${x}px, ${y + radius / 3}px) rotate(320deg) scale(0)` },
       ];
-      particle.animate(keyframes, { duration, fill: 'forwards' }).onfinish = () => particle.remove();
+      particle.animate(keyframes, { duration: CONFETTI_DURATION_MS, fill: 'forwards' }).onfinish = () =>
+        particle.remove();
     }
   }
 
@@ -65,16 +68,9 @@ export function createEffects(reducedMotion: boolean): Effects {
         element.animate({ transform: MOTIONS[motion] }, { duration: 340, easing: 'ease-out' });
     },
     showBurst(origin) {
-      if (!reducedMotion) addAt(removeAfterAnimation(createElement('i', 'ripple')), origin);
-      addParticles(origin, BURST_PARTICLE_COUNT, 72, 600);
+      if (!reducedMotion) addAt(removeAfterAnimation(createElement('i', 'burst')), origin);
     },
-    showConfetti: () =>
-      addParticles(
-        { x: innerWidth / 2, y: innerHeight * 0.45 },
-        CONFETTI_PARTICLE_COUNT,
-        innerWidth * 0.6,
-        1400,
-      ),
+    showConfetti,
     showLabel: (text, origin) => addAt(removeAfterAnimation(createElement('span', 'label', text)), origin),
     showToast(...content) {
       toast?.remove();

@@ -12,6 +12,7 @@ export interface GameContext {
   /** The space between the timer and the score. */
   status: HTMLElement;
   effects: Effects;
+  reducedMotion: boolean;
   sendFeedback: (kind: FeedbackKind) => void;
   /** Runs `action` after `seconds` of play, so a pause delays it and a replay discards it. */
   scheduleAction: (seconds: number, action: () => void) => void;

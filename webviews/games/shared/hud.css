@@ -15,6 +15,9 @@
   height: 2.5rem;
   font-size: 1.125rem;
   font-variant-numeric: tabular-nums;
+  /* A layer of its own keeps a new value from repainting the page. */
+  contain: layout size;
+  will-change: transform;
 }
 
 .counter img {

@@ -21,8 +21,7 @@ interface Hud {
   render: (session: Session) => void;
 }
 
-function formatSeconds(seconds: number): string {
-  const wholeSeconds = Math.ceil(seconds);
+function formatSeconds(wholeSeconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
@@ -52,19 +51,22 @@ export function createHud(effects: Effects): Hud {
   status.setAttribute('role', 'status');
   const overlay = createElement('div', 'overlay');
   overlay.setAttribute('aria-live', 'assertive');
+  let shownSeconds: number | undefined;
+  let shownScore = 0;
   let overlayKey: number | string | undefined;
 
   // `render` runs on every frame, so it writes to the DOM only when a value changes.
   function render(session: Session): void {
-    const time = formatSeconds(session.remainingSeconds);
-    if (timeText.textContent !== time) {
-      timeText.textContent = time;
+    if (shownSeconds !== Math.ceil(session.remainingSeconds)) {
+      shownSeconds = Math.ceil(session.remainingSeconds);
+      timeText.textContent = formatSeconds(shownSeconds);
       const isLow = session.remainingSeconds <= LOW_TIME_SECONDS;
       timer.classList.toggle('is-low', isLow);
       if (isLow) effects.playMotion(timer, 'bounce');
     }
-    if (scoreText.textContent !== String(session.score)) {
-      scoreText.textContent = String(session.score);
+    if (shownScore !== session.score) {
+      shownScore = session.score;
+      scoreText.textContent = String(shownScore);
       effects.playMotion(score, 'bounce');
     }
     const nextOverlayKey = session.phase === 'countdown' ? getCountdownNumber(session) : session.endReason;

@@ -47,16 +47,16 @@ export function mountGame(
   let playedSeconds = 0;
   let scheduledActions: { dueSeconds: number; action: () => void }[] = [];
 
-  function render(): void {
+  function renderPhase(): void {
     field.toggleAttribute('inert', isPaused || session.phase !== 'playing');
     root.classList.toggle('is-paused', isPaused);
-    hud.render(session);
   }
 
   function setSession(next: Session): void {
     const enteredPhase = next.phase === session.phase ? undefined : next.phase;
     session = next;
-    render();
+    hud.render(session);
+    if (enteredPhase) renderPhase();
     if (enteredPhase === 'ending' && session.score > 0) effects.showConfetti();
     if (enteredPhase === 'finished') sendToApp<GameToAppMessage>({ type: 'finished', score: session.score });
   }
@@ -68,6 +68,7 @@ export function mountGame(
   }
 
   function runDueActions(): void {
+    if (scheduledActions.length === 0) return;
     const dueActions = scheduledActions.filter(({ dueSeconds }) => dueSeconds <= playedSeconds);
     scheduledActions = scheduledActions.filter(({ dueSeconds }) => dueSeconds > playedSeconds);
     for (const { action } of dueActions) action();
@@ -78,6 +79,7 @@ export function mountGame(
     field,
     status: hud.status,
     effects,
+    reducedMotion: accessibility.reducedMotion,
     sendFeedback: (feedbackKind) => sendToApp<GameToAppMessage>({ type: 'feedback', kind: feedbackKind }),
     scheduleAction: (seconds, action) =>
       scheduledActions.push({ dueSeconds: playedSeconds + seconds, action }),
@@ -86,7 +88,8 @@ export function mountGame(
     reportProgress: (progress, origin) => applyScore(setPuzzleProgress(session, progress), origin),
     reportSolved: (accuracy) => setSession(solvePuzzle(session, accuracy)),
   });
-  render();
+  hud.render(session);
+  renderPhase();
 
   return {
     advance(elapsedSeconds) {
@@ -99,7 +102,7 @@ export function mountGame(
     },
     setPaused(nextIsPaused) {
       isPaused = nextIsPaused;
-      render();
+      renderPhase();
     },
     isFinished: () => session.phase === 'finished',
   };

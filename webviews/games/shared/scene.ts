@@ -13,13 +13,16 @@ const SCENERY_PICTURES: Record<GameScene, PictureId[]> = {
   space: ['telescope', 'crystalBall', 'flag', 'volcano'],
 };
 
+/** The number of swings that a sprite makes while it crosses the scene. */
+const SWAY_CYCLE_COUNT = 2;
+
 /** The backdrop of an arcade game. A position in it is a fraction of its width and height. */
 export interface Scene {
   element: HTMLElement;
   /** The hills and pictures along the bottom edge. */
   scenery: HTMLElement;
   /** Centers `sprite` on `position` with a transform, which needs no layout. */
-  moveSprite: (sprite: HTMLElement, position: Point) => void;
+  moveSprite: (sprite: HTMLElement, position: Point, tiltDegrees?: number) => void;
 }
 
 /** Fills `field` with the scene, and loads `pictureIds` so that no sprite appears blank. */
@@ -33,9 +36,9 @@ export function createScene(field: HTMLElement, name: GameScene, pictureIds: Pic
   const positions = new WeakMap<Element, Point>();
   let size = { width: 0, height: 0 };
 
-  function moveSprite(sprite: HTMLElement, position: Point): void {
+  function moveSprite(sprite: HTMLElement, position: Point, tiltDegrees = 0): void {
     positions.set(sprite, position);
-    sprite.style.transform = `translate(${position.x * size.width}px, ${position.y * size.height}px)`;
+    sprite.style.transform = `translate(${position.x * size.width}px, ${position.y * size.height}px) rotate(${tiltDegrees}deg)`;
   }
 
   observeSize(element, (width, height) => {
@@ -50,20 +53,36 @@ export function createScene(field: HTMLElement, name: GameScene, pictureIds: Pic
   return { element, scenery, moveSprite };
 }
 
-/** Returns a function that adds, moves and removes sprites to match a list of items. */
+/**
+ * Returns a function that adds, moves and removes sprites to match a list of items. A sprite sways by up
+ * to `swayDegrees` in the transform that moves it; a CSS animation would add style work to each frame.
+ */
 export function createSpriteRenderer<Item extends Point & { id: number }>(
   scene: Scene,
   createSprite: (item: Item) => HTMLElement,
+  swayDegrees: number,
 ): (items: Item[]) => void {
-  let sprites = new Map<number, HTMLElement>();
-  return (items) => {
-    const nextSprites = new Map<number, HTMLElement>();
-    for (const item of items) {
-      const sprite = sprites.get(item.id) ?? scene.element.appendChild(createSprite(item));
-      scene.moveSprite(sprite, item);
-      nextSprites.set(item.id, sprite);
+  const sprites = new Map<number, HTMLElement>();
+
+  function addSprite(item: Item): HTMLElement {
+    const sprite = scene.element.appendChild(createSprite(item));
+    sprites.set(item.id, sprite);
+    return sprite;
+  }
+
+  function removeUnlistedSprites(items: Item[]): void {
+    for (const [id, sprite] of sprites) {
+      if (items.some((item) => item.id === id)) continue;
+      sprite.remove();
+      sprites.delete(id);
     }
-    for (const [id, sprite] of sprites) if (!nextSprites.has(id)) sprite.remove();
-    sprites = nextSprites;
+  }
+
+  return (items) => {
+    for (const item of items) {
+      const tiltDegrees = swayDegrees * Math.sin(item.y * SWAY_CYCLE_COUNT * 2 * Math.PI + item.id);
+      scene.moveSprite(sprites.get(item.id) ?? addSprite(item), item, tiltDegrees);
+    }
+    if (sprites.size > items.length) removeUnlistedSprites(items);
   };
 }
