@@ -5,9 +5,10 @@ import type { Account } from '@/domain/accounts/schema';
 import type { Decision } from '@/domain/moderation/commands';
 import type { QuizDefinition } from '@/domain/quizzes/schema';
 import { getCaseId } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 import { submitQuizAttempt } from '@/functions/src/quizzes/attempts';
 import { saveQuiz } from '@/functions/src/quizzes/saveQuiz';
+
+import { decideCurrentCase } from './caseActions';
 
 /** Returns the new quiz's id. */
 export async function submitQuiz(
@@ -26,7 +27,7 @@ export function decideQuiz(
   decision: Decision,
   now = Date.now(),
 ): Promise<void> {
-  return decideCase({ account: moderator, now }, { caseId: getCaseId('quiz', quizId), decision });
+  return decideCurrentCase({ account: moderator, now }, { caseId: getCaseId('quiz', quizId), decision });
 }
 
 /** Returns the new attempt's id. */

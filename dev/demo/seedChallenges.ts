@@ -10,9 +10,9 @@ import { openDailyChallenge, scheduleChallenge } from '@/functions/src/challenge
 import { pickChallengeWinner } from '@/functions/src/challenges/pickChallengeWinner';
 import { getConfig } from '@/functions/src/core/config';
 import { getCaseId } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 
 import { decidePost } from './actions';
+import { decideCurrentCase } from './caseActions';
 import { submitEntry } from './challengeActions';
 import type { DemoAccounts, DemoName } from './demoAccounts';
 import { DEMO_DRAWINGS } from './drawings';
@@ -102,7 +102,7 @@ async function seedCreatorChallenge({ luna, moderator }: DemoAccounts, now: numb
     { account: luna, now },
     { challengeId, prompt: 'Design a house for a unicorn', pictureId: 'unicorn', durationDays: 7 },
   );
-  await decideCase(
+  await decideCurrentCase(
     { account: moderator, now },
     { caseId: getCaseId('challenge', challengeId), decision: { outcome: 'approved' } },
   );

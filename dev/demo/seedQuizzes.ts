@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { shareQuizResult } from '@/functions/src/quizzes/attempts';
 import { quizzes } from '@/functions/src/quizzes/collections';

@@ -1,6 +1,11 @@
 // Server only: @date-fns/tz depends on Intl time zone data, which Hermes does not reliably provide.
 import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, format, isValid, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export type ChallengeWindow = {
   /** The calendar date in the challenge's time zone, as YYYY-MM-DD. */

@@ -2,8 +2,8 @@ import { NIGHT_ANIMALS_QUIZ } from '@/dev/demo/creatorQuizzes';
 import { quizzes } from '@/functions/src/quizzes/collections';
 
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
-import { createChild, createCreator, createModerator } from '../support/fixtures';
-import { moveCaseToFront } from '../support/moderationSteps';
+import { createChild, createCreator } from '../support/fixtures';
+import { openConsoleOnCase } from '../support/moderationSteps';
 import { createPendingQuiz, createPublishedQuiz } from '../support/quizFixtures';
 import { chooseAnswers, fillIllustratedField, searchDiscover } from '../support/quizSteps';
 
@@ -32,9 +32,7 @@ test('e2e creator: a quiz written in the editor waits for a moderator', async ({
 
 test('e2e creator: a moderator reads the whole quiz and approves it', async ({ openApp }) => {
   const { quizId, tag } = await createPendingQuiz(NIGHT_ANIMALS_QUIZ);
-  await moveCaseToFront('quiz', quizId);
-  const page = await openApp(await createModerator());
-  await page.getByRole('checkbox', { name: /^Creators/ }).click();
+  const page = await openConsoleOnCase(openApp, { targetType: 'quiz', targetId: quizId });
   await expect(page.getByRole('article').filter({ hasText: tag })).toContainText('A fox curls its tail');
 
   await pressButton(page, 'Approve');

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { decidePost } from '@/dev/demo/actions';
 import { accounts, users } from '@/functions/src/accounts/collections';
 import { challenges } from '@/functions/src/challenges/collections';
 import { enterChallenge } from '@/functions/src/challenges/enterChallenge';
 import { media } from '@/functions/src/media/mediaRecords';
 import { posts } from '@/functions/src/posts/collections';
-import { removePost, removePostsByAuthor } from '@/functions/src/posts/removePost';
-import { screenPost } from '@/functions/src/posts/screenPost';
+import { removePost } from '@/functions/src/posts/removePost';
 
 import { callCommand } from '../support/callServer';
-import { createCreator, createModerator } from '../support/fixtures';
-import { createBareChild, createBareUpload, createChallenge } from '../support/playFixtures';
+import { createCreator } from '../support/fixtures';
+import {
+  createBareChild,
+  createBareUpload,
+  createChallenge,
+  createScreenedEntry,
+  deleteChallenge,
+} from '../support/playFixtures';
 
 import { expectRefusal } from './helpers';
 
@@ -23,7 +27,7 @@ beforeEach(async () => {
 });
 
 // These entries have no image, so they are kept out of the shared review queue.
-afterEach(() => Promise.all([challenges.doc(challengeId).delete(), removePostsByAuthor(child.id)]));
+afterEach(() => deleteChallenge(challengeId));
 
 function sendEntry(postId, now = Date.now(), account = child) {
   return enterChallenge({ account, now }, { postId, challengeId, caption: 'My hill', tags: [] });
@@ -77,9 +81,7 @@ test('repeating an entry succeeds, even after the challenge closes', async () =>
 });
 
 test('a child can enter again after a rejection', async () => {
-  const postId = await createEntry();
-  await screenPost(postId, Date.now());
-  await decidePost(await createModerator(), postId, { outcome: 'rejected', reason: 'spam' });
+  await createScreenedEntry(challengeId, child.id, { state: 'rejected', rejectReason: 'spam' });
 
   await createEntry();
 
@@ -87,7 +89,7 @@ test('a child can enter again after a rejection', async () => {
 });
 
 test('deleting an entry does not allow another', async () => {
-  await removePost(await createEntry());
+  await removePost(await createScreenedEntry(challengeId, child.id));
 
   await expectRefusal(createEntry(), 'alreadyEntered');
 });
@@ -114,6 +116,13 @@ test.each([
     sendEntry(await createBareUpload(child), Date.now(), await accounts.get(child.id)),
     code,
   );
+});
+
+test('a blocked creator’s challenge takes no entry', async () => {
+  await challenges.doc(challengeId).update({ authorId: 'creator' });
+  const account = { ...child, hiddenUserIds: ['creator'] };
+
+  await expectRefusal(sendEntry(await createBareUpload(child), Date.now(), account), 'challengeClosed');
 });
 
 test('another child’s upload cannot be entered', async () => {

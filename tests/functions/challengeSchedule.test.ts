@@ -22,7 +22,7 @@ const PROMPT = { prompt: 'Draw a snail race', pictureId: 'snail' };
 
 let context;
 
-beforeEach(async () => {
+beforeAll(async () => {
   context = { account: await createModerator(), now: OPENS_AT - 1 };
 });
 
@@ -66,10 +66,11 @@ test('an unscheduled day returns to the catalogue', async () => {
 });
 
 test('scheduling and unscheduling are in the audit log', async () => {
-  await scheduleChallenge(context, { date: DATE, ...PROMPT });
-  await unscheduleChallenge(context, { date: DATE });
+  const ownContext = { ...context, account: await createModerator() };
+  await scheduleChallenge(ownContext, { date: DATE, ...PROMPT });
+  await unscheduleChallenge(ownContext, { date: DATE });
 
-  const entries = await auditLog.list(auditLog.ref.where('actorId', '==', context.account.id));
+  const entries = await auditLog.list(auditLog.ref.where('actorId', '==', ownContext.account.id));
   expect(entries.map(({ action }) => action).sort()).toEqual(['scheduleChallenge', 'unscheduleChallenge']);
 });
 

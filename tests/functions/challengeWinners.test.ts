@@ -1,7 +1,5 @@
-import { decidePost } from '@/dev/demo/actions';
 import { users } from '@/functions/src/accounts/collections';
 import { challenges } from '@/functions/src/challenges/collections';
-import { enterChallenge } from '@/functions/src/challenges/enterChallenge';
 import {
   NOTIFICATION_BATCH_SIZE,
   pickChallengeWinner,
@@ -9,16 +7,14 @@ import {
 } from '@/functions/src/challenges/pickChallengeWinner';
 import { auditLog } from '@/functions/src/moderation/auditLog';
 import { notifications } from '@/functions/src/notifications/writeNotification';
-import { posts } from '@/functions/src/posts/collections';
-import { removePost } from '@/functions/src/posts/removePost';
-import { screenPost } from '@/functions/src/posts/screenPost';
 
 import { createModerator } from '../support/fixtures';
 import {
   createBareChild,
   createBareEntries,
-  createBareUpload,
   createChallenge,
+  createScreenedEntry,
+  deleteChallenge,
   endChallenge,
 } from '../support/playFixtures';
 
@@ -35,19 +31,9 @@ async function setUpChallenge() {
   challengeId = await createChallenge();
 }
 
-/** The entries have no image, so they are kept out of the shared feed and review queue. */
-async function removeChallenge() {
-  const entries = await posts.list(posts.ref.where('challengeId', '==', challengeId));
-  await Promise.all([challenges.doc(challengeId).delete(), ...entries.map(({ id }) => removePost(id))]);
-}
-
-async function createEntry({ isApproved = true } = {}) {
-  const account = await createBareChild();
-  const postId = await createBareUpload(account);
-  await enterChallenge({ account, now: Date.now() }, { postId, challengeId, caption: '', tags: [] });
-  await screenPost(postId, Date.now());
-  if (isApproved) await decidePost(moderator, postId, { outcome: 'approved' });
-  return { userId: account.id, postId };
+async function createEntry(state = 'published') {
+  const { id: userId } = await createBareChild();
+  return { userId, postId: await createScreenedEntry(challengeId, userId, { state }) };
 }
 
 function pickWinner(postId, now = Date.now()) {
@@ -69,7 +55,7 @@ describe('with a winner and another entrant', () => {
     await pickWinner(winner.postId, 1000);
   });
 
-  afterAll(removeChallenge);
+  afterAll(() => deleteChallenge(challengeId));
 
   test('the challenge is closed with the winning post', async () => {
     expect(await challenges.get(challengeId)).toMatchObject({ state: 'closed', winnerPostId: winner.postId });
@@ -104,10 +90,10 @@ describe('with a winner and another entrant', () => {
 
 describe('with no winner', () => {
   beforeEach(setUpChallenge);
-  afterEach(removeChallenge);
+  afterEach(() => deleteChallenge(challengeId));
 
   test('a pending entry cannot win', async () => {
-    const { postId } = await createEntry({ isApproved: false });
+    const { postId } = await createEntry('pending');
     await endChallenge(challengeId);
 
     await expectRefusal(pickWinner(postId), 'notFound');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { banUser } from '@/functions/src/accounts/banUser';
 import { challenges } from '@/functions/src/challenges/collections';
 import {
@@ -7,7 +8,6 @@ import {
   submitCreatorChallenge,
 } from '@/functions/src/challenges/creatorChallenges';
 import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
-import { decideCase } from '@/functions/src/moderation/decideCase';
 
 import { callCommand } from '../support/callServer';
 import { createCreator, createModerator } from '../support/fixtures';
@@ -37,7 +37,7 @@ function submitChallenge(fields = {}, account = creator) {
 
 function decideChallenge(decision) {
   const caseId = getCaseId('challenge', request.challengeId);
-  return decideCase({ account: moderator, now: APPROVAL_TIME }, { caseId, decision });
+  return decideCurrentCase({ account: moderator, now: APPROVAL_TIME }, { caseId, decision });
 }
 
 test('a submitted challenge waits in the creatorContent queue', async () => {
@@ -92,6 +92,10 @@ test.each([0, 8])('a length of %d days is refused', async (durationDays) => {
     callCommand(creator.id, 'submitCreatorChallenge', { ...request, durationDays }),
     'invalidRequest',
   );
+});
+
+test('a muted creator cannot submit a challenge', async () => {
+  await expectRefusal(submitChallenge({}, { ...creator, status: 'muted' }), 'muted');
 });
 
 test('a moderator cannot submit a creator’s challenge', async () => {

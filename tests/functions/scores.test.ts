@@ -102,6 +102,16 @@ test('the leaderboard omits a child who is not a friend', async () => {
   expect(await getLeaderboard({ account: child, now: Date.now() }, { gameId })).toEqual([]);
 });
 
+test('the leaderboard includes the last of 200 friends', async () => {
+  const friend = await createBareChild();
+  const child = await createBareChild({
+    friendIds: [...Array.from({ length: 199 }, () => randomUUID()), friend.id],
+  });
+  await sendScore(friend, 120);
+
+  expect(listRankedIds(await sendScore(child, 90))).toEqual([friend.id, child.id]);
+});
+
 test('a passed friend is told who passed them and in which game', async () => {
   const { child, friend } = await createFriends();
   await sendScore(friend, 120);

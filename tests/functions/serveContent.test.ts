@@ -22,6 +22,10 @@ test('a page is served with a policy that allows no other origin', async () => {
   expect(policy).toMatch(/^default-src 'none';.* connect-src data: blob:;/);
 });
 
+test('a page is denied the camera', async () => {
+  expect(await getHeader('selfie.html', 'permissions-policy')).toContain('camera=()');
+});
+
 test('a range request gets that range', async () => {
   const response = await fetchContent('ollo/wave.webp', { Range: 'bytes=0-3' });
 

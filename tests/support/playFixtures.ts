@@ -11,6 +11,8 @@ import { challengeEntries, challenges } from '@/functions/src/challenges/collect
 import { firestore } from '@/functions/src/core/firebase';
 import { games } from '@/functions/src/games/collections';
 import { media } from '@/functions/src/media/mediaRecords';
+import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
+import { posts } from '@/functions/src/posts/collections';
 
 import { buildSampleGame } from './playSamples';
 
@@ -53,6 +55,42 @@ export async function createBareChild({ username = 'BareKoala10', avatarId = 'ko
     .set(users.doc(id), { ...profile, isCreator: false, badges: [], postCount: 0 })
     .commit();
   return accounts.get(id);
+}
+
+/**
+ * Writes an entry that is already screened, so that its trigger writes nothing, and returns its post's id.
+ * It has no `publishedAt`, which keeps it out of the shared feeds.
+ */
+export async function createScreenedEntry(challengeId: string, userId: string, fields = {}) {
+  const postId = randomUUID();
+  await firestore
+    .batch()
+    .set(posts.doc(postId), {
+      authorId: userId,
+      kind: 'challenge_entry',
+      challengeId,
+      caption: '',
+      tags: [],
+      groupId: null,
+      textStyle: null,
+      state: 'pending',
+      isScreened: true,
+      createdAt: new Date(),
+      ...fields,
+    })
+    .set(challengeEntries.doc(`${challengeId}_${userId}`), { challengeId, userId, postId, isNotified: false })
+    .commit();
+  return postId;
+}
+
+/** Deletes a challenge, its posts and their cases. A transaction would contend with the post trigger's. */
+export async function deleteChallenge(challengeId: string) {
+  await challenges.doc(challengeId).delete();
+  for (const { id } of await posts.list(posts.ref.where('challengeId', '==', challengeId))) {
+    // In this order, the trigger cannot open a case after its deletion.
+    await posts.doc(id).delete();
+    await moderationCases.doc(getCaseId('post', id)).delete();
+  }
 }
 
 /** Writes only the entry records of `entrantCount` users, which is all that notifying them reads. */

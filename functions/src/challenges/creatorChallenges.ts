@@ -5,6 +5,7 @@ import { getChallengeWindow } from '@/domain/challenges/schedule';
 import type { CommandRequest } from '@/domain/commands';
 import { CommandError } from '@/domain/errors';
 
+import { assertFeatureAllowed } from '../accounts/authorizeCaller';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
 import { firestore } from '../core/firebase';
@@ -33,6 +34,7 @@ export async function submitCreatorChallenge(
   { challengeId, prompt, pictureId, durationDays }: CommandRequest<'submitCreatorChallenge'>,
 ): Promise<void> {
   if (account.role !== 'creator') throw new CommandError('forbidden', 'The caller is not a creator.');
+  assertFeatureAllowed(account, 'posting', now);
   const screening = screenPrompt(prompt);
 
   await firestore.runTransaction(async (transaction) => {

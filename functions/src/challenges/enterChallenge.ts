@@ -29,7 +29,9 @@ export function enterChallenge(
     if (existingPost?.authorId === account.id && existingPost.challengeId === challengeId) return;
 
     assertFeatureAllowed(account, 'posting', now);
-    if (challenge?.state !== 'open' || now >= challenge.closesAt) {
+    // A blocked creator's challenge reads as closed, which keeps the block silent.
+    const isHidden = account.hiddenUserIds.includes(challenge?.authorId ?? '');
+    if (isHidden || challenge?.state !== 'open' || now >= challenge.closesAt) {
       throw new CommandError('challengeClosed', `Challenge ${challengeId} is not open.`);
     }
     const previousPost = entry && (await posts.find(entry.postId, transaction));

@@ -14,6 +14,8 @@ import { challengeEntries, challenges } from './collections';
 
 /** Each entrant takes two writes, and a transaction stays under 500. */
 export const NOTIFICATION_BATCH_SIZE = 200;
+/** Keeps the command inside the client's timeout. `resumeEntrantNotifications` notifies the rest. */
+const MAX_COMMAND_BATCH_COUNT = 5;
 
 /** Notifies entrants and marks them in one transaction, so no one is told twice. Returns their count. */
 function notifyEntrantBatch({ id, prompt, winnerPostId }: Challenge, now: number): Promise<number> {
@@ -32,14 +34,15 @@ function notifyEntrantBatch({ id, prompt, winnerPostId }: Challenge, now: number
   });
 }
 
-async function notifyEntrants(challengeId: string, now: number): Promise<void> {
+async function notifyEntrants(challengeId: string, now: number, maxBatchCount = Infinity): Promise<void> {
   const challenge = await challenges.find(challengeId);
   if (!challenge?.isNotificationPending) return;
-  let notifiedCount: number;
-  do {
-    notifiedCount = await notifyEntrantBatch(challenge, now);
-  } while (notifiedCount === NOTIFICATION_BATCH_SIZE);
-  await challenges.doc(challengeId).update({ isNotificationPending: false });
+  for (let batchCount = 0; batchCount < maxBatchCount; batchCount += 1) {
+    if ((await notifyEntrantBatch(challenge, now)) < NOTIFICATION_BATCH_SIZE) {
+      await challenges.doc(challengeId).update({ isNotificationPending: false });
+      return;
+    }
+  }
 }
 
 /** Closes a challenge once. Repeating the same choice changes nothing; another choice is refused. */
@@ -76,10 +79,10 @@ export async function pickChallengeWinner(
       now,
     );
   });
-  await notifyEntrants(challengeId, now);
+  await notifyEntrants(challengeId, now, MAX_COMMAND_BATCH_COUNT);
 }
 
-/** Finishes the notifications of each `pickChallengeWinner` that was interrupted. */
+/** Finishes the notifications of each `pickChallengeWinner` that left some unsent. */
 export function resumeEntrantNotifications(now: number): Promise<void> {
   return forEachDocument(challenges.ref.where('isNotificationPending', '==', true), ({ id }) =>
     notifyEntrants(id, now),

@@ -1,16 +1,7 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-import type { z } from 'zod';
-
-import { type Account, userSchema } from '@/domain/accounts/schema';
+import { type Account, type User, userSchema } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
 import { parseDocument } from '@/domain/documents';
-import {
-  compareScores,
-  getScoreId,
-  type LeaderboardRow,
-  type Score,
-  scoreSchema,
-} from '@/domain/games/scores';
+import { compareScores, type LeaderboardRow, type Score } from '@/domain/games/scores';
 
 import { users } from '../accounts/collections';
 import type { CommandContext } from '../commands/context';
@@ -18,28 +9,32 @@ import { firestore } from '../core/firebase';
 
 import { scores } from './collections';
 
-export type RankedScore = Score & LeaderboardRow;
+type RankedScore = Score & LeaderboardRow;
 
-/** Reads `references` in one round trip, and omits those that do not exist. */
-async function findAll<Document>(
-  schema: z.ZodType<Document>,
-  references: DocumentReference[],
-): Promise<Document[]> {
-  const snapshots = references.length === 0 ? [] : await firestore.getAll(...references);
-  return snapshots.filter(({ exists }) => exists).map((snapshot) => parseDocument(schema, snapshot));
+/** Firestore's limit for an `in` filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
+
+/** Queries, because reading by id is also billed for each user who has no score. */
+async function listScores(gameId: string, userIds: string[]): Promise<Score[]> {
+  const requests: Promise<Score[]>[] = [];
+  for (let start = 0; start < userIds.length; start += MAX_FILTER_VALUE_COUNT) {
+    const chunk = userIds.slice(start, start + MAX_FILTER_VALUE_COUNT);
+    requests.push(scores.list(scores.ref.where('gameId', '==', gameId).where('userId', 'in', chunk)));
+  }
+  return (await Promise.all(requests)).flat();
+}
+
+/** Reads the profiles in one round trip, and omits those that do not exist. */
+async function listProfiles(userIds: string[]): Promise<User[]> {
+  const snapshots = userIds.length === 0 ? [] : await firestore.getAll(...userIds.map((id) => users.doc(id)));
+  return snapshots.filter(({ exists }) => exists).map((snapshot) => parseDocument(userSchema, snapshot));
 }
 
 /** Returns the best scores of `account` and its friends in rank order. A banned user has no profile, and no row. */
 export async function listRankedScores(account: Account, gameId: string): Promise<RankedScore[]> {
   const userIds = [account.id, ...account.friendIds.filter((id) => !account.hiddenUserIds.includes(id))];
-  const bestScores = await findAll(
-    scoreSchema,
-    userIds.map((userId) => scores.doc(getScoreId(gameId, userId))),
-  );
-  const profiles = await findAll(
-    userSchema,
-    bestScores.map(({ userId }) => users.doc(userId)),
-  );
+  const bestScores = await listScores(gameId, userIds);
+  const profiles = await listProfiles(bestScores.map(({ userId }) => userId));
   return bestScores.sort(compareScores).flatMap((score) => {
     const profile = profiles.find(({ id }) => id === score.userId);
     return profile ? [{ ...profile, ...score }] : [];

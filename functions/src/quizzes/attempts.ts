@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { TOPIC_GRADIENTS } from '@/domain/catalogue/topicGradients';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { z } from 'zod';
 
 import { type Account, toAuthor } from '@/domain/accounts/schema';

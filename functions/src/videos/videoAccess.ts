@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { hashSecret } from '../core/hashSecret';
 
