@@ -9,6 +9,9 @@ import { Gradient } from './ui/Gradient';
 import { Picture } from './ui/Picture';
 import { Touchable } from './ui/Touchable';
 
+/** At a larger scale, a one-word title breaks in two on a 320 pt screen. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface GradientTileProps {
   title: string;
   subtitle: string;
@@ -17,6 +20,8 @@ interface GradientTileProps {
   picture: ReactNode;
   /** Takes a whole row, with the picture beside the text. */
   isWide?: boolean;
+  /** Uses the type and accent sizes of a wide tile, for a tablet. */
+  isLarge?: boolean;
   onPress: () => void;
 }
 
@@ -28,6 +33,7 @@ export function GradientTile({
   accentId,
   picture,
   isWide,
+  isLarge = isWide,
   onPress,
 }: GradientTileProps): ReactNode {
   return (
@@ -38,11 +44,13 @@ export function GradientTile({
       style={isWide ? styles.wideTile : styles.tile}
     >
       <Gradient name={gradient} style={[styles.content, isWide && styles.wideContent]}>
-        <Picture pictureId={accentId} size={isWide ? 52 : 36} style={styles.accent} />
+        <Picture pictureId={accentId} size={isLarge ? 52 : 36} style={styles.accent} />
         <View style={styles.picture}>{picture}</View>
-        <View style={isWide && styles.wideText}>
-          <AppText variant={isWide ? 'title' : 'heading'}>{title}</AppText>
-          <AppText variant={isWide ? 'secondary' : 'caption'}>{subtitle}</AppText>
+        <View style={isWide ? styles.wideText : styles.text}>
+          <AppText variant={isLarge ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {title}
+          </AppText>
+          <AppText variant={isLarge ? 'secondary' : 'caption'}>{subtitle}</AppText>
         </View>
       </Gradient>
     </Touchable>
@@ -54,6 +62,7 @@ const styles = StyleSheet.create({
   wideTile: { width: '100%' },
   content: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.card },
   wideContent: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  text: { marginRight: -SPACING.md },
   wideText: { flex: 1, paddingTop: 56 },
   accent: { position: 'absolute', top: SPACING.lg, left: SPACING.md, transform: [{ rotate: '-10deg' }] },
   picture: { alignSelf: 'flex-end', marginTop: -SPACING.xs, marginRight: -SPACING.xs },

@@ -10,7 +10,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { type Challenge, challengeSchema } from '@/domain/challenges/challenge';
+import { type Challenge, challengeSchema, MAX_PENDING_ENTRY_COUNT } from '@/domain/challenges/challenge';
 import { getErrorCode } from '@/domain/errors';
 import { type Post, postSchema } from '@/domain/posts/schema';
 
@@ -90,9 +90,15 @@ export function watchOwnEntries(
   return watchDocuments(postSchema, buildEntryQuery(firestore, challengeId, where('authorId', '==', userId)));
 }
 
-/** For moderators. */
+/** For moderators. Holds at most `MAX_PENDING_ENTRY_COUNT` entries. */
 export function watchPendingEntries(firestore: Firestore, challengeId: string): LiveQuery<Post[]> {
-  return watchDocuments(postSchema, buildEntryQuery(firestore, challengeId, where('state', '==', 'pending')));
+  return watchDocuments(
+    postSchema,
+    query(
+      buildEntryQuery(firestore, challengeId, where('state', '==', 'pending')),
+      limit(MAX_PENDING_ENTRY_COUNT),
+    ),
+  );
 }
 
 /** For moderators, who have no likes for a member's feed to attach. */

@@ -4,11 +4,14 @@ import type { Cursor, Page } from '@/services/firebase/reads';
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
 
+export const MAX_WINNERS_AGE_SECONDS = 300;
+
 const challengesApi = api.enhanceEndpoints({ addTagTypes: ['UpcomingChallenges'] }).injectEndpoints({
   endpoints: (build) => ({
     listPastWinners: build.query({
       queryFn: createQueryFn((_: void, { firestore }) => fetchPastWinners(firestore)),
       providesTags: ['Posts'],
+      keepUnusedDataFor: MAX_WINNERS_AGE_SECONDS,
     }),
     getWinningPost: build.query({
       queryFn: createQueryFn((postId: string | null, { firestore }) => fetchWinningPost(firestore, postId)),

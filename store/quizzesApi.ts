@@ -1,14 +1,10 @@
 import type { AttemptSubmission } from '@/domain/quizzes/commands';
-import type { Quiz } from '@/domain/quizzes/quiz';
+import { readFinishedQuizzes, refreshFinishedQuizzes } from '@/services/finishedQuizzes';
 import { fetchPublishedQuizzes, fetchQuiz, fetchQuizAttempts } from '@/services/quizzes';
-import {
-  readFinishedQuizzes,
-  refreshFinishedQuizzes,
-  sendStoredAttempts,
-  storeAttempt,
-} from '@/services/quizzesOffline';
 
 import { api, createCommandQueryFn, createQueryFn } from './api';
+
+const ATTEMPT_CACHE_SECONDS = 600;
 
 const quizzesApi = api
   .enhanceEndpoints({ addTagTypes: ['Quizzes', 'FinishedQuizzes', 'QuizAttempts'] })
@@ -39,29 +35,7 @@ const quizzesApi = api
           fetchQuizAttempts(firestore, getAccount().id),
         ),
         providesTags: ['QuizAttempts'],
-      }),
-      /** Resolves to whether the server has the attempt; if not, it waits on the device. */
-      finishQuiz: build.mutation<boolean, { quiz: Quiz; attempt: AttemptSubmission }>({
-        queryFn: createQueryFn(async ({ quiz, attempt }, { sendCommand, getAccount }) => {
-          const userId = getAccount().id;
-          try {
-            await storeAttempt(userId, quiz, attempt);
-          } catch {
-            await sendCommand('submitQuizAttempt', attempt);
-            return true;
-          }
-          return sendStoredAttempts(userId, sendCommand).then(
-            () => true,
-            () => false,
-          );
-        }),
-        invalidatesTags: ['FinishedQuizzes', 'QuizAttempts'],
-      }),
-      sendStoredAttempts: build.mutation<number, void>({
-        queryFn: createQueryFn((_, { sendCommand, getAccount }) =>
-          sendStoredAttempts(getAccount().id, sendCommand),
-        ),
-        invalidatesTags: (attemptCount) => (attemptCount ? ['QuizAttempts'] : []),
+        keepUnusedDataFor: ATTEMPT_CACHE_SECONDS,
       }),
       shareQuizResult: build.mutation({
         queryFn: createQueryFn(async (attempt: AttemptSubmission, { sendCommand }) => {
@@ -84,8 +58,6 @@ export const {
   useGetQuizQuery,
   useListFinishedQuizzesQuery,
   useListQuizAttemptsQuery,
-  useFinishQuizMutation,
-  useSendStoredAttemptsMutation,
   useShareQuizResultMutation,
   useSaveQuizMutation,
   useWithdrawQuizMutation,

@@ -11,13 +11,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { showToast } from '@/components/ui/Toast';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
 import { toAuthor } from '@/domain/accounts/schema';
 import { type Challenge, MAX_CHALLENGE_DAYS } from '@/domain/challenges/challenge';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSubmitCreatorChallengeMutation } from '@/store/challengesApi';
 
 import { ChallengeHero } from './ChallengeHero';
@@ -39,6 +39,7 @@ export function ChallengeEditorScreen(): ReactNode {
   const [submitChallenge, { isLoading }] = useSubmitCreatorChallengeMutation();
   const durationLabel = durationDays === 1 ? '1 day' : `${durationDays} days`;
 
+  useAnnouncement(`Open for ${durationLabel}`);
   usePreventRemove(form.isChanged, ({ data }) => setLeaveAction(data.action));
 
   async function sendForReview(): Promise<void> {
@@ -64,12 +65,14 @@ export function ChallengeEditorScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<StackHeader title="New challenge" />} footer={footer}>
-      <ChallengeHero
-        prompt={form.values.prompt.trim() || 'Your prompt shows here'}
-        pictureId={form.values.pictureId}
-        author={toAuthor(account)}
-        status={<StatusPill label={`${durationLabel} left`} icon="hourglass" tint="yellow" />}
-      />
+      <View>
+        <ChallengeHero
+          prompt={form.values.prompt.trim() || 'Your prompt shows here'}
+          pictureId={form.values.pictureId}
+          author={toAuthor(account)}
+          status={{ label: `${durationLabel} left`, icon: 'hourglass', tint: 'yellow' }}
+        />
+      </View>
       <PromptFields form={form} />
       <View style={styles.duration}>
         <AppText variant="secondaryStrong" style={styles.durationTitle}>
@@ -81,7 +84,7 @@ export function ChallengeEditorScreen(): ReactNode {
           disabled={durationDays === 1}
           onPress={() => setDurationDays(durationDays - 1)}
         />
-        <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.durationValue}>
+        <AppText variant="bodyStrong" isCentered style={styles.durationValue}>
           {durationLabel}
         </AppText>
         <IconButton

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryList } from '@/components/lists/QueryList';
-import { PostTilesSkeleton } from '@/components/posts/PostTile';
+import { PostTilesSkeleton, useTileColumnCount } from '@/components/posts/PostTile';
 import { getPostLabel, PostVisual } from '@/components/posts/PostVisual';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -16,7 +16,7 @@ import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
-import type { Challenge } from '@/domain/challenges/challenge';
+import { type Challenge, MAX_PENDING_ENTRY_COUNT } from '@/domain/challenges/challenge';
 import type { Post } from '@/domain/posts/schema';
 import type { ListSource } from '@/hooks/listSource';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -37,9 +37,15 @@ function useApprovedEntries(challengeId: string): ListSource<Post> {
   };
 }
 
+function describePendingEntries(pendingCount: number): string {
+  if (pendingCount === 1) return '1 entry is still in Review.';
+  return `${pendingCount}${pendingCount < MAX_PENDING_ENTRY_COUNT ? '' : ' or more'} entries are still in Review.`;
+}
+
 function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
   const entries = useApprovedEntries(challenge.id);
   const pendingCount = useLiveQuery(watchPendingEntries, challenge.id).data?.length ?? 0;
+  const columnCount = useTileColumnCount();
   const [verdict, setVerdict] = useState<{ winner: Post | null } | null>(null);
 
   const listHeader = (
@@ -51,7 +57,7 @@ function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
         <Banner
           icon="time"
           tint="yellow"
-          title={`${pendingCount} ${pendingCount === 1 ? 'entry is' : 'entries are'} still in Review.`}
+          title={describePendingEntries(pendingCount)}
           message="Only approved entries can win."
         />
       )}
@@ -60,6 +66,7 @@ function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
 
   return (
     <Screen
+      isWide
       background="surface"
       header={<StackHeader title="Pick a winner" background="surface" />}
       footer={
@@ -68,7 +75,7 @@ function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
     >
       <QueryList
         source={entries}
-        columnCount={2}
+        columnCount={columnCount}
         header={listHeader}
         skeleton={<PostTilesSkeleton />}
         empty={{ pose: 'sleep', title: 'No approved entries' }}

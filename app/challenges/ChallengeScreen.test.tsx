@@ -69,6 +69,14 @@ test('a closed challenge shows its winner', async () => {
   expect(await screen.findByText('JollyPanda88')).toBeOnTheScreen();
 });
 
+test('a blocked creator’s challenge does not open', async () => {
+  watchChallenge.mockReturnValue(createLiveResult(buildChallenge({ kind: 'creator', authorId: 'hoot' })));
+
+  await renderScreen(ChallengeScreen, { account: buildAccount({ hiddenUserIds: ['hoot'] }) });
+
+  expect(screen.getByText('It’s not here anymore')).toBeOnTheScreen();
+});
+
 test('a blocked winner is not shown', async () => {
   await renderChallenge({
     challenge: { state: 'closed', winnerPostId: 'post' },

@@ -12,15 +12,17 @@ import type { ScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import type { Challenge } from '@/domain/challenges/challenge';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchChallenge } from '@/services/challenges';
 
 import { ChallengeFallback } from './ChallengeFallback';
-import { ChallengeHero, ChallengeStatus } from './ChallengeHero';
+import { ChallengeHero } from './ChallengeHero';
 import { EnterButton } from './EnterButton';
 import { formatChallengeDate } from './formatChallengeDate';
 import { OwnEntryCard } from './OwnEntryCard';
 import { PastWinners } from './PastWinners';
+import { useChallengeStatus } from './useChallengeStatus';
 import { useOwnEntry } from './useOwnEntry';
 import { WinnerCard } from './WinnerCard';
 
@@ -36,18 +38,32 @@ function getTitle({ kind, state, date }: Challenge): string {
   return state === 'open' ? 'Daily Challenge' : formatChallengeDate(date);
 }
 
+/** A component of its own, so that the countdown does not render the list of entries. */
+function LiveChallengeHero({ challenge }: { challenge: Challenge }): ReactNode {
+  return <ChallengeHero {...challenge} status={useChallengeStatus(challenge)} />;
+}
+
 function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactNode {
   const { id, kind, state, winnerPostId } = challenge;
   const { role } = useAccount();
   const entry = useOwnEntry(id);
   const isOpen = state === 'open';
+  const isWide = useIsWideWindow();
 
   const listHeader = (
     <View style={styles.listHeader}>
       <Gutter>
         <StatusBanners />
-        <ChallengeHero {...challenge} status={<ChallengeStatus challenge={challenge} />} />
-        {state === 'closed' && <WinnerCard postId={winnerPostId} />}
+        <View style={[styles.summary, isWide && styles.row]}>
+          <View style={isWide && styles.column}>
+            <LiveChallengeHero challenge={challenge} />
+          </View>
+          {state === 'closed' && (
+            <View style={isWide && styles.column}>
+              <WinnerCard postId={winnerPostId} />
+            </View>
+          )}
+        </View>
         {state !== 'closed' && entry.post && <OwnEntryCard post={entry.post} />}
       </Gutter>
       {isOpen && kind === 'daily' && <PastWinners />}
@@ -61,6 +77,7 @@ function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactNode {
 
   return (
     <Screen
+      isWide
       header={<StackHeader title={getTitle(challenge)} />}
       footer={isOpen && role === 'child' && <EnterButton challengeId={id} entry={entry} />}
     >
@@ -76,6 +93,9 @@ function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactNode {
 
 export function ChallengeScreen({ route }: ScreenProps<'Challenge'>): ReactNode {
   const result = useLiveQuery(watchChallenge, route.params?.challengeId);
+  const { hiddenUserIds } = useAccount();
+  if (hiddenUserIds.includes(result.data?.authorId ?? ''))
+    return <ChallengeFallback {...result} data={null} />;
   return result.data ? (
     <ChallengeDetails key={result.data.id} challenge={result.data} />
   ) : (
@@ -85,4 +105,7 @@ export function ChallengeScreen({ route }: ScreenProps<'Challenge'>): ReactNode 
 
 const styles = StyleSheet.create({
   listHeader: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'center' },
 });

@@ -8,9 +8,9 @@ import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
 import type { UpcomingDay } from '@/domain/challenges/commands';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { watchJudgingChallenges } from '@/services/challenges';
 import { useListUpcomingChallengesQuery } from '@/store/challengesApi';
@@ -24,10 +24,11 @@ const SEGMENTS = [
   { value: 'schedule', label: 'Coming days' },
 ] as const;
 
-function JudgingList(): ReactNode {
+function JudgingList({ columnCount }: { columnCount: number }): ReactNode {
   const navigation = useNavigation();
   return (
     <QueryList
+      columnCount={columnCount}
       source={useLiveQuery(watchJudgingChallenges)}
       skeleton={<RowsSkeleton />}
       empty={{ pose: 'cheer', title: 'Nothing to judge', message: 'A challenge appears here when it ends.' }}
@@ -43,12 +44,13 @@ function JudgingList(): ReactNode {
   );
 }
 
-function ScheduleList(): ReactNode {
+function ScheduleList({ columnCount }: { columnCount: number }): ReactNode {
   const { data, error, refetch } = useListUpcomingChallengesQuery(null, { refetchOnMountOrArgChange: true });
   const [selectedDay, setSelectedDay] = useState<UpcomingDay | null>(null);
   return (
     <>
       <QueryList
+        columnCount={columnCount}
         source={{ data: data?.map((day) => ({ ...day, id: day.date })), error, refetch }}
         skeleton={<RowsSkeleton />}
         empty={{ pose: 'think', title: 'No days to schedule' }}
@@ -57,7 +59,7 @@ function ScheduleList(): ReactNode {
             prompt={day.prompt}
             pictureId={day.pictureId}
             detail={`${formatChallengeDate(day.date)}${day.isScheduled ? '' : ' · Automatic'}`}
-            status={day.isScheduled && <StatusPill label="Scheduled" icon="calendar" tint="blue" />}
+            status={day.isScheduled ? { label: 'Scheduled', icon: 'calendar', tint: 'blue' } : undefined}
             onPress={() => setSelectedDay(day)}
           />
         )}
@@ -70,12 +72,17 @@ function ScheduleList(): ReactNode {
 /** The moderator's Challenges tab. */
 export function ManageChallengesScreen(): ReactNode {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('judging');
+  const columnCount = useIsWideWindow() ? 2 : 1;
   return (
-    <Screen background="surface" header={<TabHeader title="Challenges" />}>
+    <Screen isWide background="surface" header={<TabHeader title="Challenges" />}>
       <Gutter style={styles.segments}>
         <SegmentedControl segments={SEGMENTS} selectedValue={segment} onSelect={setSegment} />
       </Gutter>
-      {segment === 'judging' ? <JudgingList /> : <ScheduleList />}
+      {segment === 'judging' ? (
+        <JudgingList columnCount={columnCount} />
+      ) : (
+        <ScheduleList columnCount={columnCount} />
+      )}
     </Screen>
   );
 }

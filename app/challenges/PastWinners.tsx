@@ -11,7 +11,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { createStyles } from '@/context/ThemeContext';
 import type { WonChallenge } from '@/services/challenges';
-import { useListPastWinnersQuery } from '@/store/challengesApi';
+import { MAX_WINNERS_AGE_SECONDS, useListPastWinnersQuery } from '@/store/challengesApi';
 
 function WinnerTile({ challenge }: { challenge: WonChallenge }): ReactNode {
   const { post } = challenge;
@@ -42,7 +42,9 @@ function WinnerTile({ challenge }: { challenge: WonChallenge }): ReactNode {
 /** A shelf of the latest Daily Challenge winners. It renders nothing until there is one to show. */
 export function PastWinners(): ReactNode {
   const { hiddenUserIds } = useAccount();
-  const { data = [] } = useListPastWinnersQuery(undefined, { refetchOnMountOrArgChange: true });
+  const { data = [] } = useListPastWinnersQuery(undefined, {
+    refetchOnMountOrArgChange: MAX_WINNERS_AGE_SECONDS,
+  });
   return (
     <Shelf
       title="Past winners"

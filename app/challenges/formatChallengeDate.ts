@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Formats `date` (YYYY-MM-DD) as "Mon, Jan 11", the same day in every device time zone. */
 export function formatChallengeDate(date: string): string {

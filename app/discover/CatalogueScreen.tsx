@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { TOPIC_IDS, type TopicId } from '@/domain/topics';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useAppSelector } from '@/store';
 
 import { CATALOGUE_KINDS } from './catalogueKinds';
@@ -22,7 +23,9 @@ import { useCatalogue } from './useCatalogue';
 export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode {
   const { kind } = route.params;
   const { title, subtitle, gradient, pictureId, accentPictureId } = CATALOGUE_KINDS[kind];
-  const source = useCatalogue()[kind];
+  const source = useCatalogue([kind])[kind];
+  const isWide = useIsWideWindow();
+  const columnCount = isWide ? 4 : 2;
   const isOnline = useAppSelector(({ session }) => session.isOnline);
   const [topicId, setTopicId] = useState<TopicId | null>(null);
 
@@ -33,13 +36,13 @@ export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode 
     <View style={styles.header}>
       <Gutter>
         <Gradient name={gradient} style={styles.hero}>
-          <AppText variant="title" style={styles.subtitle}>
+          <AppText variant={isWide ? 'display' : 'heading'} style={styles.subtitle}>
             {subtitle}
           </AppText>
-          <Picture pictureId={accentPictureId} size={32} style={styles.accent} />
-          <Picture pictureId={pictureId} size={76} />
+          <Picture pictureId={accentPictureId} size={isWide ? 48 : 28} style={styles.accent} />
+          <Picture pictureId={pictureId} size={isWide ? 120 : 72} />
         </Gradient>
-        {!isOnline && (
+        {!isOnline && kind === 'quizzes' && (
           <Banner
             icon="cloud-offline"
             tint="blue"
@@ -53,13 +56,13 @@ export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode 
   );
 
   return (
-    <Screen header={<StackHeader title={title} />}>
+    <Screen isWide header={<StackHeader title={title} />}>
       <QueryList
         source={{ ...source, data: entries }}
-        columnCount={2}
+        columnCount={columnCount}
         header={header}
         renderItem={(entry) => <CatalogueCard entry={entry} />}
-        skeleton={<CatalogueCardsSkeleton rowCount={2} />}
+        skeleton={<CatalogueCardsSkeleton rowCount={2} columnCount={columnCount} />}
         empty={{
           pose: 'sleep',
           title: `No ${kind} yet`,
@@ -80,5 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   subtitle: { flex: 1 },
-  accent: { alignSelf: 'flex-start' },
+  accent: { alignSelf: 'flex-start', marginHorizontal: -SPACING.sm },
 });

@@ -74,14 +74,14 @@ export function DiscoverScreen(): ReactNode {
   };
 
   return (
-    <Screen header={<TabHeader title="What’s *fun* today?" />}>
+    <Screen isWide header={<TabHeader title="What’s *fun* today?" />}>
       <Gutter style={styles.search}>
         <View style={styles.field}>
           <TextField
             label="Search"
             isLabelHidden
             icon="search"
-            placeholder="Search a tag, like #space"
+            placeholder="Search, like #space"
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="search"

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { GradientTile } from '@/components/GradientTile';
 import { Picture } from '@/components/ui/Picture';
 import { SPACING } from '@/constants/theme';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 
 import { CATALOGUE_KIND_IDS, CATALOGUE_KINDS } from './catalogueKinds';
 
 /** The 2×2 grid that opens each kind's list. */
 export function KindTiles(): ReactNode {
   const navigation = useNavigation();
+  const isLarge = useIsWideWindow();
   return (
     <View style={styles.grid}>
       {CATALOGUE_KIND_IDS.map((kind) => {
@@ -22,7 +24,8 @@ export function KindTiles(): ReactNode {
             subtitle={subtitle}
             gradient={gradient}
             accentId={accentPictureId}
-            picture={<Picture pictureId={pictureId} size={88} style={styles.picture} />}
+            picture={<Picture pictureId={pictureId} size={isLarge ? 150 : 88} style={styles.picture} />}
+            isLarge={isLarge}
             onPress={() => navigation.navigate('Catalogue', { kind })}
           />
         );

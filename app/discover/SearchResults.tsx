@@ -22,7 +22,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ tags, onClear }: SearchResultsProps): ReactNode {
-  const catalogue = useCatalogue();
+  const catalogue = useCatalogue(CATALOGUE_KIND_IDS);
   const { data: allCreators = [] } = useListCreatorsQuery();
   const [postTag = ''] = tags;
 

@@ -21,18 +21,21 @@ function mapSource<Item>(
 }
 
 /** Attempts from other devices count, and so do those that this device has not sent yet. */
-function useFinishedQuizIds(): Set<string> {
-  const { data: attempts = [] } = useListQuizAttemptsQuery();
+function useFinishedQuizIds(skip: boolean): Set<string> {
+  const { data: attempts = [] } = useListQuizAttemptsQuery(undefined, { skip });
   const { data: finishedQuizzes = [] } = useListFinishedQuizzesQuery();
   return new Set([...attempts.map(({ quizId }) => quizId), ...finishedQuizzes.map(({ id }) => id)]);
 }
 
-export function useCatalogue(): Record<CatalogueKind, ListSource<CatalogueEntry>> {
+/** Loads `kinds`. The sources of the other kinds may have no data. */
+export function useCatalogue(kinds: CatalogueKind[]): Record<CatalogueKind, ListSource<CatalogueEntry>> {
   const { functionsUrl } = useServices();
-  const finishedQuizIds = useFinishedQuizIds();
-  const quizzes = useQuizzes();
-  const games = useListGamesQuery();
-  const videos = useListVideosQuery();
+  const finishedQuizIds = useFinishedQuizIds(!kinds.includes('quizzes'));
+  const quizzes = useQuizzes({ skip: !kinds.includes('quizzes') });
+  const games = useListGamesQuery(undefined, {
+    skip: !kinds.includes('puzzles') && !kinds.includes('games'),
+  });
+  const videos = useListVideosQuery(undefined, { skip: !kinds.includes('videos') });
 
   return {
     quizzes: mapSource(quizzes, (items) =>

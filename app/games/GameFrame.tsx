@@ -15,15 +15,18 @@ import { GAME_COLORS } from './gameColors';
 const LOAD_TIMEOUT_MS = 20_000;
 const SEED_COUNT = 2 ** 32;
 
+/** `terminated`: the system ended the page's process in mid-round, usually to free memory. */
+export type GameFailure = 'loadFailed' | 'terminated';
+
 interface GameFrameProps {
   game: Game;
   isPaused: boolean;
   onFinish: (score: number) => void;
-  onError: () => void;
+  onFailure: (failure: GameFailure) => void;
 }
 
 /** Loads the game's page and plays one round in it. The page draws the timer, the score and the field. */
-export function GameFrame({ game, isPaused, onFinish, onError }: GameFrameProps): ReactNode {
+export function GameFrame({ game, isPaused, onFinish, onFailure }: GameFrameProps): ReactNode {
   const { WebFrame, functionsUrl } = useServices();
   const colors = useColors();
   const { isUppercase, isLowSaturation } = useAccessibility().settings;
@@ -52,7 +55,7 @@ export function GameFrame({ game, isPaused, onFinish, onError }: GameFrameProps)
     if (message?.type === 'finished' && isStarted) onFinish(message.score);
   }
 
-  const reportTimeout = useEffectEvent(onError);
+  const reportTimeout = useEffectEvent(() => onFailure('loadFailed'));
   useEffect(() => {
     if (isStarted) return;
     const timer = setTimeout(() => reportTimeout(), LOAD_TIMEOUT_MS);
@@ -72,7 +75,7 @@ export function GameFrame({ game, isPaused, onFinish, onError }: GameFrameProps)
         url={`${functionsUrl}/${game.bundleUrl}`}
         title={game.title}
         onMessage={handleMessage}
-        onError={onError}
+        onError={() => onFailure(isStarted ? 'terminated' : 'loadFailed')}
       />
       {!isStarted && (
         <ActivityIndicator

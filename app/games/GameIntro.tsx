@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Picture } from '@/components/ui/Picture';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/theme';
 import type { Game } from '@/domain/games/game';
 import { useGetLeaderboardQuery } from '@/store/gamesApi';
 
@@ -25,20 +27,26 @@ export function GameIntro({ game, onPlay }: { game: Game; onPlay: () => void }):
       header={<GameHeader game={game} />}
       footer={<Button label="Play" icon="play" tone={buttonTone} onPress={onPlay} />}
     >
-      <HeroCard renderPicture={(size) => <Picture pictureId={game.pictureId} size={size * 0.66} />}>
-        <AppText variant="bodyStrong" isCentered>
-          {game.description}
-        </AppText>
-        <HowToPlaySteps game={game} />
-      </HeroCard>
-      {leaderboard.length > 0 && (
-        <Card>
-          <AppText role="heading" variant="bodyStrong">
-            Scores to beat
+      <View style={styles.content}>
+        <HeroCard renderPicture={(size) => <Picture pictureId={game.pictureId} size={size * 0.66} />}>
+          <AppText variant="bodyStrong" isCentered>
+            {game.description}
           </AppText>
-          <Leaderboard rows={leaderboard} previewRowCount={3} />
-        </Card>
-      )}
+          <HowToPlaySteps game={game} />
+        </HeroCard>
+        {leaderboard.length > 0 && (
+          <Card>
+            <AppText role="heading" variant="bodyStrong">
+              Scores to beat
+            </AppText>
+            <Leaderboard rows={leaderboard} previewRowCount={3} />
+          </Card>
+        )}
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});

@@ -1,16 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorNote } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { Mascot } from '@/components/ui/Mascot';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useAccount } from '@/context/AccountContext';
+import { getErrorCode, isTransientError } from '@/domain/errors';
 import type { Game } from '@/domain/games/game';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { describeResult } from './describeResult';
@@ -19,28 +22,64 @@ import { GameHeader } from './GameHeader';
 import { HeroCard } from './HeroCard';
 import { HowToPlaySheet } from './HowToPlay';
 import { Leaderboard } from './Leaderboard';
-import type { ScoreSubmission } from './useScoreSubmission';
+import type { ScoreReport } from './useScoreReport';
+
+function ScoreOutcome({ report, onSendAgain }: Pick<GameResultProps, 'report' | 'onSendAgain'>): ReactNode {
+  const { id: userId } = useAccount();
+  switch (report.status) {
+    case 'sending':
+      return <RowsSkeleton rowCount={3} />;
+    case 'queued':
+      return (
+        <Banner
+          icon="cloud-offline"
+          tint="blue"
+          title="Saved on this device."
+          message="Your best score joins the leaderboard as soon as we can connect."
+        />
+      );
+    case 'failed':
+      return (
+        <>
+          <ErrorNote error={report.error} />
+          {isTransientError(getErrorCode(report.error)) && (
+            <Button label="Send my score again" icon="cloud-upload" onPress={onSendAgain} />
+          )}
+        </>
+      );
+    case 'sent':
+      return (
+        <>
+          <AppText variant="secondary" color="textSecondary" isCentered>
+            {describeResult(report, userId)}
+          </AppText>
+          <Leaderboard rows={report.leaderboard} previewRowCount={4} />
+        </>
+      );
+  }
+}
 
 interface GameResultProps {
   game: Game;
   score: number;
-  submission: ScoreSubmission;
+  report: ScoreReport;
+  onSendAgain: () => void;
   onPlayAgain: () => void;
 }
 
-export function GameResult({ game, score, submission, onPlayAgain }: GameResultProps): ReactNode {
+export function GameResult({ game, score, report, onSendAgain, onPlayAgain }: GameResultProps): ReactNode {
   const navigation = useNavigation();
-  const { id: userId } = useAccount();
-  const { result, error, canRetry, sendScore } = submission;
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { background, buttonTone } = GAME_COLORS[game.kind];
   const catalogueKind = game.kind === 'puzzle' ? 'puzzles' : 'games';
-  const isNewBest = result?.isNewBest === true && submission.value === score;
+  const isNewBest = report.status === 'sent' && report.isNewBest;
+  const title = isNewBest ? 'New best score!' : 'Your score';
 
   const playCelebration = useEffectEvent(useFeedback('celebrate'));
   useEffect(() => {
     if (isNewBest) playCelebration();
   }, [isNewBest]);
+  useAnnouncement(`${title} ${score}`);
 
   const footer = (
     <>
@@ -60,30 +99,28 @@ export function GameResult({ game, score, submission, onPlayAgain }: GameResultP
         header={<GameHeader game={game} onHelp={() => setIsHelpVisible(true)} />}
         footer={footer}
       >
-        <HeroCard renderPicture={(size) => <Mascot pose={score > 0 ? 'cheer' : 'wave'} size={size * 0.86} />}>
-          <View accessible aria-live="polite">
-            <AppText variant="bodyStrong" color="primaryText" isCentered>
-              {isNewBest ? 'New best score!' : 'Your score'}
-            </AppText>
-            <AppText variant="score" isCentered>
-              {score}
-            </AppText>
-            {!error && (
-              <AppText variant="secondary" color="textSecondary" isCentered>
-                {result ? describeResult(result, userId) : 'Sending your score…'}
+        <View style={styles.content}>
+          <HeroCard
+            renderPicture={(size) => <Mascot pose={score > 0 ? 'cheer' : 'wave'} size={size * 0.86} />}
+          >
+            <View accessible>
+              <AppText variant="bodyStrong" color="primaryText" isCentered>
+                {title}
               </AppText>
-            )}
-          </View>
-          {result && <Leaderboard rows={result.leaderboard} previewRowCount={4} />}
-          {!result && !error && <RowsSkeleton rowCount={3} />}
-          <ErrorNote error={error} />
-          {canRetry && (
-            <Button label="Send my score again" icon="cloud-upload" onPress={() => sendScore(score)} />
-          )}
-        </HeroCard>
+              <AppText variant="score" isCentered>
+                {score}
+              </AppText>
+            </View>
+            <ScoreOutcome report={report} onSendAgain={onSendAgain} />
+          </HeroCard>
+        </View>
         {isHelpVisible && <HowToPlaySheet game={game} onClose={() => setIsHelpVisible(false)} />}
       </ScrollScreen>
       {isNewBest && <Confetti />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,6 +1,11 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import {
+  type NavigationAction,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,18 +14,24 @@ import { MessageState } from '@/components/ui/MessageState';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Game } from '@/domain/games/game';
+import { useScreenHiddenListener } from '@/hooks/useScreenHiddenListener';
 
 import { GAME_COLORS } from './gameColors';
-import { GameFrame } from './GameFrame';
+import { type GameFailure, GameFrame } from './GameFrame';
 import { GameHeader } from './GameHeader';
 import { HowToPlaySteps } from './HowToPlay';
 
-type Pause = { reason: 'help' | 'background' } | { reason: 'leaving'; action: NavigationAction };
+type Pause = { reason: 'help' | 'hidden' } | { reason: 'leaving'; action: NavigationAction };
 
 const PAUSE_TITLES: Record<Pause['reason'], string> = {
   help: 'How to play',
-  background: 'Paused',
+  hidden: 'Paused',
   leaving: 'Leave this game?',
+};
+
+const FAILURE_TEXTS: Record<GameFailure, { title: string; message: string }> = {
+  loadFailed: { title: 'The game didn’t load', message: 'Check your internet, then try again.' },
+  terminated: { title: 'The game had to stop', message: 'It’s not your fault. Start a new round!' },
 };
 
 interface GameRoundProps {
@@ -30,33 +41,32 @@ interface GameRoundProps {
   onFinish: (score: number) => void;
 }
 
-/** One round. It pauses in the background, for help and before leaving, and resumes only on request. */
+/** One round. It pauses while hidden, for help and before leaving, and resumes only on request. */
 export function GameRound({ game, isPreview = false, onFinish }: GameRoundProps): ReactNode {
   const navigation = useNavigation();
   const [pause, setPause] = useState<Pause | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<GameFailure | null>(null);
+  const isFocused = useIsFocused();
   const { background } = GAME_COLORS[game.kind];
   const resumeGame = (): void => setPause(null);
+  const restartGame = (): void => {
+    setFailure(null);
+    setPause(null);
+  };
 
-  usePreventRemove(!hasFailed && !isPreview, ({ data }) =>
+  usePreventRemove(!failure && !isPreview, ({ data }) =>
     setPause({ reason: 'leaving', action: data.action }),
   );
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') setPause((current) => current ?? { reason: 'background' });
-    });
-    return () => subscription.remove();
-  }, []);
+  useScreenHiddenListener(() => setPause((current) => current ?? { reason: 'hidden' }));
 
-  if (hasFailed) {
+  if (failure) {
     return (
       <ScrollScreen background={background} header={<GameHeader game={game} />}>
-        <Card>
+        <Card style={styles.failure}>
           <MessageState
             pose="oops"
-            title="The game didn’t load"
-            message="Check your internet, then try again."
-            action={{ label: 'Try again', icon: 'refresh', onPress: () => setHasFailed(false) }}
+            {...FAILURE_TEXTS[failure]}
+            action={{ label: 'Try again', icon: 'refresh', onPress: restartGame }}
           />
         </Card>
       </ScrollScreen>
@@ -68,16 +78,12 @@ export function GameRound({ game, isPreview = false, onFinish }: GameRoundProps)
       background={background}
       header={<GameHeader game={game} onHelp={() => setPause({ reason: 'help' })} />}
     >
-      <GameFrame
-        game={game}
-        isPaused={pause !== null}
-        onFinish={onFinish}
-        onError={() => setHasFailed(true)}
-      />
-      {pause && (
+      <GameFrame game={game} isPaused={pause !== null} onFinish={onFinish} onFailure={setFailure} />
+      {/* A sheet is a modal, which would also cover a screen that opens over this one. */}
+      {pause && isFocused && (
         <Sheet isVisible title={PAUSE_TITLES[pause.reason]} onClose={resumeGame}>
           {pause.reason === 'help' && <HowToPlaySteps game={game} />}
-          {pause.reason === 'background' && (
+          {pause.reason === 'hidden' && (
             <MascotNote pose="sleep" tint="warm" message="The timer is stopped until you’re ready." />
           )}
           {pause.reason === 'leaving' && (
@@ -92,3 +98,7 @@ export function GameRound({ game, isPreview = false, onFinish }: GameRoundProps)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { marginVertical: 'auto' },
+});

@@ -13,17 +13,17 @@ import { useGetGameQuery } from '@/store/gamesApi';
 import { GameIntro } from './GameIntro';
 import { GameResult } from './GameResult';
 import { GameRound } from './GameRound';
-import { useScoreSubmission } from './useScoreSubmission';
+import { useScoreReport } from './useScoreReport';
 
 type Phase = { name: 'intro' } | { name: 'playing' } | { name: 'finished'; score: number };
 
 function GamePlayer({ game }: { game: Game }): ReactNode {
   const [phase, setPhase] = useState<Phase>({ name: 'intro' });
-  const submission = useScoreSubmission(game.id);
+  const [submitScore, report] = useScoreReport(game.id);
 
   const startRound = (): void => setPhase({ name: 'playing' });
   const finishRound = (score: number): void => {
-    submission.sendScore(score);
+    submitScore(score);
     setPhase({ name: 'finished', score });
   };
 
@@ -33,7 +33,15 @@ function GamePlayer({ game }: { game: Game }): ReactNode {
     case 'playing':
       return <GameRound game={game} onFinish={finishRound} />;
     case 'finished':
-      return <GameResult game={game} score={phase.score} submission={submission} onPlayAgain={startRound} />;
+      return (
+        <GameResult
+          game={game}
+          score={phase.score}
+          report={report}
+          onSendAgain={() => submitScore(phase.score)}
+          onPlayAgain={startRound}
+        />
+      );
   }
 }
 

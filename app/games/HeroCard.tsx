@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 
-const MAX_CIRCLE_SIZE = 176;
+const MAX_CIRCLE_SIZE = 220;
 /** The fraction of the circle that rises above the card. */
 const OVERHANG_RATIO = 0.62;
 

@@ -2,8 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { NIGHT_ANIMALS_QUIZ } from '@/dev/demo/creatorQuizzes';
 import { CommandError } from '@/domain/errors';
+import { readFinishedQuizzes, storeFinishedQuiz } from '@/services/finishedQuizzes';
 import { fetchPublishedQuizzes, fetchQuiz } from '@/services/quizzes';
-import { storeAttempt } from '@/services/quizzesOffline';
 import { buildQuiz } from '@/tests/support/catalogueSamples';
 import { renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount } from '@/tests/support/samples';
@@ -11,13 +11,6 @@ import { buildAccount } from '@/tests/support/samples';
 import { QuizScreen } from './QuizScreen';
 
 jest.mock('@/services/quizzes');
-
-const ATTEMPT = {
-  attemptId: '7b1f6f0e-5a54-4c55-9d0c-3f0f4a1b2c3d',
-  quizId: 'quiz',
-  answers: [0, 0, 0],
-  finishedAt: 1,
-};
 
 function renderQuiz({ submitQuizAttempt = jest.fn(), account } = {}) {
   return renderScreen(QuizScreen, { params: { quizId: 'quiz' }, commands: { submitQuizAttempt }, account });
@@ -79,8 +72,16 @@ test('a child whose posting is off cannot share', async () => {
   expect(screen.queryByRole('button', { name: 'Share my result' })).toBeNull();
 });
 
+test('a blocked creator’s quiz does not open', async () => {
+  fetchQuiz.mockResolvedValue(buildQuiz({ authorId: 'hoot' }));
+
+  await renderQuiz({ account: buildAccount({ hiddenUserIds: ['hoot'] }) });
+
+  expect(await screen.findByText('It’s not here anymore')).toBeOnTheScreen();
+});
+
 test('a finished quiz opens offline', async () => {
-  await storeAttempt('koala', buildQuiz(), ATTEMPT);
+  await storeFinishedQuiz('koala', buildQuiz());
   disconnect();
 
   await renderQuiz();
@@ -89,7 +90,7 @@ test('a finished quiz opens offline', async () => {
 });
 
 test('a sibling’s finished quiz does not open offline', async () => {
-  await storeAttempt('sibling', buildQuiz(), ATTEMPT);
+  await storeFinishedQuiz('sibling', buildQuiz());
   disconnect();
 
   await renderQuiz();
@@ -98,10 +99,19 @@ test('a sibling’s finished quiz does not open offline', async () => {
 });
 
 test('a finished quiz that was withdrawn does not open', async () => {
-  await storeAttempt('koala', buildQuiz(), ATTEMPT);
+  await storeFinishedQuiz('koala', buildQuiz());
   fetchQuiz.mockRejectedValue(new CommandError('notFound'));
 
   await renderQuiz();
 
   expect(await screen.findByText('It’s not here anymore')).toBeOnTheScreen();
+});
+
+test('a finished quiz that is no longer published leaves the device', async () => {
+  await storeFinishedQuiz('koala', buildQuiz({ id: 'withdrawn' }));
+
+  await renderQuiz();
+
+  await screen.findByText('Pick something to draw.');
+  expect(await readFinishedQuizzes('koala')).toEqual([]);
 });

@@ -21,8 +21,8 @@ import { QuizPreview } from './player/QuizPreview';
 export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
   const { quizId } = route.params;
   const navigation = useNavigation();
-  const isModerator = useAccount().role === 'moderator';
-  const { currentData, error, refetch } = useGetQuizQuery(quizId);
+  const { role, hiddenUserIds } = useAccount();
+  const { currentData, error: loadError, refetch } = useGetQuizQuery(quizId);
   // The listed copy opens at once, and offline, unless the server says that the quiz is gone.
   const listedQuiz = useQuizzes().data?.find(({ id }) => id === quizId);
   // The first copy is kept, so that a refetch cannot change the questions in mid-quiz.
@@ -30,10 +30,11 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
   const loadedQuiz = currentData ?? listedQuiz;
   if (loadedQuiz && openedQuiz?.id !== quizId) setOpenedQuiz(loadedQuiz);
 
+  const error = hiddenUserIds.includes(openedQuiz?.authorId ?? '') ? { code: 'notFound' } : loadError;
   const quiz = getErrorCode(error) === 'notFound' ? undefined : openedQuiz;
   const closeScreen = (): void => navigation.goBack();
 
-  if (quiz?.state === 'published' && !isModerator) return <QuizPlayer key={quiz.id} quiz={quiz} />;
+  if (quiz?.state === 'published' && role !== 'moderator') return <QuizPlayer key={quiz.id} quiz={quiz} />;
   // Only its author and moderators can read a quiz in another state, and a moderator saves no attempt.
   if (quiz) return <QuizPreview key={quiz.id} definition={quiz.definition} onClose={closeScreen} />;
   return (

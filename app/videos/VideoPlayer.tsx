@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -45,10 +44,6 @@ export function VideoPlayer({ video, previewToken, onRetry }: VideoPlayerProps):
   const { player, phase, hasStarted, currentTime, togglePlayback, seekBy } = usePlayback(
     getVideoFileUrl(functionsUrl, video.fileName, previewToken),
   );
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) player.pause();
-  }, [isFocused, player]);
 
   if (phase === 'failed') {
     return (

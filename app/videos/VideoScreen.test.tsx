@@ -2,9 +2,10 @@ import { EventEmitter } from 'node:events';
 
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
+import { AppState } from 'react-native';
 
 import { CommandError } from '@/domain/errors';
-import { fetchVideo } from '@/services/videos';
+import { fetchApprovedVideos, fetchVideo } from '@/services/videos';
 import { buildVideo } from '@/tests/support/catalogueSamples';
 import { renderScreen } from '@/tests/support/renderScreen';
 
@@ -21,6 +22,7 @@ beforeEach(() => {
     status: 'readyToPlay',
     playing: false,
     play: jest.fn(),
+    pause: jest.fn(),
     addListener: (name, listener) => {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
@@ -31,6 +33,10 @@ beforeEach(() => {
     return player;
   });
   fetchVideo.mockResolvedValue(buildVideo());
+  fetchApprovedVideos.mockResolvedValue([
+    buildVideo(),
+    buildVideo({ id: 'cat', title: 'How to draw a cat' }),
+  ]);
 });
 
 async function renderVideo() {
@@ -42,6 +48,12 @@ test('a loaded video does not start by itself', async () => {
   await renderVideo();
 
   expect(player.play).not.toHaveBeenCalled();
+});
+
+test('the shelf offers only the other videos', async () => {
+  await renderVideo();
+
+  expect(await screen.findByRole('button', { name: /^How to draw/ })).toHaveAccessibleName(/a cat/);
 });
 
 test('playback cannot move to another device', async () => {
@@ -56,6 +68,14 @@ test('a video that ended offers a replay', async () => {
   act(() => events.emit('playToEnd'));
 
   expect(screen.getByRole('button', { name: 'Replay' })).toBeOnTheScreen();
+});
+
+test('a video pauses in the background', async () => {
+  await userEvent.press(await renderVideo());
+
+  act(() => AppState.addEventListener.mock.lastCall[1]('background'));
+
+  expect(player.pause).toHaveBeenCalled();
 });
 
 test('a playback error offers a retry', async () => {

@@ -3,6 +3,7 @@ import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useState } from 'react';
 
 import { useAccessibility } from '@/context/AccessibilityContext';
+import { useScreenHiddenListener } from '@/hooks/useScreenHiddenListener';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 
@@ -30,7 +31,13 @@ export function usePlayback(url: string): Playback {
   const [progress, setProgress] = useState<'unstarted' | 'started' | 'ended'>('unstarted');
   const [currentTime, setCurrentTime] = useState(0);
   useEventListener(player, 'timeUpdate', (event) => setCurrentTime(event.currentTime));
-  useEventListener(player, 'playToEnd', () => setProgress((last) => (last === 'started' ? 'ended' : last)));
+  useEventListener(player, 'playToEnd', () => {
+    // On Android an ended player is not paused, so seeking back would start it.
+    player.pause();
+    setProgress((last) => (last === 'started' ? 'ended' : last));
+  });
+  // In the background expo-video pauses an Android player only if it is playing, and not if it is buffering.
+  useScreenHiddenListener(() => player.pause());
 
   function getPhase(): PlaybackPhase {
     if (status === 'error') return 'failed';

@@ -66,14 +66,21 @@ export function CatalogueCard({ entry }: { entry: CatalogueEntry }): ReactNode {
   );
 }
 
-export function CatalogueCardsSkeleton({ rowCount = 1 }: { rowCount?: number }): ReactNode {
+export function CatalogueCardsSkeleton({
+  rowCount = 1,
+  columnCount = 2,
+}: {
+  rowCount?: number;
+  columnCount?: number;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Skeleton style={styles.skeleton}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.skeletonRow}>
-          <SkeletonBlock flex={1} height={190} borderRadius={RADIUS.card} />
-          <SkeletonBlock flex={1} height={190} borderRadius={RADIUS.card} />
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.skeletonRow}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <SkeletonBlock key={columnIndex} flex={1} height={190} borderRadius={RADIUS.card} />
+          ))}
         </View>
       ))}
     </Skeleton>

@@ -7,10 +7,11 @@ import { useListFinishedQuizzesQuery, useListQuizzesQuery } from '@/store/quizze
 const MAX_LIST_AGE_SECONDS = 60;
 
 /** Returns the published quizzes, or the finished ones on the device while those cannot be loaded. */
-export function useQuizzes(): ListSource<Quiz> {
+export function useQuizzes({ skip = false } = {}): ListSource<Quiz> {
   const { hiddenUserIds } = useAccount();
   const isOnline = useAppSelector(({ session }) => session.isOnline);
   const { data, error, refetch } = useListQuizzesQuery(undefined, {
+    skip,
     refetchOnMountOrArgChange: MAX_LIST_AGE_SECONDS,
   });
   const { data: finishedQuizzes = [] } = useListFinishedQuizzesQuery();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
@@ -17,22 +17,22 @@ import { Touchable } from '../ui/Touchable';
 import { useTimeLeft } from './useTimeLeft';
 
 const BANNER_HEIGHT = 104;
-/** Below this width the mascot shrinks to fit under the label, which then takes the full width. */
-const COMPACT_WIDTH = 330;
+/** Below this window width, divided by the text scale, the prompt and the mascot are smaller. */
+const COMPACT_WIDTH = 370;
 
 function ChallengeBanner({ challenge }: { challenge: Challenge }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const timeLeft = useTimeLeft(challenge.closesAt);
-  const [isCompact, setIsCompact] = useState(false);
-  const mascotSize = isCompact ? 72 : 96;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_WIDTH;
+  const mascotSize = isCompact ? 60 : 96;
   const besideMascot = { marginRight: mascotSize };
   return (
     <Touchable
       label={`Daily Challenge: ${challenge.prompt}, ${timeLeft}`}
       onPress={() => navigation.navigate('Challenge')}
-      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < COMPACT_WIDTH)}
-      style={styles.banner}
+      style={[styles.banner, !isCompact && styles.regularBanner]}
     >
       <View style={styles.blob} />
       <View style={[styles.labelRow, !isCompact && besideMascot]}>
@@ -41,7 +41,7 @@ function ChallengeBanner({ challenge }: { challenge: Challenge }): ReactNode {
           Daily Challenge · {timeLeft}
         </AppText>
       </View>
-      <AppText variant="heading" color="textInverse" style={besideMascot}>
+      <AppText variant={isCompact ? 'button' : 'heading'} color="textInverse" style={besideMascot}>
         {challenge.prompt}
       </AppText>
       <View style={styles.mascot}>
@@ -65,7 +65,6 @@ export function DailyChallengeBanner(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   banner: {
-    minHeight: BANNER_HEIGHT,
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
@@ -75,6 +74,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.secondary,
     overflow: 'hidden',
   },
+  regularBanner: { minHeight: BANNER_HEIGHT },
   blob: {
     position: 'absolute',
     right: -50,

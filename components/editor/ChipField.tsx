@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 import { AppText } from '../ui/AppText';
-
-import { FieldError } from './FieldError';
+import { FieldError } from '../ui/FieldError';
 
 /** A labeled choice between chips. */
 export function ChipField({

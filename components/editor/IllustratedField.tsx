@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { PictureId } from '@/domain/pictures';
 
+import { FieldError } from '../ui/FieldError';
 import { TextField } from '../ui/TextField';
 
-import { FieldError } from './FieldError';
 import { PictureButton } from './PictureButton';
 
 interface IllustratedFieldProps {
@@ -32,29 +32,26 @@ export function IllustratedField({
   ...fieldProps
 }: IllustratedFieldProps): ReactNode {
   return (
-    <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={styles.picture}>
-          <PictureButton
-            label={`${fieldProps.label} picture`}
-            text={text}
-            pictureId={pictureId}
-            isInvalid={!!pictureError}
-            onChange={onChangePicture}
-          />
-        </View>
-        <View style={styles.text}>
-          <TextField {...fieldProps} value={text} error={textError} submitBehavior="blurAndSubmit" />
-        </View>
+    <View style={styles.row}>
+      <View style={styles.picture}>
+        <PictureButton
+          label={`${fieldProps.label} picture`}
+          text={text}
+          pictureId={pictureId}
+          isInvalid={!!pictureError}
+          onChange={onChangePicture}
+        />
       </View>
-      <FieldError message={pictureError} />
+      <View style={styles.text}>
+        <TextField {...fieldProps} value={text} error={textError} submitBehavior="blurAndSubmit" />
+        <FieldError message={pictureError} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   picture: { marginTop: SPACING.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: SPACING.xs },
 });

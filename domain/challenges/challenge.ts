@@ -7,6 +7,8 @@ import { pictureIdSchema } from '../pictures';
 import type { Post } from '../posts/schema';
 
 export const MAX_CHALLENGE_DAYS = 7;
+/** The judging screen counts the entries in review up to this number. */
+export const MAX_PENDING_ENTRY_COUNT = 20;
 
 /** The states in which members can read a challenge. `firestore.rules` holds the same list. */
 export const PUBLIC_CHALLENGE_STATES = ['open', 'judging', 'closed'] as const;

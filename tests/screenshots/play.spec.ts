@@ -13,9 +13,7 @@ import { createChild } from '../support/fixtures';
 import { createBareChild } from '../support/playFixtures';
 import { openDailyChallenge, openGame, startGame } from '../support/playSteps';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
-
-const SIZES = { '': {}, '-small': SMALL_PHONE, '-tablet': TABLET };
+import { capture, captureLayouts } from './capture';
 
 /** Returns a new child whose friends have scores, so that playing changes no demo account. */
 async function createPlayer() {
@@ -32,28 +30,37 @@ async function createPlayer() {
   return createChild({ friendIds });
 }
 
-for (const [suffix, options] of Object.entries(SIZES)) {
-  test(`game${suffix}`, async ({ openApp }) => {
-    const page = await openApp(await createPlayer(), options);
-    await openGame(page, 'Bubble Pop');
-    await getVisibleText(page, 'Scores to beat').waitFor();
-    await capture(page, `game-intro${suffix}`);
-    await page.clock.install();
-    await playBubblePop(page, await startGame(page, 'Bubble Pop'), 130);
-    await getVisibleText(page, 'New best score!').waitFor();
-    await capture(page, `game-result${suffix}`);
-  });
+test('game', async ({ openApp }) => {
+  const page = await openApp(await createPlayer());
+  await openGame(page, 'Bubble Pop');
+  await getVisibleText(page, 'Scores to beat').waitFor();
+  await captureLayouts(page, 'game-intro');
+  await page.clock.install();
+  await playBubblePop(page, await startGame(page, 'Bubble Pop'), 130);
+  await getVisibleText(page, 'New best score!').waitFor();
+  await captureLayouts(page, 'game-result');
+  await page.route('**/handleMemberCommand', (route) => route.abort());
+  await pressButton(page, 'Play again');
+  await playBubblePop(page, page.frameLocator('iframe'), 10);
+  await getVisibleText(page, /^Saved on this device/).waitFor();
+  await capture(page, 'game-result-offline');
+});
 
-  test(`challenge${suffix}`, async ({ openApp }) => {
-    const page = await openApp('child', options);
-    await getVisibleText(page, /^Daily Challenge ·/).waitFor();
-    await capture(page, `challenge-banner${suffix}`);
-    await openDailyChallenge(page);
-    await capture(page, `challenge${suffix}`);
-    await pressButton(page, /^BraveKoala42 won/);
-    await capture(page, `challenge-won${suffix}`);
-  });
-}
+test('challenge', async ({ openApp }) => {
+  const page = await openApp('child');
+  await page.getByRole('button', { name: /^Daily Challenge: / }).waitFor();
+  await captureLayouts(page, 'challenge-banner');
+  await openDailyChallenge(page);
+  await captureLayouts(page, 'challenge');
+  await pressButton(page, /^BraveKoala42 won/);
+  await captureLayouts(page, 'challenge-won');
+});
+
+test('challenge with posting off', async ({ openApp }) => {
+  const page = await openApp(await createChild({ toggles: { posting: false } }));
+  await openDailyChallenge(page);
+  await capture(page, 'challenge-posting-off');
+});
 
 test('puzzle', async ({ openApp }) => {
   const page = await openApp('child');
@@ -65,7 +72,7 @@ test('puzzle', async ({ openApp }) => {
   await capture(page, 'puzzle-failed');
   await pressButton(page, 'Try again');
   await frame.getByRole('timer').waitFor();
-  await capture(page, 'puzzle-playing');
+  await captureLayouts(page, 'puzzle-playing');
   await pressButton(page, 'How to play');
   await capture(page, 'puzzle-help');
   await pressButton(page, 'Keep playing');
@@ -105,7 +112,7 @@ test('challenge console', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await selectTab(page, 'Coming days');
-  await capture(page, 'console-schedule');
+  await captureLayouts(page, 'console-schedule');
   await page
     .getByRole('button', { name: /Automatic/ })
     .first()

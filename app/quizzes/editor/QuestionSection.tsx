@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { FieldError } from '@/components/editor/FieldError';
 import { IllustratedField } from '@/components/editor/IllustratedField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { createOptionForm, type QuestionForm } from '@/domain/quizzes/form';

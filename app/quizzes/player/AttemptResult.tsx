@@ -9,10 +9,12 @@ import { TextButton } from '@/components/ui/TextButton';
 import { showToast } from '@/components/ui/Toast';
 import { useAccount } from '@/context/AccountContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
+import { getErrorCode, isTransientError } from '@/domain/errors';
 import type { AttemptSubmission } from '@/domain/quizzes/commands';
 import type { Quiz } from '@/domain/quizzes/quiz';
 import { useSafetyReminder } from '@/hooks/useSafetyReminder';
-import { useFinishQuizMutation, useShareQuizResultMutation } from '@/store/quizzesApi';
+import { useListQuizAttemptsQuery, useShareQuizResultMutation } from '@/store/quizzesApi';
+import { useFinishQuizMutation } from '@/store/resultsApi';
 
 import { QuizResult } from './QuizResult';
 
@@ -31,6 +33,9 @@ export function AttemptResult({ quiz, attempt, onRetake }: AttemptResultProps): 
   const { runAfterReminder, reminderSheet } = useSafetyReminder('post');
   useEffect(() => void finishQuiz({ quiz, attempt }), [finishQuiz, quiz, attempt]);
 
+  // A queued attempt is sent in the background, which reloads the attempts.
+  const { data: sentAttempts } = useListQuizAttemptsQuery(undefined, { skip: saving.data !== false });
+
   const shareResult = (): Promise<void> =>
     shareQuizResult(attempt)
       .unwrap()
@@ -40,6 +45,7 @@ export function AttemptResult({ quiz, attempt, onRetake }: AttemptResultProps): 
       );
 
   const sharedPost = sharing.data;
+  const isSentLater = !!sharedPost || sentAttempts?.some(({ id }) => id === attempt.attemptId);
   const actions = (
     <>
       {canShare && !sharedPost && (
@@ -71,10 +77,16 @@ export function AttemptResult({ quiz, attempt, onRetake }: AttemptResultProps): 
       {saving.isError ? (
         <>
           <ErrorNote error={saving.error} />
-          <TextButton label="Save again" icon="refresh" onPress={() => void finishQuiz({ quiz, attempt })} />
+          {isTransientError(getErrorCode(saving.error)) && (
+            <TextButton
+              label="Save again"
+              icon="refresh"
+              onPress={() => void finishQuiz({ quiz, attempt })}
+            />
+          )}
         </>
       ) : (
-        <StatusPill isCentered {...getSaveStatus(sharedPost ? true : saving.data)} />
+        <StatusPill isCentered {...getSaveStatus(isSentLater || saving.data)} />
       )}
       <FeatureNotice feature="posting" />
       {reminderSheet}

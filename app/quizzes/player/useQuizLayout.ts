@@ -16,11 +16,11 @@ const LAYOUTS = {
     optionVariant: 'bodyStrong',
   },
   large: {
-    pictureSize: 160,
-    optionPictureSize: 120,
-    optionHeight: 230,
+    pictureSize: 176,
+    optionPictureSize: 160,
+    optionHeight: 300,
     questionVariant: 'display',
-    optionVariant: 'heading',
+    optionVariant: 'title',
   },
 } as const;
 
