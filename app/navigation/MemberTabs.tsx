@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import type { MemberTabParamList } from '@/constants/routes';
 import { useAccount } from '@/context/AccountContext';
+import { useResultSync } from '@/hooks/useResultSync';
 
 import { useResumeSelfie } from '../create/selfie/useResumeSelfie';
 import { usePublishQueue } from '../create/usePublishQueue';
@@ -14,7 +15,6 @@ import { GroupsScreen } from '../groups/GroupsScreen';
 import { usePushBanners, useRefreshOnModeration } from '../notifications/useNotificationEffects';
 import { MeScreen } from '../profile/MeScreen';
 import { useQuietHoursScreen } from '../quietHours/useQuietHoursScreen';
-import { useAttemptSync } from '../quizzes/useAttemptSync';
 
 import { TabBar } from './TabBar';
 
@@ -33,6 +33,7 @@ export function MemberTabs(): ReactNode {
   usePublishQueue();
   useResumeSelfie();
   useAttemptSync();
+  useResultSync();
   useQuietHoursScreen();
   usePushBanners();
   useRefreshOnModeration();
