@@ -32,7 +32,6 @@ export function MemberTabs(): ReactNode {
   const { role } = useAccount();
   usePublishQueue();
   useResumeSelfie();
-  useAttemptSync();
   useResultSync();
   useQuietHoursScreen();
   usePushBanners();
