@@ -32,9 +32,10 @@ function getAccountCache({ sessionStorage }: Services): StoredValue<Account> {
 /** Hides everything of the account from the next user of the device. Drafts stay, under its uid. */
 function clearAccount(reason: SessionEndReason | null): AppThunk<Promise<unknown>> {
   return (dispatch, getState, services) => {
-    const { account } = getState().session;
+    const { account, isParentSignedIn } = getState().session;
     dispatch(sessionEnded(reason));
-    dispatch(api.util.resetApiState());
+    // A parent who signs out or deletes this device's child keeps their dashboard; its end resets the cache.
+    if (!isParentSignedIn) dispatch(api.util.resetApiState());
     // A storage failure must not stop the sign-out or the other removals.
     return Promise.allSettled([
       getAccountCache(services).remove(DEVICE_SCOPE),

@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { getErrorCode } from '@/domain/errors';
 import { useListChildrenQuery } from '@/store/parentApi';
 
 import { AccessCard } from './AccessCard';
@@ -22,7 +23,9 @@ import { WeekCard } from './WeekCard';
 
 export function FamilyScreen(): ReactNode {
   const { parentAuthenticator } = useServices();
-  const { data: children, error, refetch } = useListChildrenQuery(null);
+  const { data, error, refetch } = useListChildrenQuery(null);
+  // The cached list outlives a refused reload, as after a deletion whose response was lost.
+  const children = getErrorCode(error) === 'sessionEnded' ? undefined : data;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const child = children?.find(({ id }) => id === selectedId) ?? children?.[0];
 

@@ -59,6 +59,19 @@ describe('the dashboard', () => {
     expect(screen.getByRole('switch', { name: 'Chat' })).toBeChecked();
   });
 
+  test('hides the children once the server has ended the session', async () => {
+    const listChildren = jest
+      .fn()
+      .mockResolvedValueOnce([buildAccount()])
+      .mockRejectedValue(new CommandError('sessionEnded'));
+    await renderAsParent(FamilyScreen, { commands: { listChildren, setChildToggles: () => null } });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
+
+    await screen.findByText('You were signed out');
+    expect(screen.queryByText('BraveKoala42')).toBeNull();
+  });
+
   test('saves quiet hours in the device’s time zone', async () => {
     const setQuietHours = jest.fn();
     await renderAsParent(FamilyScreen, { commands: { setQuietHours } });

@@ -11,19 +11,14 @@ import {
   getParentEmail,
   getStaffEmail,
 } from '../support/fixtures';
-import { extractCode, extractLink, waitForEmail } from '../support/mailbox';
-import { enterAge, signUpAsTenYearOld } from '../support/signUpSteps';
+import { extractLink, waitForEmail } from '../support/mailbox';
+import { enterAge, signUpAsTenYearOld, submitEmailedCode } from '../support/signUpSteps';
 
 const getHomeTab = (page) => page.getByRole('tab', { name: 'Home' });
 
 async function listChildStatuses(parentEmail) {
   const children = await accounts.list(accounts.ref.where('parentId', '==', await findParentId(parentEmail)));
   return children.map(({ status }) => status);
-}
-
-async function submitEmailedCode(page, address) {
-  await page.getByRole('textbox', { name: 'Code' }).fill(extractCode(await waitForEmail(address, /code/)));
-  await pressButton(page, 'Sign in');
 }
 
 test('acceptance 1: a ten-year-old is pending until the parent approves', async ({
@@ -48,7 +43,7 @@ test('a corrected address receives the request', async ({ openApp }) => {
   const correctedEmail = generateEmail();
   const page = await openApp(await createPendingChild());
 
-  await pressButton(page, 'Fix the e-mail address');
+  await pressButton(page, 'Fix the e-mail');
   await page.getByLabel('Your grown-up’s e-mail').fill(` ${correctedEmail.toUpperCase()} `);
   await pressButton(page, 'Send');
 
