@@ -1,8 +1,9 @@
 import { users } from '@/functions/src/accounts/collections';
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
 import { auth } from '@/functions/src/core/firebase';
+import { posts } from '@/functions/src/posts/collections';
 
-import { createCreator, createModerator, getStaffEmail } from '../support/fixtures';
+import { createCreator, createModerator, createTextPost, getStaffEmail } from '../support/fixtures';
 
 async function changeRole(account, role, displayName = account.username) {
   const member = { email: await getStaffEmail(account), role, displayName, avatarId: 'owl' };
@@ -35,4 +36,13 @@ test('a creator’s new display name reaches their profile', async () => {
   await changeRole(creator, 'creator', 'Renamed Creator');
 
   expect(await users.get(creator.id)).toMatchObject({ username: 'Renamed Creator', isCreator: true });
+});
+
+test('a creator’s new display name reaches their posts', async () => {
+  const creator = await createCreator();
+  const postId = await createTextPost(creator);
+
+  await changeRole(creator, 'creator', 'Renamed Creator');
+
+  expect((await posts.get(postId)).author.username).toBe('Renamed Creator');
 });

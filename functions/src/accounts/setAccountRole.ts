@@ -3,6 +3,7 @@ import { toAuthor } from '@/domain/accounts/schema';
 
 import { firestore } from '../core/firebase';
 import { writeAuditEntry } from '../moderation/auditLog';
+import { updateAuthorCopies } from '../profiles/updateAuthorCopies';
 
 import { buildAccount, createProfile } from './accountRecords';
 import { syncAuthUser } from './authUsers';
@@ -24,7 +25,7 @@ export async function setAccountRole(
   actorId: string | null,
   now: number,
 ): Promise<string> {
-  const userId = await firestore.runTransaction(async (transaction) => {
+  const { userId, isProfileUpdated } = await firestore.runTransaction(async (transaction) => {
     const [existing] = await staff.list(staff.ref.where('email', '==', email).limit(1), transaction);
     const id = existing?.id ?? staff.ref.doc().id;
     const hasProfile = (await users.find(id, transaction)) !== null;
@@ -41,8 +42,9 @@ export async function setAccountRole(
       { actorId, action: 'setRole', subjectId: id, targetId: id, detail: role },
       now,
     );
-    return id;
+    return { userId: id, isProfileUpdated: hasProfile };
   });
   await syncAuthUser(userId);
+  if (isProfileUpdated) await updateAuthorCopies(userId, toAuthor({ role, username: displayName, avatarId }));
   return userId;
 }
