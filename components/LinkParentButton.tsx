@@ -11,7 +11,7 @@ import { Button } from './ui/Button';
 
 const INVITATION_MESSAGES = {
   sending: 'We’re e-mailing your grown-up.',
-  sent: 'We e-mailed your grown-up. Now it’s their turn!',
+  sent: 'We e-mailed your grown-up.',
   delayed: 'The e-mail hasn’t gone out yet. We’ll keep trying.',
   bounced: 'That e-mail address didn’t work. Try another one.',
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/components/errors';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -9,15 +10,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { TextButton } from '@/components/ui/TextButton';
 import { showToast } from '@/components/ui/Toast';
+import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useResendConsentRequestMutation } from '@/store/accountsApi';
 
 import { CorrectEmailSheet } from './CorrectEmailSheet';
 
 const WAITING_STATE = {
-  pose: 'think',
+  pose: 'wave',
   message: 'We e-mailed your grown-up. Doodlecove opens as soon as they say yes.',
   pill: { label: 'Waiting for your grown-up', icon: 'time', tint: 'yellow' },
 } as const;
@@ -77,26 +78,31 @@ export function ConsentWaitScreen(): ReactNode {
       <MessageState pose={pose} title={`Almost there, ${username}!`} message={message}>
         <StatusPill {...pill} isCentered />
       </MessageState>
-      {consentEmailState === 'bounced' ? (
-        <Button
-          label="Fix the e-mail address"
-          icon="create"
-          tone="neutral"
-          onPress={() => setIsCorrecting(true)}
-        />
-      ) : (
-        <>
+      <View style={styles.emailActions}>
+        {consentEmailState !== 'bounced' && (
           <Button
             label="Send it again"
-            icon="mail"
             tone="neutral"
+            size="small"
             isLoading={isLoading}
             onPress={resendRequest}
+            style={styles.emailAction}
           />
-          <TextButton label="Fix the e-mail address" onPress={() => setIsCorrecting(true)} />
-        </>
-      )}
+        )}
+        <Button
+          label="Fix the e-mail"
+          tone="neutral"
+          size="small"
+          onPress={() => setIsCorrecting(true)}
+          style={styles.emailAction}
+        />
+      </View>
       {isCorrecting && <CorrectEmailSheet onSubmitted={showResult} onClose={() => setIsCorrecting(false)} />}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  emailActions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  emailAction: { flexGrow: 1 },
+});

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
+
+/** In a shorter window the illustration gives its room to the fields. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 interface FormPageProps {
   header: ReactNode;
@@ -25,12 +28,13 @@ export function FormPage({
   children,
 }: FormPageProps): ReactNode {
   const styles = useStyles();
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT || !children;
   return (
     <ScrollScreen background="primary" header={header} footer={footer}>
       <View style={styles.card}>
         <View style={styles.introduction}>
-          {illustration}
-          <AppText role="heading" variant="title" isCentered style={styles.title}>
+          {isIllustrated && <View style={styles.illustration}>{illustration}</View>}
+          <AppText role="heading" variant="title" isCentered>
             {title}
           </AppText>
           <AppText variant="secondary" color="textSecondary" isCentered>
@@ -51,5 +55,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   introduction: { alignItems: 'center', gap: SPACING.xs },
-  title: { marginTop: SPACING.sm },
+  illustration: { marginBottom: SPACING.sm },
 }));

@@ -43,7 +43,7 @@ const COMPACT_HEIGHT = 440;
 function SlideView({ slide, width, height }: { slide: Slide; width: number; height: number }): ReactNode {
   const styles = useStyles();
   const [stageHeight, setStageHeight] = useState(0);
-  const mascotSize = Math.min(width * 0.92, stageHeight);
+  const mascotSize = Math.min(width * 0.84, stageHeight);
   const pictureSize = mascotSize * 0.19;
   const isCompact = height < COMPACT_HEIGHT;
   const [firstId, secondId, thirdId] = slide.pictureIds;
@@ -109,7 +109,7 @@ const useStyles = createStyles((colors) => ({
   waterBody: { marginTop: -1, justifyContent: 'flex-end', backgroundColor: colors.peachShade },
   firstPicture: { position: 'absolute', left: '6%', top: '8%', transform: [{ rotate: '-12deg' }] },
   secondPicture: { position: 'absolute', right: '20%', top: '3%', transform: [{ rotate: '14deg' }] },
-  thirdPicture: { position: 'absolute', left: '4%', bottom: '9%' },
+  thirdPicture: { position: 'absolute', left: '3%', bottom: '4%' },
   text: {
     alignSelf: 'center',
     maxWidth: 360,

@@ -52,7 +52,12 @@ function PhotoStep({ childId }: { childId: string }): ReactNode {
       />
       {photoUri ? (
         <>
-          <Image source={{ uri: photoUri }} alt="Your signed form" cachePolicy="none" style={styles.photo} />
+          <Image
+            source={{ uri: photoUri }}
+            accessibilityLabel="Your signed form"
+            cachePolicy="none"
+            style={styles.photo}
+          />
           <ErrorNote error={error} />
           <Button
             label="Send the form"

@@ -118,7 +118,7 @@ export function WeekCard({ child }: { child: ChildSummary }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  chart: { flexDirection: 'row', alignItems: 'flex-end', minHeight: CHART_HEIGHT, marginTop: SPACING.sm },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', marginTop: SPACING.sm },
   day: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { width: '64%', maxWidth: 40, borderRadius: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { format } from 'date-fns/format';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -15,12 +15,15 @@ import { createStyles } from '@/context/ThemeContext';
 
 import { useIsQuietTime } from './useIsQuietTime';
 
+const MAX_MASCOT_SIZE = 220;
+
 export function QuietHoursScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isQuietTime = useIsQuietTime();
   const { quietWindow } = useAccount();
+  const mascotSize = Math.min(MAX_MASCOT_SIZE, useWindowDimensions().height * 0.2);
 
   usePreventRemove(isQuietTime, () => {});
   useEffect(() => {
@@ -49,9 +52,9 @@ export function QuietHoursScreen(): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <View style={styles.content}>
         <View style={styles.halo}>
-          <Mascot pose="sleep" size={180} />
+          <Mascot pose="sleep" size={mascotSize} />
           <View style={styles.moon}>
-            <Picture pictureId="moon" size={64} />
+            <Picture pictureId="moon" size={mascotSize * 0.36} />
           </View>
         </View>
         <AppText role="heading" variant="display" color="textInverse" isCentered>

@@ -15,15 +15,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ActivityItem } from '@/domain/parents/activity';
 
-const THUMBNAIL_SIZE = 76;
-const PICTURE_SIZE = 48;
+const PICTURE_SIZE = 64;
 
 type ActivityImage = NonNullable<ActivityItem['image']>;
 
 function SquareImage({ image }: { image: ActivityImage }): ReactNode {
   return (
     <View style={styles.square}>
-      <Image source={{ uri: image.uri }} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri: image.uri }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
       <GifOverlay placements={image.gifs} />
     </View>
   );
@@ -52,13 +56,25 @@ export function ActivityRow({ item, onRemove }: { item: ActivityItem; onRemove?:
       {image && <Thumbnail title={title} image={image} />}
       {!image && pictureId && <PictureCircle pictureId={pictureId} tint="peach" size={PICTURE_SIZE} />}
       <View style={styles.details}>
-        <AppText variant="secondaryStrong">{title}</AppText>
+        <View style={styles.header}>
+          <View style={styles.heading}>
+            <AppText variant="secondaryStrong">{title}</AppText>
+            {time !== null && (
+              <AppText variant="caption" color="textSecondary">
+                {formatTimeAgo(time)}
+              </AppText>
+            )}
+          </View>
+          {onRemove && state !== 'removed' && (
+            <IconButton
+              label={`Remove ${text || title}`}
+              icon="trash-outline"
+              color="danger"
+              onPress={onRemove}
+            />
+          )}
+        </View>
         {text !== '' && <AppText variant="secondary">{text}</AppText>}
-        {time !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {formatTimeAgo(time)}
-          </AppText>
-        )}
         {state === 'removed' && <StatusPill label="Deleted" icon="trash" tint="violet" />}
         {state && <PostStatusPill state={state} />}
         {rejectLabel && (
@@ -67,21 +83,15 @@ export function ActivityRow({ item, onRemove }: { item: ActivityItem; onRemove?:
           </AppText>
         )}
       </View>
-      {onRemove && state !== 'removed' && (
-        <IconButton
-          label={`Remove ${text || title}`}
-          icon="trash-outline"
-          color="danger"
-          onPress={onRemove}
-        />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
-  thumbnail: { width: THUMBNAIL_SIZE },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.md },
+  thumbnail: { width: PICTURE_SIZE },
   square: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.small, overflow: 'hidden' },
-  details: { flex: 1, gap: 2 },
+  details: { flex: 1, alignSelf: 'center', gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { flex: 1 },
 });

@@ -25,7 +25,7 @@ const renderForm = Handlebars.compile(`
 
 export function renderSelfieFormPage({ username }: Account): string {
   return renderParentPage({
-    pose: 'think',
+    pose: 'wave',
     title: 'Print and sign this form',
     message: 'Use your browser’s Print command. Then add a photo of it under “Selfie sharing” in the app.',
     bodyHtml: renderForm({ username }),
