@@ -14,7 +14,7 @@ test.each([null, undefined, 'yesterday'])('%j is not a time', (value) => {
   expect(timestampSchema.safeParse(value).success).toBe(false);
 });
 
-test.each(['', 'posts/other', '..', 'a'.repeat(129)])('%j is not an id', (id) => {
+test.each(['', 'posts/other', '..', '__id__', 'a'.repeat(129)])('%j is not an id', (id) => {
   expect(idSchema.safeParse(id).success).toBe(false);
 });
 

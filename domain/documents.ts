@@ -15,8 +15,8 @@ export const timestampSchema = z
   .transform(toEpochMilliseconds)
   .pipe(z.number());
 
-/** Excludes `/`, so that an id from a request cannot address another collection. */
-export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
+/** Excludes `/`, which would address another collection, and a leading `_`: Firestore reserves `__id__`. */
+export const idSchema = z.string().regex(/^(?!_)[\w-]{1,128}$/);
 
 interface DocumentSnapshot {
   id: string;

@@ -1,6 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { LOOPBACK_HOST, PORTS } from '../endpoints';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../endpoints';
 
 let areTriggersPaused = false;
 
@@ -12,21 +12,24 @@ async function setBackgroundTriggers(action: 'enable' | 'disable'): Promise<void
 }
 
 /** Lets `action` backdate documents, by screening them itself at a time of its choice. */
-export async function runWithTriggersPaused(action: () => Promise<void>): Promise<void> {
+export async function runWithTriggersPaused<Result>(action: () => Promise<Result>): Promise<Result> {
   await setBackgroundTriggers('disable');
-  await action();
-  await setBackgroundTriggers('enable');
+  try {
+    return await action();
+  } finally {
+    await setBackgroundTriggers('enable');
+  }
 }
 
 /**
- * Resolves once a new document is screened: by `screenDirectly` while the triggers are paused, and
- * otherwise by its trigger. Doing both would cost an emulator lock timeout.
+ * Resolves once a new document is screened: by its trigger, or by `screenDirectly` where no trigger
+ * runs. Doing both would cost an emulator lock timeout.
  */
 export function completeScreening(
   reference: Pick<DocumentReference, 'onSnapshot'>,
   screenDirectly: () => Promise<void>,
 ): Promise<void> {
-  if (areTriggersPaused) return screenDirectly();
+  if (areTriggersPaused || process.env.GCLOUD_PROJECT !== PROJECT_ID) return screenDirectly();
   return new Promise((resolve, reject) => {
     const unsubscribe = reference.onSnapshot((snapshot) => {
       if (!snapshot.get('isScreened')) return;

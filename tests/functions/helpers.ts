@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { format, subMonths } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subMonths } from 'date-fns/subMonths';
 
 import { notifications } from '@/functions/src/notifications/writeNotification';
 

@@ -8,7 +8,9 @@ import { CommandError, parseRequest } from '@/domain/errors';
 import { authorizeCaller } from '../accounts/authorizeCaller';
 
 import type { AnonymousContext, CommandContext } from './context';
+import { getClientAddress } from './getClientAddress';
 import { HANDLERS } from './handlers';
+import { normalizeRequest } from './normalizeRequest';
 
 const envelopeSchema = z.object({
   name: z.enum(Object.keys(COMMANDS) as CommandName[]),
@@ -16,11 +18,6 @@ const envelopeSchema = z.object({
 });
 
 type Handler = (context: AnonymousContext | CommandContext, request: unknown) => Promise<unknown>;
-
-/** Google's front end appends the peer's address; every earlier entry comes from the client. */
-function getIpAddress({ rawRequest }: CallableRequest): string {
-  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'unknown';
-}
 
 async function runCommand(callableName: CallableName, call: CallableRequest): Promise<unknown> {
   const { name, request } = parseRequest(envelopeSchema, call.data);
@@ -32,11 +29,11 @@ async function runCommand(callableName: CallableName, call: CallableRequest): Pr
   const now = Date.now();
   const context =
     audience === 'anonymous'
-      ? { now, ipAddress: getIpAddress(call) }
+      ? { now, ipAddress: getClientAddress(call.rawRequest.get('x-forwarded-for')) }
       : { now, account: await authorizeCaller(call.auth?.token, AUDIENCES[audience]) };
   // `HANDLERS` is checked against each contract; TypeScript cannot correlate the two lookups by `name`.
   const handler = HANDLERS[name] as Handler;
-  return (await handler(context, parseRequest<unknown>(requestSchema, request))) ?? null;
+  return (await handler(context, parseRequest<unknown>(requestSchema, normalizeRequest(request)))) ?? null;
 }
 
 export async function dispatchCommand(callableName: CallableName, call: CallableRequest): Promise<unknown> {
