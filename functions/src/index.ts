@@ -1,5 +1,6 @@
+import { setGlobalOptions } from 'firebase-functions';
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
-import { type CallableFunction, onCall, onRequest } from 'firebase-functions/https';
+import { type CallableFunction, type CallableOptions, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { CallableName } from '@/domain/commands/defineCommand';
@@ -17,19 +18,27 @@ import { screenPost } from './posts/screenPost';
 import { runAccountDeletion } from './privacy/deleteChildAccount';
 import { downloadExport as exportHandler } from './privacy/exportChildData';
 import { mergeReport } from './reports/mergeReport';
-import { runScheduledJobs } from './scheduledJobs';
+import { runScheduledJobsExclusively, SCHEDULE_TIMEOUT_SECONDS } from './scheduledJobs';
+
+// `FUNCTIONS_URL` names this region. An instance serves 80 requests at once, and the default 256 MiB
+// leaves them little: the loaded code takes about 130 MB.
+setGlobalOptions({ region: 'us-central1', memory: '512MiB' });
 
 const OPTIONS = { secrets: SECRET_NAMES };
 const TRIGGER_OPTIONS = { ...OPTIONS, retry: true };
 const LONG_RUN_OPTIONS = { ...OPTIONS, timeoutSeconds: 540 };
 
-function createCallable(name: CallableName): CallableFunction<unknown, Promise<unknown>> {
-  return onCall(OPTIONS, (call) => dispatchCommand(name, call));
+function createCallable(
+  name: CallableName,
+  options: CallableOptions = {},
+): CallableFunction<unknown, Promise<unknown>> {
+  return onCall({ ...OPTIONS, ...options }, (call) => dispatchCommand(name, call));
 }
 
 export const handleAuthCommand = createCallable('handleAuthCommand');
 export const handleMemberCommand = createCallable('handleMemberCommand');
-export const handleParentCommand = createCallable('handleParentCommand');
+// It decodes the photo of a signed form, which takes about 170 MB at 48 megapixels.
+export const handleParentCommand = createCallable('handleParentCommand', { memory: '1GiB' });
 export const handleStaffCommand = createCallable('handleStaffCommand');
 
 export const handleConsentRequest = onRequest(OPTIONS, consentHandler);
@@ -38,7 +47,7 @@ export const serveContent = onRequest(OPTIONS, withErrorResponses(contentHandler
 export const serveMedia = onRequest(withErrorResponses(mediaHandlers.serveMedia));
 export const deleteMedia = onRequest(withErrorResponses(mediaHandlers.deleteMedia));
 export const uploadMedia = onRequest(
-  { ...OPTIONS, memory: '2GiB', concurrency: 4 },
+  { ...OPTIONS, memory: '2GiB', concurrency: 4, timeoutSeconds: 90 },
   withErrorResponses(mediaHandlers.uploadMedia),
 );
 
@@ -70,6 +79,7 @@ export const handleDeletionUpdated = onDocumentUpdated(
   ({ params }) => runAccountDeletion(params.id, Date.now()),
 );
 
-export const handleSchedule = onSchedule({ ...LONG_RUN_OPTIONS, schedule: 'every 1 minutes' }, () =>
-  runScheduledJobs(Date.now()),
+export const handleSchedule = onSchedule(
+  { ...OPTIONS, timeoutSeconds: SCHEDULE_TIMEOUT_SECONDS, schedule: 'every 1 minutes' },
+  () => runScheduledJobsExclusively(Date.now()),
 );

@@ -1,6 +1,9 @@
+import { inspect } from 'node:util';
+
 import { signInCodes } from './accounts/collections';
 import { expireMutes } from './accounts/expireMutes';
 import { resumeContentRemovals } from './accounts/removeUserContent';
+import { retrySignInCodes } from './accounts/sendSignInCode';
 import { advanceChallenges } from './challenges/advanceChallenges';
 import { resumeEntrantNotifications } from './challenges/pickChallengeWinner';
 import { comments } from './comments/collections';
@@ -12,6 +15,7 @@ import { sendConsentConfirmations } from './consent/sendConsentConfirmations';
 import { retryConsentRequests } from './consent/sendConsentRequest';
 import { deleteDocuments } from './core/forEachDocument';
 import { rateLimits } from './core/rateLimit';
+import { runWithLease } from './core/runWithLease';
 import { purgeUnattachedUploads } from './media/mediaEndpoints';
 import { purgeExpiredMessages } from './messages/removeMessage';
 import { screenMissedMessages } from './messages/screenNewMessage';
@@ -28,19 +32,24 @@ import { reports } from './reports/collections';
 import { mergeReport } from './reports/mergeReport';
 import { sendDelayedNotices } from './staff/emailAccountContact';
 
+export const SCHEDULE_TIMEOUT_SECONDS = 540;
+
+const SCHEDULE_LEASE = { name: 'schedule', durationMs: SCHEDULE_TIMEOUT_SECONDS * 1000 };
+
 async function purgeExpiredDocuments(now: number): Promise<void> {
   for (const { ref } of [consentLinks, exportLinks, parentSessions, rateLimits, signInCodes]) {
     await deleteDocuments(ref.where('expiresAt', '<=', new Date(now)));
   }
 }
 
-const JOBS: ((now: number) => Promise<void>)[] = [
+export const JOBS: Record<string, (now: number) => Promise<void>> = {
   advanceChallenges,
   advanceQuietWindows,
   deleteInactiveAccounts,
   eraseUnansweredAccounts,
   expireMutes,
   expireParentInvitations,
+  mergeMissedReports: (now) => screenMissedDocuments(reports.ref, mergeReport, now),
   purgeExpiredDocuments,
   purgeExpiredMessages,
   purgeRejectedContent,
@@ -49,18 +58,28 @@ const JOBS: ((now: number) => Promise<void>)[] = [
   resumeContentRemovals,
   resumeEntrantNotifications,
   retryConsentRequests,
+  retrySignInCodes,
+  screenMissedComments: (now) => screenMissedDocuments(comments.ref, screenComment, now),
   screenMissedMessages,
+  screenMissedPosts: (now) => screenMissedDocuments(posts.ref, screenPost, now),
   sendConsentConfirmations,
   sendDelayedNotices,
   sendSelfieFormOutcomes,
-  (now) => screenMissedDocuments(comments.ref, screenComment, now),
-  (now) => screenMissedDocuments(reports.ref, mergeReport, now),
-  (now) => screenMissedDocuments(posts.ref, screenPost, now),
-];
+};
 
 /** Runs every job, each of which is idempotent. One job's failure does not stop the others. */
 export async function runScheduledJobs(now: number): Promise<void> {
-  const results = await Promise.allSettled(JOBS.map((runJob) => runJob(now)));
-  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} scheduled jobs failed.`);
+  const failures: string[] = [];
+  await Promise.all(
+    Object.entries(JOBS).map(([name, runJob]) =>
+      runJob(now).catch((error: unknown) => failures.push(`Job ${name} failed: ${inspect(error)}`)),
+    ),
+  );
+  // `onSchedule` logs only an error's message, so the message holds the causes.
+  if (failures.length > 0) throw new Error(failures.join('\n'));
+}
+
+/** Cloud Scheduler can deliver a run twice, and two runs at once would each send the e-mails that are due. */
+export function runScheduledJobsExclusively(now: number): Promise<void> {
+  return runWithLease(SCHEDULE_LEASE, now, () => runScheduledJobs(now));
 }

@@ -11,6 +11,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'delayedNotices',
   'exportLinks',
   'inactivityWarnings',
+  'jobLeases',
   'jobRuns',
   'likeCounts',
   'media',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const configSchema = z.object({
   /** The public origin of the functions, such as `https://us-central1-<project>.cloudfunctions.net`. */
-  FUNCTIONS_URL: z.url(),
+  FUNCTIONS_URL: z.url().transform((url) => url.replace(/\/+$/, '')),
   MAIL_FROM: z.string().min(1),
   OPERATOR_NAME: z.string().min(1),
   /** The postal address, telephone number and e-mail address that the consent notice must give. */

@@ -2,17 +2,24 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 const PAGE_SIZE = 50;
 
-/** Visits every result of `query` a page at a time, so memory is bounded at any result size. */
+/**
+ * Visits every result of `query` a page at a time, so memory is bounded at any result size. It throws
+ * the first error after the last visit, so a document that always fails does not block the later ones.
+ */
 export async function forEachDocument(
   query: Query,
   visit: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
 ): Promise<void> {
-  let page = await query.limit(PAGE_SIZE).get();
-  while (!page.empty) {
-    await Promise.all(page.docs.map(visit));
-    if (page.size < PAGE_SIZE) return;
-    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+  let firstFailure: PromiseRejectedResult | undefined;
+  let pageQuery = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    const results = await Promise.allSettled(docs.map(visit));
+    firstFailure ??= results.find((result) => result.status === 'rejected');
+    if (docs.length < PAGE_SIZE) break;
+    pageQuery = query.startAfter(docs.at(-1)).limit(PAGE_SIZE);
   }
+  if (firstFailure) throw firstFailure.reason;
 }
 
 export function deleteDocuments(query: Query): Promise<void> {
