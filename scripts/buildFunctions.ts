@@ -1,4 +1,4 @@
-import { cp, mkdir } from 'node:fs/promises';
+import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -6,10 +6,12 @@ import { build } from 'esbuild';
 import { dependencies } from '@/functions/package.json';
 
 import { buildGamePages } from './build/buildGamePages';
+import { buildLockfile } from './build/buildLockfile';
 import { buildSelfiePage } from './build/buildSelfiePage';
+import { findMissingModules } from './build/findMissingModules';
 
-const OUTPUT_DIRECTORY = 'functions/lib';
-const CONTENT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'content');
+const BUNDLE_PATH = 'functions/lib/index.js';
+const CONTENT_DIRECTORY = 'functions/lib/content';
 
 /** The videos and the parents' pages' files that `serveContent` serves, by output path. */
 const STATIC_FILES = {
@@ -20,22 +22,37 @@ const STATIC_FILES = {
   'fonts/Lexend_700Bold.ttf': require.resolve('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf'),
 };
 
-async function buildFunctions(): Promise<void> {
+async function writeContent(): Promise<void> {
   await mkdir(CONTENT_DIRECTORY, { recursive: true });
   await buildGamePages(CONTENT_DIRECTORY);
   await buildSelfiePage(CONTENT_DIRECTORY);
   for (const [outputPath, sourcePath] of Object.entries(STATIC_FILES)) {
     await cp(sourcePath, path.join(CONTENT_DIRECTORY, outputPath), { recursive: true });
   }
-  // `domain/` and its packages are inlined, so the directory deploys without the rest of the repository.
+}
+
+/** `domain/` and its packages are inlined, so the directory deploys without the rest of the repository. */
+async function writeBundle(): Promise<void> {
+  const packageNames = Object.keys(dependencies);
   await build({
     entryPoints: ['functions/src/index.ts'],
-    outfile: path.join(OUTPUT_DIRECTORY, 'index.js'),
+    outfile: BUNDLE_PATH,
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: packageNames,
   });
+
+  // In the repository such a module would still load, from the root's `node_modules`.
+  const missingModules = findMissingModules(await readFile(BUNDLE_PATH, 'utf8'), packageNames);
+  if (missingModules.length > 0) {
+    throw new Error(`${BUNDLE_PATH} needs modules that a deploy lacks: ${missingModules.join(', ')}.`);
+  }
 }
 
-void buildFunctions();
+async function writeLockfile(): Promise<void> {
+  const lockfile = buildLockfile(JSON.parse(await readFile('package-lock.json', 'utf8')), 'functions');
+  await writeFile('functions/package-lock.json', JSON.stringify(lockfile, null, 2));
+}
+
+void Promise.all([writeContent(), writeBundle(), writeLockfile()]);
