@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // Anything that no rule allows is denied. An ID token outlives a ban or a toggle by up to an hour, so
-// every decision reads the caller's live account. docs/data-and-rules.md lists each collection.
+// every decision reads the caller's live account. Production allows a request to read 10 distinct
+// documents, and no rule here reads more than 5. docs/data-and-rules.md lists each collection.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getPath(collection, id) {
@@ -50,8 +51,14 @@ service cloud.firestore {
       return content.state == 'published' && (content.groupId == null || isInGroup(content.groupId));
     }
 
+    // A block hides both users from each other. A query cannot exclude a list of authors, so `list`
+    // rules leave this to the app.
+    function isHidden(userId) {
+      return userId in getAccount().hiddenUserIds;
+    }
+
     function canInteractWithPost(post) {
-      return isPublishedToCaller(post) && !(post.authorId in getAccount().hiddenUserIds);
+      return isPublishedToCaller(post) && !isHidden(post.authorId);
     }
 
     function hasExactKeys(data, keys) {
@@ -98,7 +105,7 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow get: if (isMember() && !(userId in getAccount().hiddenUserIds)) || isModerator();
+      allow get: if (isMember() && !isHidden(userId)) || isModerator();
       // Children cannot be searched or listed.
       allow list: if isMember() && resource.data.isCreator == true;
     }
@@ -120,7 +127,7 @@ service cloud.firestore {
       function isImagePost(post) {
         let upload = get(getPath('media', postId)).data;
         return post.textStyle == null && upload.ownerId == request.auth.uid && upload.kind == post.kind
-          && (post.kind == 'art' || (getAccount().toggles.filters && getAccount().hasSelfieConsent));
+          && (post.kind == 'art' || (post.kind == 'selfie' && getAccount().toggles.filters && getAccount().hasSelfieConsent));
       }
 
       function isValidPost(post) {
@@ -133,8 +140,9 @@ service cloud.firestore {
           && (isTextPost(post) || isImagePost(post));
       }
 
-      allow read: if (isMember() && (isCaller(resource.data.authorId) || isPublishedToCaller(resource.data)))
-        || isModerator();
+      allow get: if isMember() && (isCaller(resource.data.authorId) || canInteractWithPost(resource.data));
+      allow list: if isMember() && (isCaller(resource.data.authorId) || isPublishedToCaller(resource.data));
+      allow read: if isModerator();
       allow create: if canPost() && isUuid(postId) && isValidPost(request.resource.data) && isThrottled('posts', postId);
     }
 
@@ -157,11 +165,13 @@ service cloud.firestore {
           && (getAccount().role == 'child' || post.author.isCreator);
       }
 
-      allow read: if isMember() && canReadComment(resource.data);
+      allow get: if isMember() && canReadComment(resource.data) && !isHidden(resource.data.authorId);
+      allow list: if isMember() && canReadComment(resource.data);
       allow create: if canPost() && isUuid(commentId) && isValidComment(request.resource.data) && isThrottled('comments', commentId);
     }
 
     match /reports/{reportId} {
+      // A hidden user's content stays reportable, since a child may block first and report second.
       function canSeeTarget(type, id) {
         return (type == 'post' && isPublishedToCaller(get(getPath('posts', id)).data))
           || (type == 'comment' && canReadComment(get(getPath('comments', id)).data))
@@ -249,8 +259,12 @@ service cloud.firestore {
           && get(getPath('groups', message.groupId)).data.state == 'active';
       }
 
-      allow read: if canChatIn(resource.data.groupId)
-        && (resource.data.state == 'published' || isCaller(resource.data.authorId));
+      function canReadMessage(message) {
+        return canChatIn(message.groupId) && (message.state == 'published' || isCaller(message.authorId));
+      }
+
+      allow get: if canReadMessage(resource.data) && !isHidden(resource.data.authorId);
+      allow list: if canReadMessage(resource.data);
       allow create: if canChatIn(request.resource.data.groupId) && getAccount().status == 'active' && !isQuietTime()
         && isUuid(messageId) && isValidMessage(request.resource.data) && isThrottled('messages', messageId);
     }
@@ -266,7 +280,7 @@ service cloud.firestore {
           && followId == follow.userId + '_' + follow.creatorId
           && follow.createdAt == request.time
           && follow.creatorId != follow.userId
-          && !(follow.creatorId in getAccount().hiddenUserIds)
+          && !isHidden(follow.creatorId)
           && get(getPath('users', follow.creatorId)).data.isCreator;
       }
 

@@ -42,7 +42,7 @@ async function seedComment(postId, fields) {
 function listComments({ id, firestore }, postId) {
   let unsubscribe;
   return new Promise((onData, onError) => {
-    unsubscribe = watchComments(firestore, id, postId, 30)({ onData, onError });
+    unsubscribe = watchComments(firestore, id, postId, null)({ onData, onError });
   }).finally(() => unsubscribe());
 }
 
@@ -130,6 +130,21 @@ describe('reading', () => {
 
   test.each(listCallersExcept(...MEMBERS))('%s cannot read a comment', async (callerName) => {
     const { firestore } = await createCaller(callerName);
+
+    await expectDenied(getDoc(doc(firestore, await seedComment(await seedPost()))));
+  });
+
+  test('a child reads a published comment', async () => {
+    const { firestore } = await createUser();
+
+    await assertSucceeds(getDoc(doc(firestore, await seedComment(await seedPost()))));
+  });
+
+  test.each([
+    ['a hidden user’s comment', 'other'],
+    ['a comment on a hidden user’s post', 'author'],
+  ])('a child cannot read %s', async (_description, hiddenUserId) => {
+    const { firestore } = await createUser({ hiddenUserIds: [hiddenUserId] });
 
     await expectDenied(getDoc(doc(firestore, await seedComment(await seedPost()))));
   });

@@ -3,13 +3,29 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, serverTimestamp, setDoc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore';
 
+import { LOOPBACK_HOST, PORTS } from '@/dev/endpoints';
 import { buildAccount } from '@/functions/src/accounts/accountRecords';
 
 export const RULES = readFileSync('firestore.rules', 'utf8');
 
 const ALL_TOGGLES_ON = { chat: true, posting: true, filters: true };
+
+const PROJECT_ID = `demo-rules-${randomUUID().slice(0, 8)}`;
+
+// A client takes about 50 ms to start, and `withSecurityRulesDisabled` starts one on each call.
+const seedClient = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'seed'));
+connectFirestoreEmulator(seedClient, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: 'owner' });
 
 let environment: RulesTestEnvironment;
 
@@ -17,18 +33,18 @@ beforeAll(async () => {
   // The SDK logs every denied write, which most of these tests expect.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+    projectId: PROJECT_ID,
     firestore: { rules: RULES },
   });
 });
 
 afterAll(async () => {
   await environment.clearFirestore();
-  await environment.cleanup();
+  await Promise.all([environment.cleanup(), deleteApp(seedClient.app)]);
 });
 
 export function seedDocument(path: string, data: object) {
-  return environment.withSecurityRulesDisabled((context) => setDoc(doc(context.firestore(), path), data));
+  return setDoc(doc(seedClient, path), data);
 }
 
 /** Seeds an active child with every toggle on, overridden by `fields`, and returns a client signed in as it. */
@@ -68,8 +84,13 @@ export function listCallersExcept(...allowedCallers: CallerName[]) {
   return (Object.keys(CALLER_FACTORIES) as CallerName[]).filter((name) => !allowedCallers.includes(name));
 }
 
+const sharedCallers = {};
+
+/** Only members can write, so a file's tests share each other caller and no state passes between them. */
 export async function createCaller(name: CallerName) {
-  return CALLER_FACTORIES[name]();
+  if (MEMBERS.includes(name)) return CALLER_FACTORIES[name]();
+  sharedCallers[name] ??= CALLER_FACTORIES[name]();
+  return sharedCallers[name];
 }
 
 /** Creates a document as the app does: in one batch with the user's throttle for that collection. */

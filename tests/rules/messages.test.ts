@@ -86,6 +86,10 @@ describe('reading', () => {
     },
   );
 
+  test('a member cannot read a hidden user’s message', async () => {
+    await expectDenied(getDoc(await seedMessage(await createMember({ hiddenUserIds: ['other'] }))));
+  });
+
   test('a muted member can read', async () => {
     await assertSucceeds(getDoc(await seedMessage(await createMember({ status: 'muted' }))));
   });

@@ -11,6 +11,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { markNotificationsRead } from '@/services/notifications';
+
 import { createCaller, createUser, expectDenied, listCallersExcept, MEMBERS, seedDocument } from './harness';
 
 /** Seeds an unread notification for `recipientId`, and returns the reference through which `caller` sees it. */
@@ -39,6 +41,14 @@ test('a child cannot read another user’s notification', async () => {
 
 test('the recipient marks a notification as read', async () => {
   await assertSucceeds(updateDoc(await seedNotification(await createUser()), { read: true }));
+});
+
+test('the recipient marks a full list of 50 as read in one batch', async () => {
+  const { id, firestore } = await createUser();
+  const ids = Array.from({ length: 50 }, (_, index) => `${id}_like_${index}`);
+  await Promise.all(ids.map((key) => seedDocument(`notifications/${key}`, { userId: id, read: false })));
+
+  await assertSucceeds(markNotificationsRead(firestore, ids));
 });
 
 test('a child cannot mark another user’s notification as read', async () => {

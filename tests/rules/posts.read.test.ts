@@ -87,6 +87,14 @@ test('a Group’s member lists its published posts', async () => {
   await assertSucceeds(listPosts(child, IS_PUBLISHED, where('groupId', '==', 'club')));
 });
 
+test('a child cannot read a hidden user’s post', async () => {
+  await expectDenied(getPost(await createUser({ hiddenUserIds: ['author'] }), await seedPost()));
+});
+
+test('a child with a hidden user still runs the For You query', async () => {
+  await assertSucceeds(listPosts(await createUser({ hiddenUserIds: ['author'] }), ...FOR_YOU_CONSTRAINTS));
+});
+
 test('a child outside a Group cannot read its post', async () => {
   await expectDenied(getPost(await createUser(), await seedPost({ groupId: 'club' })));
 });

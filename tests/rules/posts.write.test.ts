@@ -129,6 +129,10 @@ describe('an image post', () => {
     await expectDenied(createImagePost(await createUser(), 'art', {}, textFields));
   });
 
+  test('is denied with the photo of a signed form', async () => {
+    await expectDenied(createImagePost(await createUser({ hasSelfieConsent: true }), 'consentForm'));
+  });
+
   test('is allowed as a selfie with a signed form', async () => {
     await assertSucceeds(createImagePost(await createUser({ hasSelfieConsent: true }), 'selfie'));
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { assertSucceeds } from '@firebase/rules-unit-testing';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import { buildPost, seedPost } from './documents';

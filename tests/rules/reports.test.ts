@@ -61,6 +61,13 @@ test.each([
   await assertSucceeds(writeReport(await createUser(), targetType, await seedTarget(targetType, fields)));
 });
 
+test.each(['post', 'comment'])('a child reports a hidden user’s %s', async (targetType) => {
+  const child = await createUser({ hiddenUserIds: ['blocked'] });
+  const targetId = await seedTarget(targetType, { state: 'published', authorId: 'blocked' });
+
+  await assertSucceeds(writeReport(child, targetType, targetId));
+});
+
 test('a member reports a message of their Group', async () => {
   const child = await createUser();
   await seedDocument(`groupMembers/club_${child.id}`, {});
