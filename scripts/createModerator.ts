@@ -1,13 +1,14 @@
 // Usage: npm run create:moderator -- <e-mail address> <display name>
 // Acts on the project of the Application Default Credentials.
 import { emailSchema } from '@/domain/accounts/email';
+import { displayNameSchema } from '@/domain/moderation/userCommands';
 import { setAccountRole } from '@/functions/src/accounts/setAccountRole';
 
-async function createModerator([typedEmail, displayName]: string[]): Promise<void> {
+async function createModerator([typedEmail, ...nameParts]: string[]): Promise<void> {
   const email = emailSchema.safeParse(typedEmail).data;
+  const displayName = displayNameSchema.safeParse(nameParts.join(' ')).data;
   if (!email || !displayName) {
-    console.error('Usage: npm run create:moderator -- <e-mail address> <display name>');
-    process.exit(1);
+    throw new Error('Usage: npm run create:moderator -- <e-mail address> <display name>');
   }
   const userId = await setAccountRole(
     { email, displayName, role: 'moderator', avatarId: 'octopus' },
@@ -17,4 +18,7 @@ async function createModerator([typedEmail, displayName]: string[]): Promise<voi
   console.log(`${displayName} (${userId}) is a moderator, and signs in under "For grown-ups".`);
 }
 
-void createModerator(process.argv.slice(2));
+createModerator(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
