@@ -1,23 +1,20 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Composer } from '@/components/Composer';
 import { FeatureNotice } from '@/components/FeatureNotice';
 import { MentionSuggestions } from '@/components/MentionSuggestions';
 import { Banner } from '@/components/ui/Banner';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
-import { COMMENT_PRESETS } from '@/domain/comments/presets';
 import { MAX_COMMENT_LENGTH } from '@/domain/comments/schema';
 import type { Post } from '@/domain/posts/schema';
 import { screenText } from '@/domain/screening/screenText';
 import { useSafetyReminder } from '@/hooks/useSafetyReminder';
 import { useTextScreening } from '@/hooks/useTextScreening';
 
+import { CommentPresets } from './CommentPresets';
 import { useCommentDraft } from './useCommentDraft';
 import { useSendComment } from './useSendComment';
 
@@ -50,23 +47,11 @@ function CommentForm({ post, onSend }: CommentComposerProps): ReactNode {
   return (
     <>
       {text === '' && (
-        <View style={styles.presets}>
-          <ChipRow>
-            {COMMENT_PRESETS.map((preset) => (
-              <Chip
-                key={preset.text}
-                label={preset.text}
-                pictureId={preset.pictureId}
-                background="yellow"
-                onPress={() => runAfterReminder(() => sendPreset(preset.text))}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <CommentPresets onSelect={(presetText) => runAfterReminder(() => sendPreset(presetText))} />
       )}
       <MentionSuggestions text={text} onChangeText={changeText} />
       <Composer
-        label="Say something kind"
+        label="Add kind words"
         value={text}
         characterLimit={MAX_COMMENT_LENGTH}
         onChangeText={changeText}
@@ -103,7 +88,3 @@ export function CommentComposer(props: CommentComposerProps): ReactNode {
   }
   return <CommentForm {...props} />;
 }
-
-const styles = StyleSheet.create({
-  presets: { marginHorizontal: -SPACING.gutter },
-});

@@ -12,7 +12,7 @@ import { FeedHeader } from './FeedHeader';
 const NO_FRIENDS = {
   pose: 'wave',
   title: 'No friends yet — add one from a profile',
-  message: 'Tap a name on a post you like to say hello.',
+  message: 'Tap the name on a post you love.',
 } as const;
 
 const NO_POSTS = {

@@ -48,7 +48,7 @@ async function pressButton(name) {
 }
 
 async function typeComment(text) {
-  const field = await screen.findByLabelText('Say something kind');
+  const field = await screen.findByLabelText('Add kind words');
   await act(async () => fireEvent.changeText(field, text));
 }
 
@@ -163,7 +163,7 @@ test('a rejected post shows its reason and takes no comments', async () => {
   await renderPost();
 
   expect(await screen.findByText('It could hurt someone’s feelings.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Say something kind')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add kind words')).not.toBeOnTheScreen();
 });
 
 test('the safety reminder comes before the first comment only', async () => {
@@ -213,7 +213,7 @@ describe('a typed comment', () => {
   async function reopenPost() {
     screen.unmount();
     await renderPost();
-    return screen.findByLabelText('Say something kind');
+    return screen.findByLabelText('Add kind words');
   }
 
   test('is there when the post is opened again', async () => {
@@ -276,7 +276,7 @@ test('a suggestion completes a friend’s mention', async () => {
 
   await pressButton('@JollyPanda88');
 
-  expect(screen.getByLabelText('Say something kind').props.value).toBe('Look @JollyPanda88 ');
+  expect(screen.getByLabelText('Add kind words').props.value).toBe('Look @JollyPanda88 ');
 });
 
 test.each([
@@ -290,7 +290,7 @@ test.each([
   await renderPost(accountFields);
 
   expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Say something kind')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add kind words')).not.toBeOnTheScreen();
 });
 
 test('a child deletes their own comment after a question', async () => {

@@ -10,7 +10,7 @@ import { Gutter } from '@/components/ui/Gutter';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Username } from '@/components/Username';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStyles, useColors } from '@/context/ThemeContext';
 import { AVATAR_TINTS, type AvatarId } from '@/domain/accounts/avatars';
 import { BADGE_IDS, type BadgeId, BADGES } from '@/domain/accounts/badges';
@@ -89,25 +89,23 @@ export function ProfileHeader({
           </View>
         )}
       </View>
-      <View style={styles.details}>
-        <Gutter>
-          <Username username={author.username} role="heading" variant="title" isCentered />
-          {children}
-        </Gutter>
-        {badges.length > 0 && (
-          <ChipRow>
-            {BADGE_IDS.filter((badgeId) => badges.includes(badgeId)).map((badgeId) => (
-              <Chip
-                key={badgeId}
-                label={BADGES[badgeId].label}
-                pictureId={BADGES[badgeId].pictureId}
-                background={BADGES[badgeId].tint}
-                onPress={onOpenBadges}
-              />
-            ))}
-          </ChipRow>
-        )}
-      </View>
+      <Gutter style={styles.details}>
+        <Username username={author.username} role="heading" variant="title" isCentered />
+        {children}
+      </Gutter>
+      {badges.length > 0 && (
+        <ChipRow>
+          {BADGE_IDS.filter((badgeId) => badges.includes(badgeId)).map((badgeId) => (
+            <Chip
+              key={badgeId}
+              label={BADGES[badgeId].label}
+              pictureId={BADGES[badgeId].pictureId}
+              background={BADGES[badgeId].tint}
+              onPress={onOpenBadges}
+            />
+          ))}
+        </ChipRow>
+      )}
     </View>
   );
 }
@@ -140,5 +138,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.background,
   },
-  details: { gap: SPACING.md },
+  details: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
 }));

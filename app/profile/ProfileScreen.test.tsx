@@ -119,3 +119,16 @@ test('another user’s profile lists only the badges that they earned', async ()
   expect(screen.getByText('Start a Group')).toBeOnTheScreen();
   expect(screen.queryByText('Finish a quiz')).not.toBeOnTheScreen();
 });
+
+test('a block that cannot reach the server says so and can be sent again', async () => {
+  const blockUser = jest.fn().mockRejectedValueOnce(new CommandError('unreachable'));
+  await renderProfile({ commands: { blockUser } });
+  await pressButton('More options');
+  await pressButton('Block');
+  await pressButton('Block JollyPanda88');
+  await screen.findByText('Can’t connect');
+
+  await pressButton('Block JollyPanda88');
+
+  expect(blockUser).toHaveBeenCalledTimes(2);
+});

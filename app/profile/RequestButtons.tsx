@@ -23,7 +23,6 @@ export function RequestButtons({ userId }: { userId: string }): ReactNode {
       />
       <Button
         label="Accept"
-        icon="checkmark"
         size="small"
         isLoading={isAccepting}
         disabled={isDeclining}
@@ -36,5 +35,5 @@ export function RequestButtons({ userId }: { userId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

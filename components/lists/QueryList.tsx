@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -58,6 +59,7 @@ export function QueryList<Item extends { id: string }>({
   ...footerProps
 }: QueryListProps<Item>): ReactNode {
   const { data, error, refetch, fetchNextPage } = footerProps.source;
+  const isFocused = useIsFocused();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   // Filtering can empty every loaded page, and a list without rows never reaches its end.
@@ -85,7 +87,8 @@ export function QueryList<Item extends { id: string }>({
           <ListFooter {...footerProps} />
         </View>
       }
-      onEndReached={() => !error && fetchNextPage?.()}
+      // A list that another screen covers reads nothing.
+      onEndReached={isFocused && !error ? fetchNextPage : undefined}
       onEndReachedThreshold={1.5}
       refreshing={isRefreshing}
       onRefresh={() => void refreshList()}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useColors } from '@/context/ThemeContext';
 import type { Post } from '@/domain/posts/schema';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 
@@ -19,12 +20,13 @@ export function useTileColumnCount(): number {
 /** A square of a grid, which opens the post. */
 export function PostTile({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
+  const colors = useColors();
   return (
     <Touchable
       label={getPostLabel(post)}
       accessibilityHint={STATE_PILLS[post.state]?.label}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
-      style={styles.tile}
+      style={[styles.tile, { borderColor: colors.border }]}
     >
       <PostVisual post={post} isThumbnail />
       <View style={styles.status}>
@@ -46,7 +48,8 @@ export function PostTilesSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: RADIUS.control, overflow: 'hidden' },
+  // The border outlines a drawing on white paper.
+  tile: { borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
   status: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
   skeleton: { flexDirection: 'row', gap: SPACING.md },
 });

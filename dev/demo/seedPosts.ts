@@ -27,7 +27,6 @@ const PUBLISHED_DRAWINGS: [DrawingName, DemoName][] = [
   ['platformGame', 'pixel'],
   ['guitarBear', 'leo'],
   ['cloudCastle', 'unicorn'],
-  ['seaTurtle', 'koala'],
   ['moviePopcorn', 'frog'],
   ['paintingSnail', 'luna'],
   ['sunflowerFamily', 'fox'],

@@ -24,7 +24,7 @@ test('e2e feed: a comment appears live for the post’s author', async ({ openAp
   const [childPage, friendPage] = await Promise.all([openApp(child), openApp(friend)]);
   await Promise.all([openFriendPost(childPage), openFriendPost(friendPage)]);
 
-  await childPage.getByRole('textbox', { name: 'Say something kind' }).fill('Mine too');
+  await childPage.getByRole('textbox', { name: 'Add kind words' }).fill('Mine too');
   await pressButton(childPage, 'Send');
   await pressButton(childPage, 'Got it!');
 
@@ -41,7 +41,7 @@ test('e2e feed: leaving with a comment that a full device cannot keep asks first
       throw new DOMException('The storage is full.', 'QuotaExceededError');
     };
   });
-  await page.getByRole('textbox', { name: 'Say something kind' }).fill('Mine too');
+  await page.getByRole('textbox', { name: 'Add kind words' }).fill('Mine too');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Leave');
