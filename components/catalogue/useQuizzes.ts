@@ -4,7 +4,7 @@ import type { ListSource } from '@/hooks/listSource';
 import { useAppSelector } from '@/store';
 import { useListFinishedQuizzesQuery, useListQuizzesQuery } from '@/store/quizzesApi';
 
-const MAX_LIST_AGE_SECONDS = 60;
+const MAX_LIST_AGE_SECONDS = 600;
 
 /** Returns the published quizzes, or the finished ones on the device while those cannot be loaded. */
 export function useQuizzes({ skip = false } = {}): ListSource<Quiz> {

@@ -1,1 +1,0 @@
-export { useResultSync as useAttemptSync } from '@/hooks/useResultSync';
