@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AuthorRow } from '@/components/AuthorRow';
 import { formatTimeAgo } from '@/components/formatTimeAgo';
@@ -19,6 +19,8 @@ import { listFindings } from './listFindings';
 
 /** Longer than a double tap, whose second tap would otherwise approve the next case. */
 const MIN_VIEWING_MS = 400;
+/** The share of the window's height that a picture may take, so that its caption starts in view. */
+const MAX_PICTURE_HEIGHT_RATIO = 0.42;
 
 function CaseDetails({ claimedCase }: { claimedCase: ClaimedCase }): ReactNode {
   const navigation = useNavigation();
@@ -56,6 +58,7 @@ export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): Rea
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const [isBlurred, setIsBlurred] = useState(targetType === 'report');
   const isInView = isCurrent && (image === null || (isImageLoaded && !isBlurred));
+  const maxPictureSize = useWindowDimensions().height * MAX_PICTURE_HEIGHT_RATIO;
   const caseKey = getCaseKey(claimedCase);
 
   useEffect(() => {
@@ -67,7 +70,7 @@ export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): Rea
   return (
     <Card isFullBleed role="article" aria-hidden={!isCurrent} style={!isCurrent && styles.preloading}>
       {image && (
-        <View>
+        <View style={[styles.picture, { maxWidth: maxPictureSize }]}>
           <MediaImage
             mediaUrl={image.mediaUrl}
             gifs={isBlurred ? [] : image.gifs}
@@ -95,6 +98,7 @@ export function CaseCard({ claimedCase, isCurrent, onSeen }: CaseCardProps): Rea
 
 const styles = StyleSheet.create({
   preloading: { position: 'absolute', top: 0, width: '100%', opacity: 0, pointerEvents: 'none' },
+  picture: { width: '100%', alignSelf: 'center' },
   cover: { alignItems: 'center', justifyContent: 'center' },
   details: { gap: SPACING.sm, padding: SPACING.md },
   author: { flexDirection: 'row', alignItems: 'center' },

@@ -5,6 +5,8 @@ import type { TintName } from '@/constants/theme';
 import { MAX_QUEUE_COUNT, type QueueSummary } from '@/domain/moderation/cases';
 import type { QueueId } from '@/domain/moderation/schema';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const QUEUE_LABELS: Record<QueueId, { label: string; icon: IconName; tint: TintName }> = {
   urgent: { label: 'Urgent', icon: 'alert-circle', tint: 'pink' },
   pictures: { label: 'Pictures', icon: 'image', tint: 'peach' },
@@ -22,5 +24,6 @@ export function formatQueueTitle({ queue, caseCount }: QueueSummary): string {
 
 export function formatOldestWait({ oldestCreatedAt }: QueueSummary, now = Date.now()): string {
   if (oldestCreatedAt === null) return 'None waiting';
-  return `Oldest: ${formatDistanceStrict(oldestCreatedAt, now).replace(/ (min|sec)\w+/, ' $1')}`;
+  const wait = formatDistanceStrict(oldestCreatedAt, now).replace(/(min|sec)\w+/, '$1');
+  return `Oldest: ${wait.replace(' ', NO_BREAK_SPACE)}`;
 }

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { DiscardSheet, type Removal } from '@/components/editor/DiscardSheet';
-import { FieldError } from '@/components/ui/FieldError';
 import { ErrorNote, showErrorToast } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
 import { Gutter } from '@/components/ui/Gutter';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { QUEUE_LABELS } from '@/app/moderation/queueLabels';
 import type { Account } from '@/domain/accounts/schema';
+import type { CommandInput, CommandName } from '@/domain/commands';
 import type { QueueId, TargetType } from '@/domain/moderation/schema';
 import { getCaseId, moderationCases } from '@/functions/src/moderation/cases';
 import { buildLease } from '@/functions/src/moderation/leases';
@@ -17,7 +18,11 @@ export async function moveCaseToFront(targetType: TargetType, targetId: string) 
 }
 
 /** Answers the staff command `name` with `getResult(request)`, or sends it when that is undefined. */
-export function stubStaffCommand(page: Page, name: string, getResult) {
+export function stubStaffCommand<Name extends CommandName>(
+  page: Page,
+  name: Name,
+  getResult: (request: CommandInput<Name>) => unknown,
+) {
   return page.route('**/handleStaffCommand', (route) => {
     const { data } = route.request().postDataJSON();
     const result = data.name === name ? getResult(data.request) : undefined;
