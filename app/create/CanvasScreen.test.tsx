@@ -5,6 +5,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { AppState } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { createFakePhotoPicker } from '@/dev/fakes/createFakePhotoPicker';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { listDrafts, readDraftPicture } from '@/services/drafts';
 import { SAMPLE_ARTWORK, storeDraft } from '@/tests/support/draftSamples';
@@ -15,12 +16,14 @@ import { CanvasScreen } from './CanvasScreen';
 const Stack = createNativeStackNavigator();
 
 let fileStore;
+let photoPicker;
 
 beforeEach(() => {
   // The autosave timer fires only when a test advances it.
   jest.useFakeTimers();
   AppState.addEventListener.mockClear();
   fileStore = createMemoryFileStore();
+  photoPicker = createFakePhotoPicker();
 });
 
 async function pressButton(name) {
@@ -42,7 +45,7 @@ async function openCanvas(params) {
       </Stack.Navigator>
     );
   }
-  const result = await renderScreen(Navigator, { services: { fileStore } });
+  const result = await renderScreen(Navigator, { services: { fileStore, photoPicker } });
   await pressButton('Open');
   return result;
 }
@@ -86,6 +89,15 @@ test('a drawing that was undone leaves no draft', async () => {
   await pressButton('Close');
 
   expect(await listDrafts('koala')).toEqual([]);
+});
+
+test('closing a stored drawing that was cleared asks first', async () => {
+  await openCanvas({ draftId: (await storeDraft(fileStore)).id });
+  await pressButton('Clear');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Leave it blank?')).toBeOnTheScreen();
 });
 
 test('an edit that ends in the background is saved without a timer', async () => {
@@ -143,6 +155,18 @@ describe.each([
 
     await expectStoredGif();
   });
+});
+
+test.each([
+  [[], 1],
+  [['library'], 0],
+])('with the denied sources %j, Paper has %i photo buttons', async (sources, buttonCount) => {
+  sources.forEach((source) => photoPicker.deniedSources.add(source));
+  await openCanvas();
+
+  await pressButton('Paper');
+
+  expect(screen.queryAllByRole('button', { name: 'Draw on a photo' })).toHaveLength(buttonCount);
 });
 
 test('Next carries the challenge to the Publish screen', async () => {

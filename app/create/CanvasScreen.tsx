@@ -30,10 +30,12 @@ function DraftEditor({ draft, target, picture }: CanvasProps & { picture: Repair
   const navigation = useNavigation();
   const canShare = canShareDraft(useAccount(), draft);
   const pickBackgroundPhoto = useBackgroundPhoto();
-  const { saveStatus, scheduleSave, saveNow, leaveSheet } = useAutosave(draft);
   const [photoUri, setPhotoUri] = useState(picture.photoUri);
   const [artwork, setArtwork] = useState(picture.artwork);
-  useDiscardIfBlank(draft, isArtworkEmpty(artwork));
+  const isBlank = isArtworkEmpty(artwork);
+  const hasErasedDrawing = isBlank && !isArtworkEmpty(picture.artwork);
+  const { saveStatus, scheduleSave, saveNow, leaveSheet } = useAutosave(draft, hasErasedDrawing);
+  useDiscardIfBlank(draft, isBlank);
 
   const saveArtwork = (nextArtwork: Artwork): void => {
     setArtwork(nextArtwork);

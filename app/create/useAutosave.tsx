@@ -14,6 +14,17 @@ import type { SaveStatus } from './editor/StatusLine';
 const AUTOSAVE_DELAY_MS = 700;
 const RETRY_INTERVAL_MS = 5000;
 
+const LEAVE_QUESTIONS = {
+  unsaved: {
+    title: 'Leave without saving?',
+    message: 'This device may be full. If you leave now, your newest changes will be lost.',
+  },
+  erased: {
+    title: 'Leave it blank?',
+    message: 'Your drawing will be gone for good. Stay and tap Undo to bring it back.',
+  },
+};
+
 type DraftChanges = Partial<DraftFields & DraftPicture>;
 
 interface Autosave {
@@ -21,15 +32,15 @@ interface Autosave {
   scheduleSave: (changes: DraftChanges) => void;
   /** Saves at once, and resolves to whether every change so far is stored. */
   saveNow: () => Promise<boolean>;
-  /** Asks before the screen closes on changes that cannot be saved. */
+  /** Asks before the screen closes on changes that cannot be saved, or on an erased drawing. */
   leaveSheet: ReactNode;
 }
 
 /**
  * Saves changes to `draft` after a short delay, when the app leaves the foreground, and on leaving.
- * A failed save is shown and retried.
+ * A failed save is shown and retried. `hasErasedDrawing` means that leaving deletes an earlier drawing.
  */
-export function useAutosave(draft: Draft): Autosave {
+export function useAutosave(draft: Draft, hasErasedDrawing = false): Autosave {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
@@ -80,16 +91,19 @@ export function useAutosave(draft: Draft): Autosave {
     return () => clearInterval(timer);
   }, [saveStatus]);
 
-  usePreventRemove(saveStatus === 'saving' || saveStatus === 'failed', ({ data: { action } }) => {
-    void saveNow().then((isSaved) => (isSaved ? navigation.dispatch(action) : setBlockedAction(action)));
-  });
+  usePreventRemove(
+    hasErasedDrawing || saveStatus === 'saving' || saveStatus === 'failed',
+    ({ data: { action } }) => {
+      if (hasErasedDrawing) return setBlockedAction(action);
+      void saveNow().then((isSaved) => (isSaved ? navigation.dispatch(action) : setBlockedAction(action)));
+    },
+  );
 
   const leaveSheet = blockedAction && (
     <ConfirmSheet
       isVisible
       pose="oops"
-      title="Leave without saving?"
-      message="This device may be full. If you leave now, your newest changes will be lost."
+      {...LEAVE_QUESTIONS[hasErasedDrawing ? 'erased' : 'unsaved']}
       confirmLabel="Leave anyway"
       cancelLabel="Stay here"
       isDestructive

@@ -33,6 +33,7 @@ const PACKS: Record<StickerPackId, { label: string; pictureId: StickerId }> = {
 };
 /** A one-letter search matches most of the catalogue. */
 const MAX_RESULT_COUNT = 60;
+const MAX_BODY_HEIGHT = 580;
 
 type Category = StickerPackId | 'gifs';
 
@@ -64,7 +65,7 @@ export function StickerSheet({
   const [packIds] = useState(() => [...new Set([initialPackId, ...STICKER_PACK_IDS])]);
   const [category, setCategory] = useState<Category>(initialPackId);
   const [text, setText] = useState('');
-  const height = useWindowDimensions().height * 0.66;
+  const height = Math.min(useWindowDimensions().height * 0.66, MAX_BODY_HEIGHT);
   const query = text.trim();
   const { stickerIds, gifIds } = listItemIds(category, query);
   const hasGifs = onSelectGif !== undefined && gifIds.length > 0;

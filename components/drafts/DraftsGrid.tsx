@@ -6,7 +6,7 @@ import { deleteDraft } from '@/store/draftThunks';
 
 import { showErrorToast } from '../errors';
 import { QueryList } from '../lists/QueryList';
-import { PostTilesSkeleton } from '../posts/PostTile';
+import { PostTilesSkeleton, useTileColumnCount } from '../posts/PostTile';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 import { DraftTile } from './DraftTile';
@@ -15,6 +15,7 @@ import { useDrafts } from './useDrafts';
 /** The drafts on this device. Only the visible tiles read a file, and each reads a bounded thumbnail. */
 export function DraftsGrid({ header }: { header?: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
+  const columnCount = useTileColumnCount();
   const source = useDrafts();
   const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
 
@@ -27,7 +28,7 @@ export function DraftsGrid({ header }: { header?: ReactNode }): ReactNode {
     <>
       <QueryList
         source={{ ...source, data: source.data?.filter(({ status }) => status.state !== 'sent') }}
-        columnCount={2}
+        columnCount={columnCount}
         header={header}
         renderItem={(draft) => <DraftTile draft={draft} onDelete={() => setDraftToDelete(draft)} />}
         skeleton={<PostTilesSkeleton />}

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { createRef, type ReactNode, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { SwitchRow } from '@/components/ui/SettingsRow';
@@ -32,29 +33,35 @@ export function SamplePhotoSheet(): ReactNode {
     setRequest(undefined);
   };
 
+  if (!request) return null;
+  // The sheet is outside the app, and so outside the app's KeyboardProvider.
   return (
-    <Sheet isVisible={request !== undefined} title="Sample photos" onClose={() => closeSheet(null)}>
-      <View style={styles.samples}>
-        {SAMPLE_PHOTOS.map((sample) => (
-          <Touchable
-            key={sample.label}
-            label={sample.label}
-            onPress={() => closeSheet(sample)}
-            style={styles.sample}
-          >
-            <Image
-              source={sample.source}
-              accessibilityLabel=""
-              contentFit={sample.fit}
-              style={styles.photo}
-            />
-            <AppText variant="captionStrong" isCentered>
-              {sample.label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-    </Sheet>
+    <View style={StyleSheet.absoluteFill}>
+      <KeyboardProvider>
+        <Sheet isVisible title="Sample photos" onClose={() => closeSheet(null)}>
+          <View style={styles.samples}>
+            {SAMPLE_PHOTOS.map((sample) => (
+              <Touchable
+                key={sample.label}
+                label={sample.label}
+                onPress={() => closeSheet(sample)}
+                style={styles.sample}
+              >
+                <Image
+                  source={sample.source}
+                  accessibilityLabel=""
+                  contentFit={sample.fit}
+                  style={styles.photo}
+                />
+                <AppText variant="captionStrong" isCentered>
+                  {sample.label}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        </Sheet>
+      </KeyboardProvider>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { expect, getVisibleText, pressButton, selectTab, test } from '../support/browser';
-import { createChild, createModerator, createPendingDrawing } from '../support/fixtures';
-import { moveCaseToFront } from '../support/moderationSteps';
+import { createChild, createPendingDrawing } from '../support/fixtures';
+import { openConsoleOnCase } from '../support/moderationSteps';
 import { listPostsBy, publishDrawing } from '../support/studioSteps';
 
 const getCard = (page, author) =>
@@ -13,12 +13,8 @@ async function reloadFeed(page) {
   await expect(page.getByRole('article').first()).toBeVisible();
 }
 
-async function openCase(openApp, author, postId) {
-  await moveCaseToFront('post', postId);
-  const page = await openApp(await createModerator());
-  await page.getByRole('checkbox', { name: /^Pictures/ }).click();
-  await expect(getCard(page, author)).toBeVisible();
-  return page;
+function openCase(openApp, postId) {
+  return openConsoleOnCase(openApp, { targetType: 'post', targetId: postId });
 }
 
 test('acceptance 3: a drawing is visible only to its author until it is approved', async ({ openApp }) => {
@@ -35,7 +31,7 @@ test('acceptance 3: a drawing is visible only to its author until it is approved
   await expect(viewerPage.getByRole('article').first()).toBeVisible();
   await expect(getCard(viewerPage, author)).toHaveCount(0);
 
-  await pressButton(await openCase(openApp, author, post.id), 'Approve');
+  await pressButton(await openCase(openApp, post.id), 'Approve');
 
   await expect(getVisibleText(authorPage, 'Being checked')).toHaveCount(0);
   await reloadFeed(viewerPage);
@@ -49,7 +45,7 @@ test('acceptance 4: a rejection shows its reason, and the post stays out of the 
   openApp,
 }) => {
   const author = await createChild();
-  const moderatorPage = await openCase(openApp, author, await createPendingDrawing(author));
+  const moderatorPage = await openCase(openApp, await createPendingDrawing(author));
 
   await pressButton(moderatorPage, 'Reject');
   await pressButton(moderatorPage, 'Personal information');

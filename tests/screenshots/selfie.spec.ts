@@ -1,26 +1,23 @@
 import { getVisibleText, pressButton, test } from '../support/browser';
 import { denyPermission, openSelfie, takeSamplePhoto } from '../support/selfieSteps';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
+import { capture, captureLayouts } from './capture';
 
-for (const [suffix, options] of [
-  ['', {}],
-  ['-small', SMALL_PHONE],
-  ['-tablet', TABLET],
-]) {
-  test(`selfie${suffix}`, async ({ openApp }) => {
-    const page = await openApp('child', options);
-    await openSelfie(page);
-    await capture(page, `selfie-notice${suffix}`);
-    await takeSamplePhoto(page, 'One face');
-    await getVisibleText(page, 'Found you!').waitFor();
-    await capture(page, `selfie-filters${suffix}`);
-    await pressButton(page, 'Retake');
-    await pressButton(page, 'Rocket');
-    await getVisibleText(page, /We can’t find your face/).waitFor();
-    await capture(page, `selfie-no-face${suffix}`);
-  });
-}
+test('selfie', async ({ openApp }) => {
+  const page = await openApp('child');
+  await openSelfie(page);
+  await captureLayouts(page, 'selfie-notice');
+  await takeSamplePhoto(page, 'One face');
+  await getVisibleText(page, 'Found you!').waitFor();
+  await captureLayouts(page, 'selfie-filters');
+  await pressButton(page, 'Retake');
+  await pressButton(page, 'Rocket');
+  await getVisibleText(page, /We can’t find your face/).waitFor();
+  await captureLayouts(page, 'selfie-no-face');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Done');
+  await capture(page, 'selfie-private');
+});
 
 test('selfie refusals', async ({ openApp }) => {
   const page = await openApp('friend');

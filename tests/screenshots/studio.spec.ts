@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addHours, subHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 
 import { getContext, makeFriends } from '@/dev/demo/actions';
 import { DEMO_DRAWINGS } from '@/dev/demo/drawings';
@@ -8,9 +9,9 @@ import { createGroup } from '@/functions/src/groups/createGroup';
 
 import { getVisibleText, pressButton, test } from '../support/browser';
 import { createChild, createPendingChild } from '../support/fixtures';
-import { pressPublish } from '../support/studioSteps';
+import { drawStroke, pressPublish } from '../support/studioSteps';
 
-import { capture, SMALL_PHONE, TABLET } from './capture';
+import { capture, captureLayouts } from './capture';
 
 const WHALE = { ...DEMO_DRAWINGS.rainbowWhale, caption: 'Meet Bubbles!' };
 
@@ -38,50 +39,99 @@ async function storeDrafts(page, ownerId, drawings) {
   await page.reload();
 }
 
-async function openCreate(openApp, child, drawings, options = {}) {
-  const page = await openApp(child, options);
+async function openCreate(openApp, child, drawings) {
+  const page = await openApp(child);
   await storeDrafts(page, child.id, drawings);
   await pressButton(page, /^(Create|Draw while you wait)$/);
   return page;
 }
 
-for (const [suffix, options] of Object.entries({ '': {}, '-small': SMALL_PHONE, '-tablet': TABLET })) {
-  test(`create${suffix}`, async ({ openApp }) => {
-    const [child, friend] = await Promise.all([createChild(), createChild()]);
-    await makeFriends(child, friend);
-    const group = { name: 'Whale Watchers', topic: 'Ocean', description: 'Big and blue', iconId: 'whale' };
-    await createGroup(await getContext(child.id), { groupId: randomUUID(), ...group });
-    const page = await openCreate(
-      openApp,
-      child,
-      [WHALE, DEMO_DRAWINGS.astronautCat, { ...DEMO_DRAWINGS.marshmallowDragon, challengeId: 'dragons' }],
-      options,
-    );
-    await capture(page, `create${suffix}`);
-    await pressButton(page, /Meet Bubbles/);
-    await capture(page, `canvas${suffix}`);
-    await pressButton(page, 'Next');
-    await capture(page, `publish${suffix}`);
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Text post');
-    await page.getByRole('textbox', { name: 'Your words' }).fill('What is a whale’s favorite game? Ask @');
-    await capture(page, `text-post${suffix}`);
-  });
-}
-
-test('publishing', async ({ openApp }) => {
+async function openWhale(openApp) {
   const page = await openCreate(openApp, await createChild(), [WHALE]);
   await pressButton(page, /Meet Bubbles/);
+  return page;
+}
+
+function closeSheet(page) {
+  return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+}
+
+test('create', async ({ openApp }) => {
+  const [child, friend] = await Promise.all([createChild(), createChild()]);
+  await makeFriends(child, friend);
+  const group = { name: 'Whale Watchers', topic: 'Ocean', description: 'Big and blue', iconId: 'whale' };
+  await createGroup(await getContext(child.id), { groupId: randomUUID(), ...group });
+  const page = await openCreate(openApp, child, [
+    WHALE,
+    DEMO_DRAWINGS.astronautCat,
+    { ...DEMO_DRAWINGS.marshmallowDragon, challengeId: 'dragons' },
+  ]);
+  await captureLayouts(page, 'create');
+  await pressButton(page, /Meet Bubbles/);
+  await captureLayouts(page, 'canvas');
+  await pressButton(page, 'Next');
+  await captureLayouts(page, 'publish');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Text post');
+  const textField = page.getByRole('textbox', { name: 'Your words' });
+  await textField.fill('What is a whale’s favorite game? Ask @');
+  await captureLayouts(page, 'text-post');
+  await textField.fill('Whales sing the longest songs in the sea! '.repeat(7));
+  await capture(page, 'text-post-too-long');
+});
+
+test('canvas sheets', async ({ openApp }) => {
+  const page = await openCreate(openApp, await createChild(), []);
+  await pressButton(page, 'Art canvas');
+  await capture(page, 'canvas-blank');
+  for (const [label, name] of Object.entries({ 'More colors': 'colors', GIFs: 'gifs', Paper: 'paper' })) {
+    await pressButton(page, label);
+    await capture(page, `canvas-${name}`);
+    await closeSheet(page);
+  }
+  await pressButton(page, 'Stickers');
+  await captureLayouts(page, 'canvas-stickers');
+  await page.getByRole('textbox', { name: 'Search stickers' }).fill('xyzzy');
+  await capture(page, 'canvas-stickers-empty');
+  await pressButton(page, 'Show all stickers');
+  await pressButton(page, 'koala');
+  await capture(page, 'canvas-selection');
+});
+
+test('full storage', async ({ openApp }) => {
+  const page = await openWhale(openApp);
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new DOMException('The disk is full.', 'QuotaExceededError'));
+  });
+  await drawStroke(page, [[0.1, 0.1]]);
+  await capture(page, 'canvas-storage-full');
+  await pressButton(page, 'Close');
+  await capture(page, 'canvas-leave-unsaved');
+});
+
+test('corrupt storage', async ({ openApp }) => {
+  const page = await openCreate(openApp, await createChild(), [
+    { ...WHALE, status: 'corrupt' },
+    { ...DEMO_DRAWINGS.astronautCat, caption: 'Space cat', artwork: 'corrupt' },
+  ]);
+  await getVisibleText(page, 'This draft won’t open').scrollIntoViewIfNeeded();
+  await capture(page, 'create-corrupt-drafts');
+  await pressButton(page, /Space cat/);
+  await capture(page, 'canvas-unreadable');
+});
+
+test('publishing', async ({ openApp }) => {
+  const page = await openWhale(openApp);
   await pressButton(page, 'Next');
   await page.getByRole('textbox', { name: 'Caption' }).fill('call me 5551234567');
   await pressButton(page, 'Publish');
   await capture(page, 'publish-blocked');
-  await getVisibleText(page, 'That looks like a phone number').click();
   await page.getByRole('textbox', { name: 'Caption' }).fill(WHALE.caption);
   await page.context().setOffline(true);
   await pressPublish(page);
-  await capture(page, 'pending-offline');
+  await getVisibleText(page, 'That looks like a phone number').waitFor({ state: 'hidden' });
+  await captureLayouts(page, 'pending-offline');
   const upload = new Promise((resolve) => page.route('**/uploadMedia', resolve, { times: 1 }));
   await page.context().setOffline(false);
   await capture(page, 'pending-sending');
@@ -89,7 +139,10 @@ test('publishing', async ({ openApp }) => {
   await pressButton(page, 'Create');
   await capture(page, 'create-sending');
   await pressButton(page, /Waiting to send/);
-  await (await upload).continue();
+  await page.route('**/uploadMedia', (route) => route.abort());
+  await (await upload).abort();
+  await capture(page, 'pending-retrying');
+  await page.unroute('**/uploadMedia');
   await getVisibleText(page, 'Being checked').waitFor();
   await capture(page, 'pending-picture');
 });

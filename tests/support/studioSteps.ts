@@ -27,11 +27,12 @@ export function getCanvas(page: Page) {
 
 export async function drawStroke(page: Page, points = ZIGZAG) {
   await getCanvas(page).waitFor();
-  const { x, y, width, height } = await getCanvas(page).boundingBox();
-  const [start, ...rest] = points.map(([left, top]) => [x + left * width, y + top * height]);
-  await page.mouse.move(start[0], start[1]);
-  await page.mouse.down();
-  for (const [nextX, nextY] of rest) await page.mouse.move(nextX, nextY, { steps: 4 });
+  const box = await getCanvas(page).boundingBox();
+  if (!box) throw new Error('The canvas has no bounding box.');
+  for (const [index, [left, top]] of points.entries()) {
+    await page.mouse.move(box.x + left * box.width, box.y + top * box.height, { steps: index === 0 ? 1 : 4 });
+    if (index === 0) await page.mouse.down();
+  }
   await page.mouse.up();
 }
 

@@ -12,6 +12,8 @@ const DETECTION_TIMEOUT_MS = 30_000;
 let faceDetector: Promise<FaceDetector> | undefined;
 
 async function loadFaceDetector(): Promise<FaceDetector> {
+  // Human requests a WebGPU adapter wherever the API exists, although the wasm backend needs none.
+  Reflect.deleteProperty(Navigator.prototype, 'gpu');
   const human = new Human({ ...HUMAN_CONFIG, wasmPath: '' });
   // Only the SIMD build is inlined. Threads need cross-origin isolation, which the page never has.
   human.tf.setWasmPaths({

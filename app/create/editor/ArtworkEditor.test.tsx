@@ -245,7 +245,7 @@ test('a picked photo becomes the background', async () => {
   expect(getLastArtwork(onChange).hasPhoto).toBe(true);
 });
 
-test('a cancelled photo picker changes nothing', async () => {
+test('a canceled photo picker changes nothing', async () => {
   const onChange = await renderEditor({}, { onPickPhoto: async () => false });
   await pressControl('Paper');
 

@@ -54,7 +54,7 @@ export function StatusLine(props: StatusLineProps): ReactNode {
         const status = STATUSES[name];
         return (
           status && (
-            <View key={name} role={name === 'failed' ? 'alert' : undefined} style={styles.status}>
+            <View key={name} style={styles.status}>
               <Icon name={status.icon} color={status.color} size={15} />
               <AppText variant="caption" color={status.color} maxFontSizeMultiplier={1.3}>
                 {status.text}

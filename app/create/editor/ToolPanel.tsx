@@ -122,6 +122,6 @@ const useStyles = createStyles((colors) => ({
   smallDot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.text },
   largeDot: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: colors.text },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
-  button: { flexGrow: 1 },
-  buttonContent: { flexDirection: 'row', gap: SPACING.xs + 2, paddingHorizontal: SPACING.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
+  buttonContent: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 2 },
 }));

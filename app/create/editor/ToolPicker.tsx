@@ -136,6 +136,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     paddingTop: 4,
     paddingBottom: 2,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: colors.transparent,

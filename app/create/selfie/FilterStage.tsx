@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +12,7 @@ import { getErrorMessage } from '@/constants/errorMessages';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createStyles, useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { FilterStrip } from './FilterStrip';
 import { SelfieFrame } from './SelfieFrame';
@@ -24,19 +25,22 @@ interface FilterStageProps {
   onFailure: (failure: PageFailure) => void;
 }
 
+function getBannerProps(analysis: Analysis | undefined): ComponentProps<typeof Banner> {
+  if (!analysis) return { icon: 'scan', tint: 'blue', title: 'Finding your face…' };
+  if (analysis.faceCount === 1)
+    return { icon: 'sparkles', tint: 'green', title: 'Found you!', message: 'Pick a disguise.' };
+  return {
+    icon: 'move',
+    tint: 'yellow',
+    title: analysis.faceCount === 0 ? 'We can’t find your face.' : 'We can’t look for your face.',
+    message: 'Drag the disguise on, or retake to share.',
+  };
+}
+
 function AnalysisBanner({ analysis }: { analysis: Analysis | undefined }): ReactNode {
-  if (!analysis) return <Banner icon="scan" tint="blue" title="Finding your face…" />;
-  const { faceCount } = analysis;
-  if (faceCount === 1)
-    return <Banner icon="sparkles" tint="green" title="Found you!" message="Pick a disguise." />;
-  return (
-    <Banner
-      icon="move"
-      tint="yellow"
-      title={faceCount === 0 ? 'We can’t find your face.' : 'We can’t look for your face.'}
-      message="Drag the disguise on and keep it just for you, or retake to share."
-    />
-  );
+  const bannerProps = getBannerProps(analysis);
+  useAnnouncement(bannerProps.title);
+  return <Banner {...bannerProps} />;
 }
 
 function AnalysisCover(): ReactNode {
@@ -71,7 +75,7 @@ export function FilterStage({ onRetake, ...options }: FilterStageProps): ReactNo
 
   const footer = (
     <View style={styles.buttons}>
-      <Button label="Retake" icon="camera-reverse" tone="neutral" disabled={isExporting} onPress={onRetake} />
+      <Button label="Retake" tone="neutral" disabled={isExporting} onPress={onRetake} />
       <Button
         label={analysis && analysis.faceCount !== 1 ? 'Keep it' : 'Draw on it'}
         disabled={!analysis}

@@ -15,7 +15,7 @@ import type { Analysis } from './useFilterPage';
 const PREVIEW_SIZE = 72;
 
 interface FilterStripProps {
-  /** A filter without a preview shows its icon and is disabled. */
+  /** A filter without a preview shows its icon. */
   previews: Analysis['previews'];
   selectedId: SelfieFilterId;
   onSelect: (filterId: SelfieFilterId) => void;
@@ -35,7 +35,6 @@ export function FilterStrip({ previews, selectedId, onSelect }: FilterStripProps
               label={label}
               role="radio"
               aria-checked={isSelected}
-              disabled={uri === undefined}
               onPress={() => onSelect(id)}
               style={styles.filter}
             >

@@ -82,6 +82,16 @@ test('the page receives the photo once it is ready', async () => {
   expect(sendMessage).toHaveBeenCalledWith({ type: 'setPhoto', photoUri: PHOTO_URI });
 });
 
+test('a filter that is selected while the page loads reaches it', async () => {
+  await takePhoto();
+  await userEvent.press(screen.getByRole('radio', { name: 'Silly Pup' }));
+  sendMessage.mockClear();
+
+  await sendPageMessage({ type: 'ready' });
+
+  expect(sendMessage).toHaveBeenCalledWith({ type: 'selectFilter', filterId: 'puppy' });
+});
+
 test('an invalid message is ignored', async () => {
   await takePhoto();
 

@@ -51,6 +51,8 @@ export function useFilterPage({ photoUri, onExported, onFailure }: FilterPageOpt
     const message = parseJson(data, selfiePageMessageSchema);
     switch (message?.type) {
       case 'ready':
+        // A filter can be selected while the page loads.
+        sendMessage({ type: 'selectFilter', filterId });
         return sendMessage({ type: 'setPhoto', photoUri });
       case 'analyzed':
         return setAnalysis(message);
