@@ -126,6 +126,13 @@ describe('a sign-in code', () => {
     await expectRefusal(request, 'emailUnavailable');
   });
 
+  test('that is interrupted counts toward the limit, as an unknown login’s request does', async () => {
+    const child = await createChild();
+    for (let count = 0; count < 5; count += 1) await runWithInterruptedMessage(() => requestChildCode(child));
+
+    await expectRefusal(requestChildCode(child), 'rateLimited');
+  });
+
   test('that is interrupted is delivered by the job', async () => {
     const child = await createChild();
     await runWithInterruptedMessage(() => requestChildCode(child));

@@ -45,13 +45,12 @@ async function emailNewCode(account: Account, now: number): Promise<DeliveryStat
 }
 
 /** Leaves a delayed code to `retrySignInCodes`, since reporting the failure would reveal the account. */
-export async function sendSignInCode(account: Account, now: number): Promise<DeliveryState | null> {
+export async function sendSignInCode(account: Account, now: number): Promise<void> {
   const deliveryState = await emailNewCode(account, now);
   const signInCodeDelayedAt = deliveryState === 'delayed' ? new Date(now) : null;
   if (signInCodeDelayedAt !== null || account.signInCodeDelayedAt !== null) {
     await accounts.doc(account.id).update({ signInCodeDelayedAt });
   }
-  return deliveryState;
 }
 
 export function retrySignInCodes(now: number): Promise<void> {

@@ -8,7 +8,6 @@ import { CommandError } from '@/domain/errors';
 import type { AnonymousContext } from '../commands/context';
 import { consumeRateLimit } from '../core/rateLimit';
 import { assertEmailAvailable } from '../email/sendEmail';
-import { sendWithinLimit } from '../email/sendWithinLimit';
 import { findParentId } from '../parents/parentRecords';
 
 import { createSessionToken } from './authUsers';
@@ -42,10 +41,10 @@ export async function requestSignInCode(
 ): Promise<void> {
   await consumeRateLimit(IP_LIMIT, ipAddress, now);
   await assertEmailAvailable();
-  await sendWithinLimit(REQUEST_LIMIT, JSON.stringify(login), now, async () => {
-    const account = await findAccount(login);
-    return account && sendSignInCode(account, now);
-  });
+  await consumeRateLimit(REQUEST_LIMIT, JSON.stringify(login), now);
+
+  const account = await findAccount(login);
+  if (account) await sendSignInCode(account, now);
 }
 
 export async function verifySignInCode(
