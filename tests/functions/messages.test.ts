@@ -13,6 +13,7 @@ import { moderationCases } from '@/functions/src/moderation/cases';
 
 import { callCommand } from '../support/callServer';
 import { createChild } from '../support/fixtures';
+import { storePublishedMessages } from '../support/groupFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 import { expectRefusal } from './helpers';
@@ -30,14 +31,11 @@ beforeEach(() => {
   groupId = randomUUID();
 });
 
-/** Sends the texts one second apart, and returns the last message. */
-async function sendTexts(texts: string[]) {
-  const startTime = Date.now();
-  const snapshots = await Promise.all(
-    texts.map((text, index) => storeUnscreenedMessage(child, groupId, { text }, startTime + index * 1000)),
-  );
-  for (const snapshot of snapshots) await screenNewMessage(snapshot, startTime);
-  return messages.get(snapshots.at(-1).id);
+/** Sends `text` right after the child's `previousTexts`, and returns the screened message. */
+async function sendText(text: string, previousTexts: string[] = []) {
+  const now = Date.now();
+  if (previousTexts.length > 0) await storePublishedMessages(child, groupId, previousTexts, now);
+  return messages.get(await submitMessage(child, groupId, { text }, now));
 }
 
 test('the trigger publishes a clean message with its author’s name', async () => {
@@ -71,7 +69,7 @@ test.each(['Hello', 'call me 5551234567', AT_RISK_TEXT])(
 );
 
 test('blocked text is rejected and erased', async () => {
-  expect(await sendTexts(['call me 5551234567'])).toMatchObject({
+  expect(await sendText('call me 5551234567')).toMatchObject({
     state: 'rejected',
     text: '',
     rejectReason: 'personalInformation',
@@ -79,17 +77,17 @@ test('blocked text is rejected and erased', async () => {
 });
 
 test('a phone number split over consecutive messages is rejected', async () => {
-  expect(await sendTexts(['call me on 555', '123', '4567'])).toMatchObject({ state: 'rejected', text: '' });
+  expect(await sendText('4567', ['call me on 555', '123'])).toMatchObject({ state: 'rejected', text: '' });
 });
 
 test('another member’s digits do not complete a phone number', async () => {
   await submitMessage(await createChild(), groupId, { text: '555' }, Date.now() - 1000);
 
-  expect((await sendTexts(['4829'])).state).toBe('published');
+  expect((await sendText('4829')).state).toBe('published');
 });
 
 test('a message that needs review stays pending, in the urgent queue', async () => {
-  const { id, state } = await sendTexts([AT_RISK_TEXT]);
+  const { id, state } = await sendText(AT_RISK_TEXT);
 
   expect(state).toBe('pending');
   expect(await moderationCases.get(`message_${id}`)).toMatchObject({
@@ -108,11 +106,14 @@ test.each([
 });
 
 test('the eleventh message in 30 seconds is rejected', async () => {
-  expect(await sendTexts(Array(11).fill('Hello'))).toMatchObject({ state: 'rejected', rejectReason: 'spam' });
+  expect(await sendText('Hello', Array(10).fill('Hello'))).toMatchObject({
+    state: 'rejected',
+    rejectReason: 'spam',
+  });
 });
 
 test('a child at risk reaches a moderator even while flooding', async () => {
-  const { id } = await sendTexts([...Array(10).fill('Hello'), AT_RISK_TEXT]);
+  const { id } = await sendText(AT_RISK_TEXT, Array(10).fill('Hello'));
 
   expect((await moderationCases.get(`message_${id}`)).state).toBe('open');
 });
@@ -144,7 +145,7 @@ test('the scheduled job screens a message whose trigger was missed', async () =>
 });
 
 test('an author’s delete erases the message', async () => {
-  const { id } = await sendTexts(['Hello']);
+  const { id } = await sendText('Hello');
 
   await callCommand(child.id, 'deleteMessage', { messageId: id });
 
@@ -152,13 +153,13 @@ test('an author’s delete erases the message', async () => {
 });
 
 test('a child cannot delete another’s message', async () => {
-  const { id } = await sendTexts(['Hello']);
+  const { id } = await sendText('Hello');
 
   await expectRefusal(callCommand((await createChild()).id, 'deleteMessage', { messageId: id }), 'notFound');
 });
 
 test('deleting a message leaves its urgent case open', async () => {
-  const { id } = await sendTexts([AT_RISK_TEXT]);
+  const { id } = await sendText(AT_RISK_TEXT);
 
   await deleteMessage(await getContext(child.id), { messageId: id });
 

@@ -22,6 +22,7 @@ test('my groups and a chat', async ({ openApp }) => {
   await selectTab(page, 'Groups');
   await captureLayouts(page, 'groups');
   await pressButton(page, /^Dragon Artists/);
+  await page.getByText('Start with an umbrella shape!').waitFor();
   await captureLayouts(page, 'group-chat');
   await page.getByLabel('Say something kind').fill('call me 5551234567');
   await pressButton(page, 'Send');
@@ -91,6 +92,11 @@ test('groups that are not open', async ({ openApp }) => {
   await groups.doc(groupId).update({ state: 'rejected', rejectReason: 'unsafe' });
   await page.getByText('We couldn’t open your Group').waitFor();
   await capture(page, 'group-rejected');
+  // The browser cannot fetch Ollo's error pose offline; the previous state has loaded it.
+  await pressButton(page, 'Back');
+  await page.context().setOffline(true);
+  await selectTab(page, 'Search');
+  await capture(page, 'groups-offline');
 });
 
 test('chat states', async ({ openApp }) => {
@@ -123,10 +129,6 @@ test('chat states', async ({ openApp }) => {
   await capture(page, 'group-chat-offline');
   await pressButton(page, 'You: My mammoth is purple');
   await capture(page, 'group-message-delete');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
-  await selectTab(page, 'Search');
-  await capture(page, 'groups-offline');
 });
 
 test('chat restrictions', async ({ openApp }) => {

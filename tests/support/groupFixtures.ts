@@ -2,7 +2,7 @@ import '@/dev/backendEnvironment';
 
 import { randomUUID } from 'node:crypto';
 
-import { subMinutes } from 'date-fns/subMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import { submitGroup } from '@/dev/demo/groupActions';
 import { type Account, toAuthor } from '@/domain/accounts/schema';
@@ -32,11 +32,12 @@ export async function createOwnedGroups(owner: Account, groupCount: number): Pro
   for (let index = 0; index < groupCount; index++) await createTestGroup(owner);
 }
 
-/** Writes `texts` in one batch, oldest first and a minute apart, without screening. */
+/** Writes `texts` in one batch, oldest first and a second apart up to `now`, without screening. */
 export async function storePublishedMessages(
   author: Account,
   groupId: string,
   texts: string[],
+  now = Date.now(),
 ): Promise<void> {
   const batch = firestore.batch();
   for (const [index, text] of texts.entries()) {
@@ -48,7 +49,7 @@ export async function storePublishedMessages(
       author: toAuthor(author),
       state: 'published',
       isScreened: true,
-      sentAt: subMinutes(Date.now(), texts.length - index),
+      sentAt: subSeconds(now, texts.length - index),
     });
   }
   await batch.commit();
