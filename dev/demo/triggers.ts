@@ -1,5 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
+import { waitUntil } from '@/tests/support/waitUntil';
+
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../endpoints';
 
 let areTriggersPaused = false;
@@ -25,16 +27,14 @@ export async function runWithTriggersPaused<Result>(action: () => Promise<Result
  * Resolves once a new document is screened: by its trigger, or by `screenDirectly` where no trigger
  * runs. Doing both would cost an emulator lock timeout.
  */
-export function completeScreening(
-  reference: Pick<DocumentReference, 'onSnapshot'>,
+export async function completeScreening(
+  reference: Pick<DocumentReference, 'get' | 'path'>,
   screenDirectly: () => Promise<void>,
 ): Promise<void> {
   if (areTriggersPaused || process.env.GCLOUD_PROJECT !== PROJECT_ID) return screenDirectly();
-  return new Promise((resolve, reject) => {
-    const unsubscribe = reference.onSnapshot((snapshot) => {
-      if (!snapshot.get('isScreened')) return;
-      unsubscribe();
-      resolve();
-    }, reject);
-  });
+  // Polled, because an emulator listener can miss an update that lands while it starts.
+  await waitUntil(
+    async () => (await reference.get()).get('isScreened'),
+    `the screening of ${reference.path}`,
+  );
 }
