@@ -1,10 +1,12 @@
 import { COMMANDS } from '@/domain/commands';
+import { AUDIENCES } from '@/domain/commands/defineCommand';
 import { accounts } from '@/functions/src/accounts/collections';
+import { dispatchCommand } from '@/functions/src/commands/dispatchCommand';
 
 import { callCommand, callCommandWithToken, getIdToken } from '../support/callServer';
 import { createChild, createCreator, createModerator, createPendingChild } from '../support/fixtures';
 
-import { expectRefusal } from './helpers';
+import { expectRefusal, readClaims } from './helpers';
 
 /** No command accepts it, so `invalidRequest` shows that the caller was authorized, and nothing changes. */
 const MALFORMED_REQUEST = 'malformed';
@@ -60,23 +62,37 @@ const CALLERS = [
   },
 ];
 
+/** Dispatches in-process, because 60 commands for each caller are slow through the Functions emulator. */
+function getRefusalCode(token, name: string) {
+  const call = { data: { name, request: MALFORMED_REQUEST }, auth: token && { token } };
+  return dispatchCommand(AUDIENCES[COMMANDS[name].audience].callable, call).catch(
+    (error) => error.details?.code,
+  );
+}
+
 describe.each(CALLERS)('$name', ({ createToken, audiences = [], code = 'forbidden' }) => {
   let idToken;
+  let token;
+
+  function getExpectedCode(name: string) {
+    return audiences.includes(COMMANDS[name].audience) ? 'invalidRequest' : code;
+  }
 
   beforeAll(async () => {
     idToken = await createToken();
+    token = idToken && { ...readClaims(idToken), uid: readClaims(idToken).sub };
   });
 
-  for (const name of SIGNED_IN_COMMANDS) {
-    const isAllowed = audiences.includes(COMMANDS[name].audience);
+  test.each(SIGNED_IN_COMMANDS.map((name) => [getExpectedCode(name), name]))(
+    'gets %s from %s',
+    async (expectedCode, name) => {
+      expect(await getRefusalCode(token, name)).toBe(expectedCode);
+    },
+  );
 
-    test(`${isAllowed ? 'may' : 'may not'} send ${name}`, async () => {
-      await expectRefusal(
-        callCommandWithToken(idToken, name, MALFORMED_REQUEST),
-        isAllowed ? 'invalidRequest' : code,
-      );
-    });
-  }
+  test.each(['setAvatar', 'listChildren', 'banUser'])('gets the same from %s over HTTP', async (name) => {
+    await expectRefusal(callCommandWithToken(idToken, name, MALFORMED_REQUEST), getExpectedCode(name));
+  });
 });
 
 test.each(['banUser', 'decideCase'])('%s is closed to creators', async (name) => {
