@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { AppState, Button } from 'react-native';
+import { AppState } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { CommandError } from '@/domain/errors';
 import { useResultSync } from '@/hooks/useResultSync';
 import { fetchGame } from '@/services/games';
@@ -32,7 +33,7 @@ function GameScreenInApp({ route, navigation }) {
   return (
     <>
       <GameScreen route={route} />
-      <Button title="Open another screen" onPress={() => navigation.push(route.name, { gameId: null })} />
+      <Button label="Open another screen" onPress={() => navigation.push(route.name, { gameId: null })} />
     </>
   );
 }
