@@ -22,6 +22,7 @@ type User = { id: string } | TestLoginName | null;
 export async function getEntryUrl(user: User) {
   if (user === null) return '/';
   const userId = typeof user === 'string' ? await findDemoUserId(TEST_LOGINS[user]) : user.id;
+  if (userId === null) throw new Error(`The demo login ${user} has no account.`);
   const { role } = await accounts.get(userId);
   return `/?${role === 'parent' ? 'parentToken' : 'memberToken'}=${await createSessionToken(userId)}`;
 }
