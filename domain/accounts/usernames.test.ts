@@ -1,4 +1,4 @@
-import { generateDistinctUsernames, usernameSchema } from './usernames';
+import { findUsernameKeys, generateDistinctUsernames, replaceUsername, usernameSchema } from './usernames';
 
 test('an adjective, an animal and a two-digit number make a username', () => {
   expect(usernameSchema.parse('BraveKoala42')).toBe('BraveKoala42');
@@ -25,4 +25,19 @@ test('every suggestion is accepted', () => {
   expect(
     generateDistinctUsernames(2000).filter((username) => !usernameSchema.safeParse(username).success),
   ).toEqual([]);
+});
+
+test('each username in a text is found once, in any letter case', () => {
+  expect(findUsernameKeys('@BraveKoala42, bravekoala42 and #JOLLYPANDA88')).toEqual([
+    'bravekoala42',
+    'jollypanda88',
+  ]);
+});
+
+test('a username is replaced in any letter case', () => {
+  expect(replaceUsername('Hi @LUCKYFOX12!', 'LuckyFox12', 'someone')).toBe('Hi @someone!');
+});
+
+test('a longer username that ends with the replaced one is kept', () => {
+  expect(replaceUsername('Hi PluckyFox12', 'LuckyFox12', 'someone')).toBe('Hi PluckyFox12');
 });

@@ -16,9 +16,9 @@ const NUMBERS = Array.from({ length: 90 }, (_, index) => index + 10).filter(
   (number) => !EXCLUDED_NUMBERS.includes(number),
 );
 
-const USERNAME_PATTERN = new RegExp(
-  `^(${ADJECTIVES.join('|')})(${ANIMALS.join('|')})(${NUMBERS.join('|')})$`,
-);
+const USERNAME_SOURCE = `(${ADJECTIVES.join('|')})(${ANIMALS.join('|')})(${NUMBERS.join('|')})`;
+const USERNAME_PATTERN = new RegExp(`^${USERNAME_SOURCE}$`);
+const TYPED_USERNAME_PATTERN = new RegExp(USERNAME_SOURCE, 'gi');
 
 /** Accepts only adjective + animal + number from the word lists, so a username holds no free text. */
 export const usernameSchema = z.string().regex(USERNAME_PATTERN, 'usernameInvalid');
@@ -35,4 +35,16 @@ export function generateDistinctUsernames(count: number): string[] {
   const usernames = new Set<string>();
   while (usernames.size < count) usernames.add(generateUsername());
   return [...usernames];
+}
+
+/** Returns each username in `text` once, in lower case. */
+export function findUsernameKeys(text: string): string[] {
+  return [...new Set(text.toLowerCase().match(TYPED_USERNAME_PATTERN))];
+}
+
+/** Replaces `username` in any letter case, but not where it ends a longer one, as LuckyFox12 ends PluckyFox12. */
+export function replaceUsername(text: string, username: string, replacement: string): string {
+  return text.replace(TYPED_USERNAME_PATTERN, (match) =>
+    match.toLowerCase() === username.toLowerCase() ? replacement : match,
+  );
 }

@@ -16,6 +16,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'likeCounts',
   'media',
   'mediaRenditions',
+  'migrations',
   'parents',
   'rateLimits',
   'recoveryCodes',

@@ -5,6 +5,7 @@ import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { openCase } from '../moderation/cases';
 import { getBlockReason } from '../moderation/screening';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 import { comments } from './collections';
 import { publishComment, rejectComment } from './publishComment';
@@ -30,6 +31,10 @@ export function screenComment(commentId: string, now: number): Promise<void> {
     } else {
       await publishComment(transaction, comment, now);
     }
-    transaction.update(comments.doc(commentId), { isScreened: true, author: toAuthor(author) });
+    transaction.update(comments.doc(commentId), {
+      ...buildUsernameIndex('comments', comment),
+      isScreened: true,
+      author: toAuthor(author),
+    });
   });
 }

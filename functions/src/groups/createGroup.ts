@@ -11,6 +11,7 @@ import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { consumeRateLimitInTransaction } from '../core/rateLimit';
 import { openCase } from '../moderation/cases';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 import { groups } from './collections';
 import { canOwnAnotherGroup, createMembership, formatGroupText } from './groupRecords';
@@ -38,6 +39,7 @@ export async function createGroup(
 
     transaction.create(groups.doc(groupId), {
       ...content,
+      ...buildUsernameIndex('groups', content),
       authorId: account.id,
       ownerId: account.id,
       memberCount: 1,

@@ -17,6 +17,7 @@ import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { openCase } from '../moderation/cases';
 import { getBlockReason, screenMissedDocuments } from '../moderation/screening';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 import { messages } from './collections';
 
@@ -44,6 +45,10 @@ function findRejectReason(
   return hasUnknownPicture || getFloodPauseMs(sendTimes, message.sentAt) > 0 ? 'spam' : null;
 }
 
+function buildScreenedFields(message: Message, author: Account): Pick<Message, 'isScreened' | 'author'> {
+  return { ...buildUsernameIndex('messages', message), isScreened: true, author: toAuthor(author) };
+}
+
 function holdForReview(
   message: Message,
   author: Account,
@@ -58,7 +63,7 @@ function holdForReview(
       { targetType: 'message', targetId: message.id, author, screening, ...summary },
       now,
     );
-    transaction.update(messages.doc(message.id), { isScreened: true, author: toAuthor(author) });
+    transaction.update(messages.doc(message.id), buildScreenedFields(message, author));
   });
 }
 
@@ -87,10 +92,7 @@ export async function screenNewMessage(snapshot: DocumentSnapshot, now: number):
     : ({ state: 'published' } as const);
   await messages
     .doc(message.id)
-    .update(
-      { ...outcome, isScreened: true, author: toAuthor(author) },
-      { lastUpdateTime: snapshot.updateTime },
-    )
+    .update({ ...outcome, ...buildScreenedFields(message, author) }, { lastUpdateTime: snapshot.updateTime })
     .catch((error) => {
       // The message changed after `snapshot`: it is already screened or removed.
       if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;

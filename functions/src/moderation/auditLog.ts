@@ -4,6 +4,7 @@ import { type AuditEntry, auditEntrySchema } from '@/domain/moderation/audit';
 import type { AuthorHistory } from '@/domain/moderation/history';
 
 import { defineCollection } from '../core/defineCollection';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 export const auditLog = defineCollection('auditLog', auditEntrySchema);
 
@@ -12,7 +13,11 @@ export function writeAuditEntry(
   entry: Omit<AuditEntry, 'id' | 'createdAt'>,
   now: number,
 ): void {
-  transaction.create(auditLog.ref.doc(), { ...entry, createdAt: new Date(now) });
+  transaction.create(auditLog.ref.doc(), {
+    ...entry,
+    ...buildUsernameIndex('auditLog', entry),
+    createdAt: new Date(now),
+  });
 }
 
 /** Counted from the log, so that deleting a rejected post does not clean its author's history. */

@@ -5,6 +5,7 @@ import { type ModerationCase, moderationCaseSchema, type TargetType } from '@/do
 import type { ScreeningResult } from '@/domain/screening/categories';
 
 import { defineCollection } from '../core/defineCollection';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 export const moderationCases = defineCollection('moderationCases', moderationCaseSchema);
 
@@ -30,6 +31,7 @@ export function openCase(
   const reviewCategory = screening.verdict === 'review' ? screening.category : null;
   transaction.set(moderationCases.doc(getCaseId(content.targetType, content.targetId)), {
     ...content,
+    ...buildUsernameIndex('moderationCases', { ...content, tags }),
     queue: reviewCategory ? 'urgent' : queue,
     state: 'open',
     authorId: author.id,

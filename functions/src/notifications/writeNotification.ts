@@ -5,6 +5,7 @@ import { type Account, toAuthor } from '@/domain/accounts/schema';
 import { notificationSchema } from '@/domain/notifications';
 
 import { defineCollection } from '../core/defineCollection';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 export const notifications = defineCollection('notifications', notificationSchema);
 
@@ -25,6 +26,7 @@ export function getNotificationId({ userId, type, refId }: NewNotification): str
 function buildNotification({ actor, ...fields }: NewNotification, now: number): StoredNotification {
   return {
     ...fields,
+    ...buildUsernameIndex('notifications', fields),
     read: false,
     createdAt: new Date(now),
     actorId: actor?.id ?? null,

@@ -11,6 +11,7 @@ import { firestore } from '../core/firebase';
 import { media } from '../media/mediaRecords';
 import { openCase } from '../moderation/cases';
 import { getBlockReason } from '../moderation/screening';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 import { posts } from './collections';
 import { publishPost, rejectPost } from './publishPost';
@@ -51,6 +52,7 @@ export function screenPost(postId: string, now: number): Promise<void> {
 
     if (image) transaction.update(media.doc(postId), { expiresAt: null });
     transaction.update(posts.doc(postId), {
+      ...buildUsernameIndex('posts', post),
       isScreened: true,
       author: toAuthor(author),
       mediaUrl: image?.mediaUrl ?? null,

@@ -12,8 +12,6 @@ export const accountDeletions = defineCollection(
     deletedParentId: z.string().nullable(),
     /** No other run may start before this time. */
     leaseExpiresAt: timestampSchema,
-    /** By collection, the id up to which `anonymizeMentions` has finished. */
-    lastScannedIds: z.record(z.string(), z.string()).default({}),
   }),
 );
 
@@ -36,5 +34,15 @@ export const jobRuns = defineCollection(
     startedAt: timestampSchema,
     /** The last account of the page before the next one, or null once the scan has finished. */
     cursor: z.object({ id: z.string(), createdAt: timestampSchema }).nullable().default(null),
+  }),
+);
+
+/** Keyed by the name of the field that the migration adds. */
+export const migrations = defineCollection(
+  'migrations',
+  z.object({
+    /** By collection, the id up to which the migration has finished. */
+    lastScannedIds: z.record(z.string(), z.string()).default({}),
+    isComplete: z.boolean().default(false),
   }),
 );

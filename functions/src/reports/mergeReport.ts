@@ -5,6 +5,7 @@ import { REPORT_REASONS, type ReportTargetType } from '@/domain/reports/schema';
 import { accounts } from '../accounts/collections';
 import { firestore } from '../core/firebase';
 import { moderationCases } from '../moderation/cases';
+import { buildUsernameIndex } from '../privacy/usernameIndex';
 
 import { reports } from './collections';
 import { formatSubjectKey, getReportCaseId } from './reportCases';
@@ -41,6 +42,7 @@ export function mergeReport(reportId: string, now: number): Promise<void> {
       tags: [],
       image: null,
       ...content,
+      ...buildUsernameIndex('moderationCases', content),
       queue: isUrgent ? 'urgent' : REPORT_QUEUES[report.targetType],
       state: 'open',
       targetType: 'report',
