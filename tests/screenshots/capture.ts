@@ -4,9 +4,8 @@ import { findSeriousViolations } from '../support/accessibility';
 
 import { setTextScale } from './textScale';
 
-export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
-export const TABLET = { viewport: { width: 820, height: 1180 } };
-
+const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+const TABLET_SIZE = { width: 820, height: 1180 };
 const LARGE_TEXT_SCALE = 1.3;
 const SETTLE_MS = 500;
 
@@ -50,11 +49,11 @@ export async function captureLayouts(page: Page, name: string, options = {}) {
   await capture(page, name, options);
   const originalViewport = page.viewportSize();
 
-  await page.setViewportSize(TABLET.viewport);
+  await page.setViewportSize(TABLET_SIZE);
   await waitForScreen(page, options);
   await saveScreenshot(page, `${name}-tablet`);
 
-  await page.setViewportSize(SMALL_PHONE.viewport);
+  await page.setViewportSize(SMALL_PHONE_SIZE);
   await waitForScreen(page, options);
   await saveScreenshot(page, `${name}-small`);
 
