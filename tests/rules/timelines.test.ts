@@ -37,7 +37,10 @@ test('the listener and the older page hold each comment once', async () => {
   await seedTimeline('comments', (text) => ({ ...fields, text }));
 
   const newest = await readOnce(watchComments(firestore, id, postId, BOUNDARY_TIME));
-  const older = await fetchOlderComments(firestore, id, postId, { boundaryTime: BOUNDARY_TIME, cursor: null });
+  const older = await fetchOlderComments(firestore, id, postId, {
+    boundaryTime: BOUNDARY_TIME,
+    cursor: null,
+  });
 
   expect(newest.map(({ text }) => text)).toEqual(['newer', 'atBoundary']);
   expect(older.items.map(({ text }) => text)).toEqual(['older']);
