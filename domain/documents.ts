@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_VALUES = 30;
+
 type StoredTimestamp = Date | { toMillis: () => number };
 
 function toEpochMilliseconds(value: StoredTimestamp | number): number {

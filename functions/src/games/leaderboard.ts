@@ -1,6 +1,6 @@
 import { type Account, type User, userSchema } from '@/domain/accounts/schema';
 import type { CommandRequest } from '@/domain/commands';
-import { parseDocument } from '@/domain/documents';
+import { MAX_IN_VALUES, parseDocument } from '@/domain/documents';
 import { compareScores, type LeaderboardRow, type Score } from '@/domain/games/scores';
 
 import { users } from '../accounts/collections';
@@ -11,14 +11,11 @@ import { scores } from './collections';
 
 type RankedScore = Score & LeaderboardRow;
 
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
-
 /** Queries, because reading by id is also billed for each user who has no score. */
 async function listScores(gameId: string, userIds: string[]): Promise<Score[]> {
   const requests: Promise<Score[]>[] = [];
-  for (let start = 0; start < userIds.length; start += MAX_FILTER_VALUE_COUNT) {
-    const chunk = userIds.slice(start, start + MAX_FILTER_VALUE_COUNT);
+  for (let start = 0; start < userIds.length; start += MAX_IN_VALUES) {
+    const chunk = userIds.slice(start, start + MAX_IN_VALUES);
     requests.push(scores.list(scores.ref.where('gameId', '==', gameId).where('userId', 'in', chunk)));
   }
   return (await Promise.all(requests)).flat();

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { MAX_IN_VALUES } from '@/domain/documents';
 import { toAlphanumericKey } from '@/domain/typedInput';
 
 import { deleteAuthUser, syncAuthUser } from '../accounts/authUsers';
@@ -25,8 +26,6 @@ import { accountDeletions } from './collections';
 import { deleteWithCases } from './deleteWithCases';
 import { MESSAGES_SOURCE, POSTS_SOURCE, queryUserData, USER_DATA_SOURCES } from './userData';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_VALUES = 30;
 /** Each upload takes three writes, and a transaction stays under 500. */
 const MEDIA_PAGE_SIZE = 150;
 
