@@ -46,3 +46,13 @@ test('a creator’s new display name reaches their posts', async () => {
 
   expect((await posts.get(postId)).author.username).toBe('Renamed Creator');
 });
+
+test('the posts of a creator who becomes a moderator lose the creator mark', async () => {
+  const creator = await createCreator();
+  await changeRole(creator, 'creator');
+  const postId = await createTextPost(creator);
+
+  await changeRole(creator, 'moderator');
+
+  expect((await posts.get(postId)).author.isCreator).toBe(false);
+});

@@ -14,11 +14,11 @@ import type { Account } from '@/domain/accounts/schema';
 import { accounts } from '@/functions/src/accounts/collections';
 import { issueSignInCode } from '@/functions/src/accounts/signInCodes';
 import { pickChallengeWinner } from '@/functions/src/challenges/pickChallengeWinner';
+import { readPages } from '@/functions/src/core/batches';
 import { firestore } from '@/functions/src/core/firebase';
 import { blockUser } from '@/functions/src/friends/blockUser';
 import { follows } from '@/functions/src/friends/collections';
 import { submitScore } from '@/functions/src/games/submitScore';
-import { readPages } from '@/functions/src/privacy/batches';
 import { exportChildData } from '@/functions/src/privacy/exportChildData';
 import { shareQuizResult } from '@/functions/src/quizzes/attempts';
 

@@ -1,5 +1,7 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { readPages } from './batches';
+
 const PAGE_SIZE = 50;
 
 /**
@@ -11,13 +13,9 @@ export async function forEachDocument(
   visit: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
 ): Promise<void> {
   let firstFailure: PromiseRejectedResult | undefined;
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
-    const results = await Promise.allSettled(docs.map(visit));
+  for await (const page of readPages(query, PAGE_SIZE)) {
+    const results = await Promise.allSettled(page.map(visit));
     firstFailure ??= results.find((result) => result.status === 'rejected');
-    if (docs.length < PAGE_SIZE) break;
-    pageQuery = query.startAfter(docs.at(-1)).limit(PAGE_SIZE);
   }
   if (firstFailure) throw firstFailure.reason;
 }

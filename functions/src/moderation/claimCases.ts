@@ -9,6 +9,7 @@ import {
 } from '@/domain/moderation/schema';
 
 import type { CommandContext } from '../commands/context';
+import { readPages } from '../core/batches';
 import { firestore } from '../core/firebase';
 
 import { getAuthorHistory } from './auditLog';
@@ -40,12 +41,11 @@ export function listQueueSummaries(): Promise<QueueSummary[]> {
 
 /** Yields a queue's oldest cases. A page is read only when the caller asks for its first case. */
 async function* scanQueue(queue: QueueId, maxCaseCount: number): AsyncGenerator<ModerationCase> {
-  let pageQuery = buildQueueQuery(queue).limit(SCAN_PAGE_SIZE);
-  for (let caseCount = 0; caseCount < maxCaseCount; caseCount += SCAN_PAGE_SIZE) {
-    const { docs } = await pageQuery.get();
-    yield* docs.map((snapshot) => parseDocument(moderationCaseSchema, snapshot));
-    if (docs.length < SCAN_PAGE_SIZE) return;
-    pageQuery = pageQuery.startAfter(docs.at(-1));
+  let caseCount = 0;
+  for await (const page of readPages(buildQueueQuery(queue), SCAN_PAGE_SIZE)) {
+    yield* page.map((snapshot) => parseDocument(moderationCaseSchema, snapshot));
+    caseCount += page.length;
+    if (caseCount >= maxCaseCount) return;
   }
 }
 

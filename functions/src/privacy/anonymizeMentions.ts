@@ -6,9 +6,9 @@ import { buildSearchPrefixes } from '@/domain/groups/search';
 import type { MentionedUser } from '@/domain/posts/schema';
 
 import { accounts } from '../accounts/collections';
+import { readPages } from '../core/batches';
 import { firestore } from '../core/firebase';
 
-import { readPages } from './batches';
 import { backfillUsernameIndex, TEXT_COLLECTIONS, TEXT_FIELDS, type TextCollection } from './usernameIndex';
 
 const REPLACEMENT = 'someone';

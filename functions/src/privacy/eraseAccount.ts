@@ -9,6 +9,7 @@ import { removeUserContent } from '../accounts/removeUserContent';
 import { challenges } from '../challenges/collections';
 import { comments } from '../comments/collections';
 import { removeCommentsByAuthor } from '../comments/removeComment';
+import { deleteInBatches, readPages, updateInBatches } from '../core/batches';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { eraseMedia, media } from '../media/mediaRecords';
@@ -21,7 +22,6 @@ import { reports } from '../reports/collections';
 import { parseSubjectKey } from '../reports/reportCases';
 
 import { anonymizeMentions } from './anonymizeMentions';
-import { deleteInBatches, readPages, updateInBatches } from './batches';
 import { accountDeletions } from './collections';
 import { deleteWithCases } from './deleteWithCases';
 import { MESSAGES_SOURCE, POSTS_SOURCE, queryUserData, USER_DATA_SOURCES } from './userData';

@@ -3,8 +3,8 @@ import { type DocumentData, Timestamp } from 'firebase-admin/firestore';
 import type { Account } from '@/domain/accounts/schema';
 
 import { accounts, parents, users } from '../accounts/collections';
+import { readPages } from '../core/batches';
 
-import { readPages } from './batches';
 import { queryUserData, type UserDataSource } from './userData';
 
 const OMITTED_ACCOUNT_FIELDS = [

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Query } from 'firebase-admin/firestore';
 
 import { comments } from '../comments/collections';
+import { deleteInBatches } from '../core/batches';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { groups } from '../groups/collections';
@@ -11,7 +12,6 @@ import { moderationCases } from '../moderation/cases';
 import { posts } from '../posts/collections';
 import { removePost } from '../posts/removePost';
 
-import { deleteInBatches } from './batches';
 import { deleteWithCases } from './deleteWithCases';
 
 const RETENTION_DAYS = 30;

@@ -2,9 +2,9 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { Account } from '@/domain/accounts/schema';
 
+import { readPages } from '../core/batches';
 import { findRendition, media } from '../media/mediaRecords';
 
-import { readPages } from './batches';
 import { buildExportedAccount, formatJson, readRecords } from './exportRecords';
 import { getImagePath, streamSummary } from './streamSummary';
 import { USER_DATA_SOURCES, type UserDataSource } from './userData';

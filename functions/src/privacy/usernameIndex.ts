@@ -3,9 +3,9 @@ import { type DocumentData, FieldPath } from 'firebase-admin/firestore';
 
 import { findUsernameKeys } from '@/domain/accounts/usernames';
 
+import { readPages } from '../core/batches';
 import { firestore } from '../core/firebase';
 
-import { readPages } from './batches';
 import { migrations } from './collections';
 
 const BACKFILL_ID = 'usernameKeys';

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Author } from '@/domain/accounts/schema';
 
+import { writeInBatches } from '../core/batches';
 import { firestore } from '../core/firebase';
-import { readPages } from '../privacy/batches';
 
 /**
  * The fields that hold a copy of a profile. A moderation case keeps the profile that was reported, and a
@@ -19,19 +21,13 @@ const AUTHOR_COPIES = [
 
 /** Writes `author` over each outdated copy. Content that is not screened yet has none, and gets it then. */
 export async function updateAuthorCopies(userId: string, author: Author): Promise<void> {
-  const isOutdated = (copy?: Author | null): boolean =>
-    !!copy && (copy.avatarId !== author.avatarId || copy.username !== author.username);
-
   await Promise.all(
-    AUTHOR_COPIES.map(async ({ collectionName, idField, copyField }) => {
+    AUTHOR_COPIES.map(({ collectionName, idField, copyField }) => {
       const query = firestore.collection(collectionName).where(idField, '==', userId).select(copyField);
-      for await (const page of readPages(query)) {
-        const batch = firestore.batch();
-        for (const snapshot of page) {
-          if (isOutdated(snapshot.get(copyField))) batch.update(snapshot.ref, { [copyField]: author });
-        }
-        await batch.commit();
-      }
+      return writeInBatches(query, (batch, snapshot) => {
+        const copy: Author | null | undefined = snapshot.get(copyField);
+        if (copy && !isDeepStrictEqual(copy, author)) batch.update(snapshot.ref, { [copyField]: author });
+      });
     }),
   );
 }

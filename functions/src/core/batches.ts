@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 
-import { firestore } from '../core/firebase';
+import { firestore } from './firebase';
 
 const BATCH_SIZE = 500;
 
@@ -17,7 +17,8 @@ export async function* readPages(
   }
 }
 
-async function writeInBatches(
+/** Commits one batch per page of `query`. `addWrite` may add no write for a snapshot. */
+export async function writeInBatches(
   query: Query,
   addWrite: (batch: WriteBatch, snapshot: QueryDocumentSnapshot) => unknown,
 ): Promise<void> {
