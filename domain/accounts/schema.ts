@@ -26,8 +26,6 @@ export const accountSchema = z.object({
   confirmationDueAt: timestampSchema.nullable().default(null),
   /** A teenager's unanswered request for a parent. `parentId` stays null until the approval. */
   parentInvitation: z.object({ parentId: z.string(), expiresAt: timestampSchema }).nullable().default(null),
-  /** When a sign-in code was requested that an SMTP failure has held up since; null once it is sent. */
-  signInCodeDelayedAt: timestampSchema.nullable().default(null),
   hasSelfieConsent: z.boolean(),
   /** The latest signed form. `isEmailDue` is true until the parent is told the moderator's decision. */
   selfieForm: z

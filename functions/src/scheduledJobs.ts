@@ -3,7 +3,6 @@ import { inspect } from 'node:util';
 import { signInCodes } from './accounts/collections';
 import { expireMutes } from './accounts/expireMutes';
 import { resumeContentRemovals } from './accounts/removeUserContent';
-import { retrySignInCodes } from './accounts/sendSignInCode';
 import { advanceChallenges } from './challenges/advanceChallenges';
 import { resumeEntrantNotifications } from './challenges/pickChallengeWinner';
 import { comments } from './comments/collections';
@@ -58,7 +57,6 @@ export const JOBS: Record<string, (now: number) => Promise<void>> = {
   resumeContentRemovals,
   resumeEntrantNotifications,
   retryConsentRequests,
-  retrySignInCodes,
   screenMissedComments: (now) => screenMissedDocuments(comments.ref, screenComment, now),
   screenMissedMessages,
   screenMissedPosts: (now) => screenMissedDocuments(posts.ref, screenPost, now),

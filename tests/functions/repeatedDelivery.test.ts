@@ -105,7 +105,6 @@ async function createDueWork(child, groupId: string) {
   await createDocument('delayedNotices', 'due', { userId: child.id, subject: DUE_SUBJECT, paragraphs: [] });
   await accounts.doc(child.id).update({
     selfieForm: { state: 'approved', updatedAt: new Date(NOW), isEmailDue: true },
-    signInCodeDelayedAt: new Date(JOB_TIME),
   });
 
   await accounts.doc((await createPendingChild()).id).update({ consentEmailState: 'delayed' });

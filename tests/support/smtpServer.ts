@@ -35,3 +35,21 @@ export async function runWithSmtpServer(handleConnection, action) {
     server.close();
   }
 }
+
+/** Returns the text of the message that `action` sends to a server which receives it and never acknowledges it. */
+export async function captureUnacknowledgedEmail(action) {
+  const messageLines = [];
+  function handleConnection(socket) {
+    let isInMessage = false;
+    socket.write('220 Ready\r\n');
+    createInterface(socket).on('line', (line) => {
+      if (!isInMessage) {
+        isInMessage = line === 'DATA';
+        socket.write(isInMessage ? '354 Go ahead\r\n' : '250 OK\r\n');
+      } else if (line === '.') socket.end();
+      else messageLines.push(line);
+    });
+  }
+  await runWithSmtpServer(handleConnection, action);
+  return { text: messageLines.join('\n') };
+}

@@ -31,23 +31,15 @@ export function deriveRecoveryCode(requestId: string): string {
   );
 }
 
-export function generateSignInCode(): string {
-  return groupCharacters(String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'));
-}
-
-/** Makes `code` the user's current code, which voids the previous one. */
-export async function storeSignInCode(userId: string, code: string, now: number): Promise<void> {
+/** Stores and returns a new code for the user, which voids the previous one. */
+export async function issueSignInCode(userId: string, now: number): Promise<string> {
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await signInCodes.doc(userId).set({
     codeHash: hashCode(userId, code),
     attemptCount: 0,
     expiresAt: addMinutes(now, SIGN_IN_CODE_LIFETIME_MINUTES),
   });
-}
-
-export async function issueSignInCode(userId: string, now: number): Promise<string> {
-  const code = generateSignInCode();
-  await storeSignInCode(userId, code, now);
-  return code;
+  return groupCharacters(code);
 }
 
 /** Returns whether `code` is the user's current code. A match uses it up; a mismatch uses one attempt. */

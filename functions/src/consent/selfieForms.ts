@@ -10,7 +10,7 @@ import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { consumeRateLimit } from '../core/rateLimit';
-import type { Email } from '../email/sendEmail';
+import { assertEmailSent, type Email } from '../email/sendEmail';
 import { sendWithinLimit } from '../email/sendWithinLimit';
 import { media, writeRenditions } from '../media/mediaRecords';
 import { getCaseId, moderationCases, openCase } from '../moderation/cases';
@@ -42,10 +42,11 @@ export async function emailSelfieForm(
   { childId }: CommandRequest<'emailSelfieForm'>,
 ): Promise<void> {
   const { username } = await getOwnChild(account, childId);
-  await sendWithinLimit(EMAIL_LIMIT, childId, now, async () => {
+  const deliveryState = await sendWithinLimit(EMAIL_LIMIT, childId, now, async () => {
     const url = await createConsentLink({ id: childId, parentId: account.id }, now, 'selfieForm');
-    await sendParentEmail(account.id, buildFormEmail(username, url));
+    return sendParentEmail(account.id, buildFormEmail(username, url));
   });
+  assertEmailSent(deliveryState);
 }
 
 /** Opens a case for the photo. It changes nothing while an earlier form is pending or approved. */

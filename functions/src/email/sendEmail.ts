@@ -10,7 +10,7 @@ import { type Email, renderEmail } from './renderEmail';
 
 export type { Email };
 
-/** `bounced`: the server refused the address. `delayed`: any other failure, worth a retry. */
+/** `bounced`: the server refused the address. `delayed`: any other failure; the message may still arrive. */
 export type DeliveryState = 'sent' | 'delayed' | 'bounced';
 
 /** Well under the app's command timeout, so the app hears about an outage. */
@@ -38,6 +38,10 @@ export function verifyEmailConnection(): Promise<boolean> {
 /** Refuses a command during an SMTP outage, before it changes anything. */
 export async function assertEmailAvailable(): Promise<void> {
   if (!(await verifyEmailConnection())) throw new CommandError('emailUnavailable');
+}
+
+export function assertEmailSent(deliveryState: DeliveryState): void {
+  if (deliveryState !== 'sent') throw new CommandError('emailUnavailable', `The e-mail is ${deliveryState}.`);
 }
 
 export async function sendEmail(to: string, email: Email): Promise<DeliveryState> {

@@ -4,9 +4,10 @@ import type { DeliveryState } from './sendEmail';
 
 /**
  * Counts one e-mail by `subject` against `limit`, and calls `send`. The count is taken back when `send`
- * throws or reports `delayed`, so that an SMTP failure uses up no one's limit.
+ * throws or reports `delayed`, so that an SMTP failure uses up no one's limit. `send` must
+ * return a bounce, not throw it, for the bounce to count.
  */
-export async function sendWithinLimit<Result extends DeliveryState | null | void>(
+export async function sendWithinLimit<Result extends DeliveryState | null>(
   limit: RateLimit,
   subject: string,
   now: number,

@@ -28,7 +28,6 @@ const NO_SCHEDULED_WORK = {
   parentInvitation: null,
   quietWindow: null,
   selfieForm: null,
-  signInCodeDelayedAt: null,
 };
 
 /** Returns whether the parent's account is deleted, as it is with the last consented child. Reads and then writes. */

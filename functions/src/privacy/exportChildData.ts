@@ -9,12 +9,12 @@ import type { CommandRequest } from '@/domain/commands';
 import { EXPORT_LINK_LIFETIME_HOURS } from '@/domain/privacy/commands';
 
 import { accounts } from '../accounts/collections';
-import { storeSignInCode } from '../accounts/signInCodes';
 import type { CommandContext } from '../commands/context';
 import { getConfig } from '../core/config';
 import { hashSecret } from '../core/hashSecret';
 import type { HttpRequest, HttpResponse } from '../core/http';
 import { renderParentPage } from '../core/renderParentPage';
+import { assertEmailAvailable, assertEmailSent } from '../email/sendEmail';
 import { sendParentEmail } from '../parents/sendParentEmail';
 
 import { exportLinks } from './collections';
@@ -29,10 +29,9 @@ async function emailExportLink(
   now: number,
 ): Promise<void> {
   const token = randomBytes(32).toString('base64url');
-  await exportLinks
-    .doc(hashSecret('exportLink', token))
-    .create({ childId, parentId, expiresAt: addHours(now, EXPORT_LINK_LIFETIME_HOURS) });
-  await sendParentEmail(parentId, {
+  const linkReference = exportLinks.doc(hashSecret('exportLink', token));
+  await linkReference.create({ childId, parentId, expiresAt: addHours(now, EXPORT_LINK_LIFETIME_HOURS) });
+  const deliveryState = await sendParentEmail(parentId, {
     subject: `${username}’s Doodlecove data is ready`,
     paragraphs: [
       `The download is one ZIP file with everything we hold about ${username}: a summary to read, their pictures, and the full records.`,
@@ -40,21 +39,19 @@ async function emailExportLink(
     button: { label: 'Get the download', url: `${getConfig().FUNCTIONS_URL}/downloadExport?token=${token}` },
     footnote: `The link works for ${EXPORT_LINK_LIFETIME_HOURS} hours. Anyone who has it can download the file, so please do not forward this e-mail.`,
   });
+  // The parent is told that the export failed, so its link must not open the child's data.
+  if (deliveryState !== 'sent') await linkReference.delete();
+  assertEmailSent(deliveryState);
 }
 
 export async function exportChildData(
   context: CommandContext,
   request: CommandRequest<'exportChildData'>,
 ): Promise<void> {
-  const { account, now } = context;
+  // First, so that an outage does not use up the code.
+  await assertEmailAvailable();
   const child = await confirmChildRequest(context, request);
-  try {
-    await emailExportLink(account.id, child, now);
-  } catch (error) {
-    // The parent received no link, so the same code confirms their next attempt.
-    await storeSignInCode(account.id, request.code, now);
-    throw error;
-  }
+  await emailExportLink(context.account.id, child, context.now);
 }
 
 /** Returns null when the link is unknown or expired, or when its child is deleted. */

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Account } from '@/domain/accounts/schema';
 
-import { accounts, parents, staff } from '../accounts/collections';
+import { accounts } from '../accounts/collections';
+import { findContact } from '../accounts/findContact';
 import { defineCollection } from '../core/defineCollection';
 import { forEachDocument } from '../core/forEachDocument';
 import { type DeliveryState, sendEmail, verifyEmailConnection } from '../email/sendEmail';
@@ -15,8 +16,8 @@ type Notice = z.infer<typeof noticeSchema>;
 const delayedNotices = defineCollection('delayedNotices', noticeSchema.extend({ userId: z.string() }));
 
 /** Returns null for a teenager with no parent, who has no address. */
-async function sendNotice({ id, parentId }: Account, notice: Notice): Promise<DeliveryState | null> {
-  const contact = parentId === null ? await staff.find(id) : await parents.find(parentId);
+async function sendNotice(account: Account, notice: Notice): Promise<DeliveryState | null> {
+  const contact = await findContact(account);
   const footnote = 'If you think this is a mistake, contact us at the address below.';
   return contact && sendEmail(contact.email, { ...notice, footnote });
 }
