@@ -1,16 +1,20 @@
 import '../support/isolatedProject';
 
 import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
 import { accounts, signInCodes } from '@/functions/src/accounts/collections';
 import { issueSignInCode } from '@/functions/src/accounts/signInCodes';
 import { firestore } from '@/functions/src/core/firebase';
 import { forEachDocument } from '@/functions/src/core/forEachDocument';
+import { inactivityWarnings } from '@/functions/src/privacy/collections';
+import { deleteInactiveAccounts } from '@/functions/src/privacy/deleteInactiveAccounts';
 import { runScheduledJobs } from '@/functions/src/scheduledJobs';
 
 import { clearDatabase } from '../support/databaseSnapshots';
 import { createBareChild } from '../support/playFixtures';
+import { createDocuments } from '../support/privacyFixtures';
 
 afterEach(clearDatabase);
 
@@ -60,4 +64,15 @@ test('a document that fails does not block the later pages of its query', async 
   await expect(forEachDocument(items, visit)).rejects.toThrow('The first visit failed.');
 
   expect(visit).toHaveBeenCalledTimes(51);
+});
+
+test('invalid accounts do not stop the inactivity check of later ones', async () => {
+  const now = Date.now();
+  await createDocuments('accounts', 50, () => ({ role: 'child', createdAt: subDays(now, 500) }));
+  const { id } = await createBareChild();
+  await accounts.doc(id).update({ createdAt: subDays(now, 400) });
+
+  await expect(deleteInactiveAccounts(now)).rejects.toThrow();
+
+  expect(await inactivityWarnings.find(id)).not.toBeNull();
 });

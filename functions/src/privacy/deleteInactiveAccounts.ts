@@ -66,18 +66,23 @@ export async function deleteInactiveAccounts(now: number): Promise<void> {
     .where('createdAt', '<=', getWarningCutoff(now))
     .orderBy('createdAt')
     .orderBy(FieldPath.documentId());
-  const page = await accounts.list(
-    (cursor ? oldAccounts.startAfter(new Date(cursor.createdAt), cursor.id) : oldAccounts).limit(PAGE_SIZE),
-  );
+  const remainingAccounts = cursor
+    ? oldAccounts.startAfter(new Date(cursor.createdAt), cursor.id)
+    : oldAccounts;
+  // Not parsed here, so that an invalid account fails only its own check.
+  const { docs: page } = await remainingAccounts.select('createdAt').limit(PAGE_SIZE).get();
   // Written first, so that the next run cannot warn the same parents. The next scan covers an interrupted page.
   const lastOfFullPage = page[PAGE_SIZE - 1];
   await jobRuns.doc(JOB_NAME).set({
     startedAt: new Date(cursor ? scan.startedAt : now),
-    cursor: lastOfFullPage ? { id: lastOfFullPage.id, createdAt: new Date(lastOfFullPage.createdAt) } : null,
+    cursor: lastOfFullPage ? { id: lastOfFullPage.id, createdAt: lastOfFullPage.get('createdAt') } : null,
   });
 
+  let firstFailure: PromiseRejectedResult | undefined;
   for (let start = 0; start < page.length; start += CONCURRENT_CHECK_COUNT) {
     const chunk = page.slice(start, start + CONCURRENT_CHECK_COUNT);
-    await Promise.all(chunk.map(({ id }) => applyInactivityPolicy(id, now)));
+    const results = await Promise.allSettled(chunk.map(({ id }) => applyInactivityPolicy(id, now)));
+    firstFailure ??= results.find((result) => result.status === 'rejected');
   }
+  if (firstFailure) throw firstFailure.reason;
 }
