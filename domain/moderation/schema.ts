@@ -42,7 +42,7 @@ export const moderationCaseSchema = z.object({
     })
     .nullable(),
   reviewCategory: z.enum(REVIEW_CATEGORIES).nullable(),
-  /** One entry per report in the case. */
+  /** One entry per report in the case, and another for each report that was raised to urgent. */
   reportReasons: z.array(reportReasonSchema).default([]),
   /** The rejection that the author appeals. `moderatorId` is null for an automatic one. */
   appeal: z
@@ -53,6 +53,8 @@ export const moderationCaseSchema = z.object({
   leaseHolderId: z.string().nullable().default(null),
   leaseExpiresAt: timestampSchema.nullable().default(null),
   decidedById: z.string().nullable().default(null),
+  /** The time of the latest decision. */
+  decidedAt: timestampSchema.optional(),
   createdAt: timestampSchema,
 });
 

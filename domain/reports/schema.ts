@@ -63,6 +63,8 @@ export const reportSchema = z.object({
   state: z.enum(['open', 'actioned', 'dismissed']),
   /** Whether the server has added the report to its target's case. */
   isScreened: z.boolean(),
+  /** Equals `decidedAt` of the case whose decision closed the report. */
+  decidedAt: timestampSchema.optional(),
   createdAt: timestampSchema,
 });
 

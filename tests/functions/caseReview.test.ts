@@ -4,6 +4,7 @@ import { decidePost } from '@/dev/demo/actions';
 import { decideCurrentCase } from '@/dev/demo/caseActions';
 import { submitComment, submitReport } from '@/dev/demo/commentActions';
 import { submitMessage } from '@/dev/demo/groupActions';
+import { completeScreening } from '@/dev/demo/triggers';
 import { users } from '@/functions/src/accounts/collections';
 import { challenges } from '@/functions/src/challenges/collections';
 import { submitCreatorChallenge } from '@/functions/src/challenges/creatorChallenges';
@@ -19,6 +20,7 @@ import { undoDecision } from '@/functions/src/moderation/undoDecision';
 import { posts } from '@/functions/src/posts/collections';
 import { removePost } from '@/functions/src/posts/removePost';
 import { reports } from '@/functions/src/reports/collections';
+import { mergeReport } from '@/functions/src/reports/mergeReport';
 
 import { createChild, createCreator, createModerator, createTextPost } from '../support/fixtures';
 import { createTestGroup } from '../support/groupFixtures';
@@ -145,6 +147,19 @@ describe('undo', () => {
     const { targetId, reportId, caseId } = await reportPost();
     await sendDecision(caseId, APPROVAL);
     await submitReport((await createChild()).id, { targetType: 'post', targetId, reason: 'unkind' });
+    await sendDecision(caseId, APPROVAL);
+
+    await sendUndo(caseId);
+
+    expect((await reports.get(reportId)).state).toBe('dismissed');
+  });
+
+  test('leaves an earlier decision’s report dismissed after a report is raised to urgent', async () => {
+    const { targetId, reportId, caseId } = await reportPost();
+    await sendDecision(caseId, APPROVAL);
+    const raisedReportId = await submitReport('second', { targetType: 'post', targetId, reason: 'unkind' });
+    await reports.doc(raisedReportId).update({ reason: 'mayBeHurt', isScreened: false });
+    await completeScreening(reports.doc(raisedReportId), () => mergeReport(raisedReportId, Date.now()));
     await sendDecision(caseId, APPROVAL);
 
     await sendUndo(caseId);

@@ -43,6 +43,7 @@ export async function decideCase(
     transaction.update(moderationCases.doc(caseId), {
       state: decision.outcome,
       decidedById: account.id,
+      decidedAt: new Date(now),
       ...NO_LEASE,
     });
     if (note !== '') {

@@ -91,19 +91,18 @@ const reopenChallenge: ReopenContent = async (transaction, { targetId: challenge
   return true;
 };
 
-const reopenReports: ReopenContent = async (transaction, { targetId: subjectKey, reportReasons }) => {
+const reopenReports: ReopenContent = async (transaction, { targetId: subjectKey, decidedAt }) => {
   const { targetType, targetId } = parseSubjectKey(subjectKey);
   const subjectReports = await reports.list(
     reports.ref.where('targetType', '==', targetType).where('targetId', '==', targetId),
     transaction,
   );
-  // The case holds the newest reports. Older ones belong to earlier decisions, which stand.
-  const caseReports = subjectReports
-    .filter(({ state }) => state === 'dismissed')
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .slice(0, reportReasons.length);
+  // The other dismissed reports belong to earlier decisions, which stand.
+  const caseReports = subjectReports.filter(
+    (report) => report.state === 'dismissed' && report.decidedAt === decidedAt,
+  );
   for (const { id, reporterId } of caseReports) {
-    transaction.update(reports.doc(id), { state: 'open' });
+    transaction.update(reports.doc(id), { state: 'open', decidedAt: FieldValue.delete() });
     deleteNotifications(transaction, reporterId, id, ['reportReviewed']);
   }
   return true;

@@ -23,6 +23,7 @@ export const applyReportDecision: ModerationTarget = async (transaction, subject
   for (const { id, reporterId } of openReports.filter(({ isScreened }) => isScreened)) {
     transaction.update(reports.doc(id), {
       state: decision.outcome === 'rejected' ? 'actioned' : 'dismissed',
+      decidedAt: new Date(now),
     });
     writeNotification(transaction, { userId: reporterId, type: 'reportReviewed', refId: id }, now);
   }
