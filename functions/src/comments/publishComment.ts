@@ -10,6 +10,7 @@ import { writeNotification } from '../notifications/writeNotification';
 import { canReadPost } from '../posts/canReadPost';
 import { posts } from '../posts/collections';
 import { resolveMentions } from '../posts/resolveMentions';
+import { buildUsernameIndex, ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
 
 import { comments } from './collections';
 
@@ -28,12 +29,16 @@ export async function publishComment(
     posts.find(comment.postId),
   ]);
   if (post?.state !== 'published' || !(await canReadPost(author, post))) {
-    transaction.update(comments.doc(comment.id), { state: 'removed', text: '' });
+    transaction.update(comments.doc(comment.id), { state: 'removed', text: '', ...ERASED_USERNAME_INDEX });
     return;
   }
   const mentionedUsers = await resolveMentions(transaction, author, comment.text, post);
 
-  transaction.update(comments.doc(comment.id), { state: 'published', mentionedUsers });
+  transaction.update(comments.doc(comment.id), {
+    ...buildUsernameIndex('comments', comment),
+    state: 'published',
+    mentionedUsers,
+  });
   transaction.update(posts.doc(post.id), { commentCount: FieldValue.increment(1) });
   awardBadge(transaction, author.id, 'firstComment');
   if (post.authorId !== author.id) {

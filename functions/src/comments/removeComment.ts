@@ -4,6 +4,7 @@ import { CommandError } from '@/domain/errors';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
+import { ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
 import { withdrawCases } from '../reports/reportCases';
 
 import { comments } from './collections';
@@ -22,6 +23,7 @@ function removeComment(commentId: string): Promise<void> {
       isScreened: true,
       text: '',
       mentionedUsers: [],
+      ...ERASED_USERNAME_INDEX,
     });
   });
 }

@@ -32,7 +32,8 @@ export function screenComment(commentId: string, now: number): Promise<void> {
       await publishComment(transaction, comment, now);
     }
     transaction.update(comments.doc(commentId), {
-      ...buildUsernameIndex('comments', comment),
+      // `publishComment` indexes the text that it keeps.
+      ...(screening.verdict === 'review' && buildUsernameIndex('comments', comment)),
       isScreened: true,
       author: toAuthor(author),
     });

@@ -9,9 +9,17 @@ import {
   OWNED_GROUP_STATES,
 } from '@/domain/groups/schema';
 
+import { ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
+
 import { groupMembers, groups } from './collections';
 
-export const ERASED_GROUP_TEXT = { name: '', topic: '', description: '', searchPrefixes: {} };
+export const ERASED_GROUP_TEXT = {
+  name: '',
+  topic: '',
+  description: '',
+  searchPrefixes: {},
+  ...ERASED_USERNAME_INDEX,
+};
 
 /** Returns a Group's text as a moderator reads it. */
 export function formatGroupText({ name, topic, description }: GroupContent): string {

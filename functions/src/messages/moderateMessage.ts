@@ -1,6 +1,7 @@
 import { EMPTY_MESSAGE_CONTENT, formatMessageContent } from '@/domain/messages/schema';
 
 import type { ModerationTarget } from '../moderation/targets';
+import { ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
 import type { ReportTarget } from '../reports/reportTargets';
 
 import { messages } from './collections';
@@ -28,6 +29,7 @@ export const messageReportTarget: ReportTarget = {
     if ((await messages.find(messageId, transaction))?.state !== 'published') return;
     transaction.update(messages.doc(messageId), {
       ...EMPTY_MESSAGE_CONTENT,
+      ...ERASED_USERNAME_INDEX,
       state: 'rejected',
       rejectReason,
     });

@@ -7,6 +7,7 @@ import { EMPTY_MESSAGE_CONTENT } from '@/domain/messages/schema';
 import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { deleteDocuments, forEachDocument } from '../core/forEachDocument';
+import { ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
 import { withdrawCases } from '../reports/reportCases';
 
 import { messages } from './collections';
@@ -19,6 +20,7 @@ function removeMessage(messageId: string): Promise<void> {
     await withdrawCases(transaction, 'message', messageId);
     transaction.update(messages.doc(messageId), {
       ...EMPTY_MESSAGE_CONTENT,
+      ...ERASED_USERNAME_INDEX,
       state: 'removed',
       isScreened: true,
       author: null,

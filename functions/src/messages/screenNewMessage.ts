@@ -45,8 +45,8 @@ function findRejectReason(
   return hasUnknownPicture || getFloodPauseMs(sendTimes, message.sentAt) > 0 ? 'spam' : null;
 }
 
-function buildScreenedFields(message: Message, author: Account): Pick<Message, 'isScreened' | 'author'> {
-  return { ...buildUsernameIndex('messages', message), isScreened: true, author: toAuthor(author) };
+function buildScreenedFields(author: Account): Pick<Message, 'isScreened' | 'author'> {
+  return { isScreened: true, author: toAuthor(author) };
 }
 
 function holdForReview(
@@ -63,7 +63,10 @@ function holdForReview(
       { targetType: 'message', targetId: message.id, author, screening, ...summary },
       now,
     );
-    transaction.update(messages.doc(message.id), buildScreenedFields(message, author));
+    transaction.update(messages.doc(message.id), {
+      ...buildUsernameIndex('messages', message),
+      ...buildScreenedFields(author),
+    });
   });
 }
 
@@ -89,10 +92,10 @@ export async function screenNewMessage(snapshot: DocumentSnapshot, now: number):
   const rejectReason = findRejectReason(message, previousMessages, screening);
   const outcome = rejectReason
     ? ({ state: 'rejected', rejectReason, ...EMPTY_MESSAGE_CONTENT } as const)
-    : ({ state: 'published' } as const);
+    : ({ state: 'published', ...buildUsernameIndex('messages', message) } as const);
   await messages
     .doc(message.id)
-    .update({ ...outcome, ...buildScreenedFields(message, author) }, { lastUpdateTime: snapshot.updateTime })
+    .update({ ...outcome, ...buildScreenedFields(author) }, { lastUpdateTime: snapshot.updateTime })
     .catch((error) => {
       // The message changed after `snapshot`: it is already screened or removed.
       if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;

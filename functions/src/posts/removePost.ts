@@ -9,6 +9,7 @@ import type { CommandContext } from '../commands/context';
 import { firestore } from '../core/firebase';
 import { forEachDocument } from '../core/forEachDocument';
 import { eraseMedia } from '../media/mediaRecords';
+import { ERASED_USERNAME_INDEX } from '../privacy/usernameIndex';
 import { withdrawCases } from '../reports/reportCases';
 
 import { posts } from './collections';
@@ -32,6 +33,7 @@ export async function erasePost(transaction: Transaction, post: Post): Promise<v
     gifs: [],
     mentions: [],
     mentionedUsers: [],
+    ...ERASED_USERNAME_INDEX,
   });
 }
 

@@ -52,7 +52,7 @@ export function screenPost(postId: string, now: number): Promise<void> {
 
     if (image) transaction.update(media.doc(postId), { expiresAt: null });
     transaction.update(posts.doc(postId), {
-      ...buildUsernameIndex('posts', post),
+      ...(screening.verdict !== 'block' && buildUsernameIndex('posts', post)),
       isScreened: true,
       author: toAuthor(author),
       mediaUrl: image?.mediaUrl ?? null,

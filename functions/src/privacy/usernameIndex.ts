@@ -1,5 +1,5 @@
 // Firestore cannot search text, so each document whose text holds a username lists it in `usernameKeys`.
-import { type DocumentData, FieldPath } from 'firebase-admin/firestore';
+import { type DocumentData, FieldPath, FieldValue } from 'firebase-admin/firestore';
 
 import { findUsernameKeys } from '@/domain/accounts/usernames';
 
@@ -25,6 +25,9 @@ export const TEXT_FIELDS = {
 export type TextCollection = keyof typeof TEXT_FIELDS;
 
 export const TEXT_COLLECTIONS = Object.keys(TEXT_FIELDS) as TextCollection[];
+
+/** Part of every update that erases a document's text. */
+export const ERASED_USERNAME_INDEX = { usernameKeys: FieldValue.delete() };
 
 /** Returns the field to store with `data`, or no field when its text holds no username. */
 export function buildUsernameIndex(
