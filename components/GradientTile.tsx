@@ -19,8 +19,8 @@ interface GradientTileProps {
   accentId: PictureId;
   picture: ReactNode;
   /** Takes a whole row, with the picture beside the text. */
-  isWide?: boolean;
-  /** Uses the type and accent sizes of a wide tile, for a tablet. */
+  isFullRow?: boolean;
+  /** Uses the type and accent sizes of a full-row tile, for a tablet. */
   isLarge?: boolean;
   onPress: () => void;
 }
@@ -32,8 +32,8 @@ export function GradientTile({
   gradient,
   accentId,
   picture,
-  isWide,
-  isLarge = isWide,
+  isFullRow,
+  isLarge = isFullRow,
   onPress,
 }: GradientTileProps): ReactNode {
   return (
@@ -41,12 +41,12 @@ export function GradientTile({
       label={title}
       accessibilityHint={subtitle}
       onPress={onPress}
-      style={isWide ? styles.wideTile : styles.tile}
+      style={isFullRow ? styles.fullRowTile : styles.tile}
     >
-      <Gradient name={gradient} style={[styles.content, isWide && styles.wideContent]}>
+      <Gradient name={gradient} style={[styles.content, isFullRow && styles.fullRowContent]}>
         <Picture pictureId={accentId} size={isLarge ? 52 : 36} style={styles.accent} />
         <View style={styles.picture}>{picture}</View>
-        <View style={isWide ? styles.wideText : styles.text}>
+        <View style={isFullRow ? styles.fullRowText : styles.text}>
           <AppText variant={isLarge ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {title}
           </AppText>
@@ -59,11 +59,11 @@ export function GradientTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
-  wideTile: { width: '100%' },
+  fullRowTile: { width: '100%' },
   content: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.card },
-  wideContent: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  fullRowContent: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
   text: { marginRight: -SPACING.md },
-  wideText: { flex: 1, paddingTop: 56 },
+  fullRowText: { flex: 1, paddingTop: 56 },
   accent: { position: 'absolute', top: SPACING.lg, left: SPACING.md, transform: [{ rotate: '-10deg' }] },
   picture: { alignSelf: 'flex-end', marginTop: -SPACING.xs, marginRight: -SPACING.xs },
 });

@@ -19,14 +19,14 @@ interface SendOptions {
   /** Checked before each request, which would otherwise carry the next user's sign-in. */
   isOwnerSignedIn: () => boolean;
   /** Called before the post is requested. Resolves to false if the author has canceled the draft. */
-  commitToPost: () => Promise<boolean>;
+  markNonCancelable: () => Promise<boolean>;
 }
 
 /** Uploads a draft's picture and creates its post. Each step is repeatable for the same `draft.postId`. */
 export async function sendDraft(
   { fileStore, mediaStore, firestore, sendCommand }: Services,
   draft: Draft,
-  { onProgress, isOwnerSignedIn, commitToPost }: SendOptions,
+  { onProgress, isOwnerSignedIn, markNonCancelable }: SendOptions,
 ): Promise<void> {
   const { kind, ownerId, postId, challengeId, textStyle } = draft;
   const assertOwnerSignedIn = (): void => {
@@ -50,7 +50,7 @@ export async function sendDraft(
   }
 
   assertOwnerSignedIn();
-  if (!(await commitToPost())) {
+  if (!(await markNonCancelable())) {
     // After a failure the server purges the upload within a day.
     if (kind !== 'text') await mediaStore.remove(getMediaUrl(postId)).catch(() => {});
     return;

@@ -33,10 +33,10 @@ function publishDraft(draft: Draft, failureCount: number): AppThunk<Promise<void
     const onProgress = (progress: number): void =>
       void dispatch(uploadChanged({ draftId: draft.id, progress }));
     const isOwnerSignedIn = (): boolean => getState().session.account?.id === draft.ownerId;
-    const commitToPost = (): Promise<boolean> => dispatch(setDraftStatus(draft, { state: 'queued' }));
+    const markNonCancelable = (): Promise<boolean> => dispatch(setDraftStatus(draft, { state: 'queued' }));
 
     try {
-      await sendDraft(services, draft, { onProgress, isOwnerSignedIn, commitToPost });
+      await sendDraft(services, draft, { onProgress, isOwnerSignedIn, markNonCancelable });
     } catch (error) {
       const code = getErrorCode(error);
       if (shouldRetry(code, failureCount)) throw error;

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryList } from '@/components/lists/QueryList';
-import { PostTilesSkeleton, useTileColumnCount } from '@/components/posts/PostTile';
+import { PostTilesSkeleton } from '@/components/posts/PostTile';
 import { getPostLabel, PostVisual } from '@/components/posts/PostVisual';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -20,6 +20,7 @@ import { type Challenge, MAX_PENDING_ENTRY_COUNT } from '@/domain/challenges/cha
 import type { Post } from '@/domain/posts/schema';
 import type { ListSource } from '@/hooks/listSource';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useTileColumnCount } from '@/hooks/useTileColumnCount';
 import { watchChallenge, watchPendingEntries } from '@/services/challenges';
 import { useListApprovedEntriesInfiniteQuery } from '@/store/challengesApi';
 
@@ -66,7 +67,7 @@ function EntryPicker({ challenge }: { challenge: Challenge }): ReactNode {
 
   return (
     <Screen
-      isWide
+      isFullWidth
       background="surface"
       header={<StackHeader title="Pick a winner" background="surface" />}
       footer={

@@ -77,7 +77,7 @@ function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactNode {
 
   return (
     <Screen
-      isWide
+      isFullWidth
       header={<StackHeader title={getTitle(challenge)} />}
       footer={isOpen && role === 'child' && <EnterButton challengeId={id} entry={entry} />}
     >

@@ -74,7 +74,7 @@ export function ManageChallengesScreen(): ReactNode {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('judging');
   const columnCount = useIsWideWindow() ? 2 : 1;
   return (
-    <Screen isWide background="surface" header={<TabHeader title="Challenges" />}>
+    <Screen isFullWidth background="surface" header={<TabHeader title="Challenges" />}>
       <Gutter style={styles.segments}>
         <SegmentedControl segments={SEGMENTS} selectedValue={segment} onSelect={setSegment} />
       </Gutter>

@@ -62,7 +62,7 @@ function CreateTiles({ groupId }: { groupId?: string }): ReactNode {
             <Mascot pose="paint" size={104} />
           </View>
         }
-        isWide
+        isFullRow
         onPress={() => navigation.navigate('Canvas', { groupId })}
       />
       {getFeatureDenial(account, 'filters') === null && (

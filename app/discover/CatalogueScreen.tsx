@@ -56,7 +56,7 @@ export function CatalogueScreen({ route }: ScreenProps<'Catalogue'>): ReactNode 
   );
 
   return (
-    <Screen isWide header={<StackHeader title={title} />}>
+    <Screen isFullWidth header={<StackHeader title={title} />}>
       <QueryList
         source={{ ...source, data: entries }}
         columnCount={columnCount}

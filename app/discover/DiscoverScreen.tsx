@@ -74,7 +74,7 @@ export function DiscoverScreen(): ReactNode {
   };
 
   return (
-    <Screen isWide header={<TabHeader title="What’s *fun* today?" />}>
+    <Screen isFullWidth header={<TabHeader title="What’s *fun* today?" />}>
       <Gutter style={styles.search}>
         <View style={styles.field}>
           <TextField

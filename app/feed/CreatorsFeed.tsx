@@ -28,7 +28,7 @@ export function CreatorsFeed({ isActive }: { isActive: boolean }): ReactNode {
   return (
     <FeedList
       feed={creatorIds ? { kind: 'following', authorIds: creatorIds } : { kind: 'creators' }}
-      isWide
+      allowsTwoColumns
       isActive={isActive}
       header={
         <FeedHeader>

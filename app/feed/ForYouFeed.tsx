@@ -15,7 +15,7 @@ export function ForYouFeed({ isActive }: { isActive: boolean }): ReactNode {
   return (
     <FeedList
       feed={{ kind: 'community', tag: topicId }}
-      isWide
+      allowsTwoColumns
       isActive={isActive}
       header={
         <FeedHeader>

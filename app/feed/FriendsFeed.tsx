@@ -35,7 +35,7 @@ export function FriendsFeed({
   return (
     <FeedList
       feed={feed}
-      isWide
+      allowsTwoColumns
       isActive={isActive}
       header={
         hasPosts &&

@@ -74,7 +74,7 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen isWide header={header}>
+    <Screen isFullWidth header={header}>
       <SegmentPanel isActive={segment === 'forYou'}>
         <ForYouFeed isActive={segment === 'forYou'} />
       </SegmentPanel>

@@ -12,10 +12,10 @@ export function TagFeedScreen({ route }: ScreenProps<'TagFeed'>): ReactNode {
   const navigation = useNavigation();
   const { tag } = route.params;
   return (
-    <Screen isWide header={<StackHeader title={`#${tag}`} />}>
+    <Screen isFullWidth header={<StackHeader title={`#${tag}`} />}>
       <FeedList
         key={tag}
-        isWide
+        allowsTwoColumns
         feed={{ kind: 'community', tag }}
         header={
           <Gutter>

@@ -22,11 +22,14 @@ import { GameHeader } from './GameHeader';
 import { HeroCard } from './HeroCard';
 import { HowToPlaySheet } from './HowToPlay';
 import { Leaderboard } from './Leaderboard';
-import type { ScoreReport } from './useScoreReport';
+import type { ScoreSubmissionState } from './useScoreSubmission';
 
-function ScoreOutcome({ report, onSendAgain }: Pick<GameResultProps, 'report' | 'onSendAgain'>): ReactNode {
+function ScoreOutcome({
+  submission,
+  onSendAgain,
+}: Pick<GameResultProps, 'submission' | 'onSendAgain'>): ReactNode {
   const { id: userId } = useAccount();
-  switch (report.status) {
+  switch (submission.status) {
     case 'sending':
       return <RowsSkeleton rowCount={3} />;
     case 'queued':
@@ -41,8 +44,8 @@ function ScoreOutcome({ report, onSendAgain }: Pick<GameResultProps, 'report' | 
     case 'failed':
       return (
         <>
-          <ErrorNote error={report.error} />
-          {isTransientError(getErrorCode(report.error)) && (
+          <ErrorNote error={submission.error} />
+          {isTransientError(getErrorCode(submission.error)) && (
             <Button label="Send my score again" icon="cloud-upload" onPress={onSendAgain} />
           )}
         </>
@@ -51,9 +54,9 @@ function ScoreOutcome({ report, onSendAgain }: Pick<GameResultProps, 'report' | 
       return (
         <>
           <AppText variant="secondary" color="textSecondary" isCentered>
-            {describeResult(report, userId)}
+            {describeResult(submission, userId)}
           </AppText>
-          <Leaderboard rows={report.leaderboard} previewRowCount={4} />
+          <Leaderboard rows={submission.leaderboard} previewRowCount={4} />
         </>
       );
   }
@@ -62,17 +65,23 @@ function ScoreOutcome({ report, onSendAgain }: Pick<GameResultProps, 'report' | 
 interface GameResultProps {
   game: Game;
   score: number;
-  report: ScoreReport;
+  submission: ScoreSubmissionState;
   onSendAgain: () => void;
   onPlayAgain: () => void;
 }
 
-export function GameResult({ game, score, report, onSendAgain, onPlayAgain }: GameResultProps): ReactNode {
+export function GameResult({
+  game,
+  score,
+  submission,
+  onSendAgain,
+  onPlayAgain,
+}: GameResultProps): ReactNode {
   const navigation = useNavigation();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { background, buttonTone } = GAME_COLORS[game.kind];
   const catalogueKind = game.kind === 'puzzle' ? 'puzzles' : 'games';
-  const isNewBest = report.status === 'sent' && report.isNewBest;
+  const isNewBest = submission.status === 'sent' && submission.isNewBest;
   const title = isNewBest ? 'New best score!' : 'Your score';
 
   const playCelebration = useEffectEvent(useFeedback('celebrate'));
@@ -111,7 +120,7 @@ export function GameResult({ game, score, report, onSendAgain, onPlayAgain }: Ga
                 {score}
               </AppText>
             </View>
-            <ScoreOutcome report={report} onSendAgain={onSendAgain} />
+            <ScoreOutcome submission={submission} onSendAgain={onSendAgain} />
           </HeroCard>
         </View>
         {isHelpVisible && <HowToPlaySheet game={game} onClose={() => setIsHelpVisible(false)} />}

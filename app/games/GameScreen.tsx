@@ -13,13 +13,13 @@ import { useGetGameQuery } from '@/store/gamesApi';
 import { GameIntro } from './GameIntro';
 import { GameResult } from './GameResult';
 import { GameRound } from './GameRound';
-import { useScoreReport } from './useScoreReport';
+import { useScoreSubmission } from './useScoreSubmission';
 
 type Phase = { name: 'intro' } | { name: 'playing' } | { name: 'finished'; score: number };
 
 function GamePlayer({ game }: { game: Game }): ReactNode {
   const [phase, setPhase] = useState<Phase>({ name: 'intro' });
-  const [submitScore, report] = useScoreReport(game.id);
+  const [submitScore, submission] = useScoreSubmission(game.id);
 
   const startRound = (): void => setPhase({ name: 'playing' });
   const finishRound = (score: number): void => {
@@ -37,7 +37,7 @@ function GamePlayer({ game }: { game: Game }): ReactNode {
         <GameResult
           game={game}
           score={phase.score}
-          report={report}
+          submission={submission}
           onSendAgain={() => submitScore(phase.score)}
           onPlayAgain={startRound}
         />

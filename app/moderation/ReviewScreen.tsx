@@ -102,7 +102,7 @@ export function ReviewScreen(): ReactNode {
   const { data: summaries, error, refetch } = useListQueueSummariesQuery(null, { pollingInterval });
 
   return (
-    <Screen background="surface" isWide>
+    <Screen background="surface" isFullWidth>
       {summaries ? (
         <Workspace summaries={summaries} />
       ) : (

@@ -24,7 +24,7 @@ export function ProfileFrame({ avatarId, children }: { avatarId: AvatarId; child
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen isWide background={AVATAR_TINTS[avatarId]}>
+    <Screen isFullWidth background={AVATAR_TINTS[avatarId]}>
       <View style={styles.content}>{children}</View>
       <View style={[styles.bottomInset, { height: bottom }]} />
     </Screen>

@@ -54,7 +54,7 @@ export function ContentScreen(): ReactNode {
   );
 
   return (
-    <Screen background="surface" isWide header={header}>
+    <Screen background="surface" isFullWidth header={header}>
       {kind === 'quiz' && <QuizList />}
       {(kind === 'puzzle' || kind === 'arcade') && <GameList key={kind} kind={kind} />}
       {kind === 'video' && <VideoList />}

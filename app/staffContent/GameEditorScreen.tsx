@@ -53,7 +53,11 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
   const title = `${savedGame ? 'Edit' : 'New'} ${GAME_NOUNS[kind]}`;
   if (!draft) {
     return (
-      <ScrollScreen background="surface" isWide header={<StackHeader title={title} background="surface" />}>
+      <ScrollScreen
+        background="surface"
+        isFullWidth
+        header={<StackHeader title={title} background="surface" />}
+      >
         <RowsSkeleton />
       </ScrollScreen>
     );
@@ -126,7 +130,7 @@ export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNod
   );
 
   return (
-    <ScrollScreen key={sectionId} background="surface" isWide header={header} footer={footer}>
+    <ScrollScreen key={sectionId} background="surface" isFullWidth header={header} footer={footer}>
       {hasStorageFailed && <ErrorNote error={{ code: 'storageFailed' }} />}
       <View style={styles.columns}>
         {(isWide || sectionId === 'about') && (

@@ -8,7 +8,7 @@ import { AuditList } from './AuditList';
 
 export function AuditLogScreen(): ReactNode {
   return (
-    <Screen background="surface" isWide header={<StackHeader title="Audit log" background="surface" />}>
+    <Screen background="surface" isFullWidth header={<StackHeader title="Audit log" background="surface" />}>
       <AuditList subjectId={null} hasTimeColumn={useIsWideWindow()} />
     </Screen>
   );

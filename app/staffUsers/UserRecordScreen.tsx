@@ -10,7 +10,11 @@ import { UserRecordPane } from './UserRecordPane';
 export function UserRecordScreen({ route }: ScreenProps<'UserRecord'>): ReactNode {
   const isWide = useIsWideWindow();
   return (
-    <Screen background="surface" isWide header={<StackHeader title="User record" background="surface" />}>
+    <Screen
+      background="surface"
+      isFullWidth
+      header={<StackHeader title="User record" background="surface" />}
+    >
       <UserRecordPane userId={route.params.userId} hasTwoColumns={isWide} />
     </Screen>
   );

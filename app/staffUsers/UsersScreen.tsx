@@ -32,7 +32,7 @@ export function UsersScreen(): ReactNode {
   );
 
   return (
-    <Screen background="surface" isWide header={header}>
+    <Screen background="surface" isFullWidth header={header}>
       <View style={styles.columns}>
         <View style={isWide ? styles.searchColumn : styles.fill}>
           <UserSearch selectedUserId={isWide ? selectedUserId : null} onSelect={openRecord} />

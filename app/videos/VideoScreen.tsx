@@ -49,7 +49,7 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
   return (
     <ScrollScreen
       key={route.params.videoId}
-      isWide
+      isFullWidth
       background="warm"
       header={<StackHeader title="Video" background="warm" />}
       footer={

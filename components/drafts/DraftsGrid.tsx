@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Draft } from '@/domain/drafts/schema';
+import { useTileColumnCount } from '@/hooks/useTileColumnCount';
 import { useAppDispatch } from '@/store';
 import { deleteDraft } from '@/store/draftThunks';
 
 import { showErrorToast } from '../errors';
 import { QueryList } from '../lists/QueryList';
-import { PostTilesSkeleton, useTileColumnCount } from '../posts/PostTile';
+import { PostTilesSkeleton } from '../posts/PostTile';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 import { DraftTile } from './DraftTile';

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useFeedPosts } from '@/hooks/useFeedPosts';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
+import { useTileColumnCount } from '@/hooks/useTileColumnCount';
 import type { Feed } from '@/services/feeds';
 import type { ViewedPost } from '@/services/posts';
 
@@ -15,14 +16,14 @@ import { Gutter } from '../ui/Gutter';
 import { StatusPill } from '../ui/StatusPill';
 
 import { PostCard, PostCardSkeleton } from './PostCard';
-import { PostTile, PostTilesSkeleton, useTileColumnCount } from './PostTile';
+import { PostTile, PostTilesSkeleton } from './PostTile';
 
 interface FeedListProps extends Pick<QueryListProps<ViewedPost>, 'header' | 'empty'> {
   feed: Feed;
   /** Square tiles instead of cards. */
   isGrid?: boolean;
   /** For a screen that uses a tablet's whole width, where cards take two columns. */
-  isWide?: boolean;
+  allowsTwoColumns?: boolean;
   /** False for a list that is mounted behind another, which then ignores its tab. */
   isActive?: boolean;
 }
@@ -44,14 +45,14 @@ function CachedFeedLabel({ cachedAt }: { cachedAt: number }): ReactNode {
 export function FeedList({
   feed,
   isGrid = false,
-  isWide = false,
+  allowsTwoColumns = false,
   isActive = true,
   header,
   ...listProps
 }: FeedListProps): ReactNode {
   const source = useFeedPosts(feed);
   const tileColumnCount = useTileColumnCount();
-  const cardColumnCount = useIsWideWindow() && isWide ? 2 : 1;
+  const cardColumnCount = useIsWideWindow() && allowsTwoColumns ? 2 : 1;
   const listRef = useRef<FlashListRef<ViewedPost>>(null);
   const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
   useImperativeHandle(tabPressRef, () => ({

@@ -5,17 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/context/ThemeContext';
 import type { Post } from '@/domain/posts/schema';
-import { useIsWideWindow } from '@/hooks/useIsWideWindow';
+import { useTileColumnCount } from '@/hooks/useTileColumnCount';
 
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 
 import { PostStatusPill, STATE_PILLS } from './PostStatusPill';
 import { getPostLabel, PostVisual } from './PostVisual';
-
-export function useTileColumnCount(): number {
-  return useIsWideWindow() ? 3 : 2;
-}
 
 /** A square of a grid, which opens the post. */
 export function PostTile({ post }: { post: Post }): ReactNode {

@@ -22,7 +22,7 @@ interface ScreenProps {
   /** `primary` and `secondary` also get corner blobs. */
   background?: ColorName;
   /** Uses a tablet's whole width, for two columns. */
-  isWide?: boolean;
+  isFullWidth?: boolean;
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -38,7 +38,7 @@ function useBottomInset(): number {
 
 function ScreenFrame({
   background = 'background',
-  isWide,
+  isFullWidth,
   header,
   children,
 }: Omit<ScreenProps, 'footer'>): ReactNode {
@@ -51,7 +51,7 @@ function ScreenFrame({
   return (
     <View style={[styles.fill, frameStyle]}>
       {backdropColor && <Backdrop color={backdropColor} />}
-      <View style={isWide ? styles.fill : styles.column}>
+      <View style={isFullWidth ? styles.fill : styles.column}>
         {header}
         {children}
       </View>

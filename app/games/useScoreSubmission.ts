@@ -3,13 +3,15 @@ import type { CommandResponse } from '@/domain/commands';
 import { useGetLeaderboardQuery } from '@/store/gamesApi';
 import { useFinishGameMutation } from '@/store/resultsApi';
 
-export type ScoreReport =
+export type ScoreSubmissionState =
   | { status: 'sending' | 'queued' }
   | { status: 'failed'; error: unknown }
   | ({ status: 'sent' } & CommandResponse<'submitScore'>);
 
 /** Returns the function that submits a round's score, and what has become of the latest one. */
-export function useScoreReport(gameId: string): [submitScore: (score: number) => void, ScoreReport] {
+export function useScoreSubmission(
+  gameId: string,
+): [submitScore: (score: number) => void, ScoreSubmissionState] {
   const { id: userId } = useAccount();
   const [finishGame, { data: delivery, error, originalArgs }] = useFinishGameMutation();
   const score = originalArgs?.value ?? 0;
@@ -17,7 +19,7 @@ export function useScoreReport(gameId: string): [submitScore: (score: number) =>
   // A queued score is sent in the background, which reloads the leaderboard.
   const { currentData: leaderboard } = useGetLeaderboardQuery({ gameId }, { skip: !isQueued });
 
-  function getReport(): ScoreReport {
+  function getSubmissionState(): ScoreSubmissionState {
     if (error) return { status: 'failed', error };
     if (delivery) {
       const { response, sentResult } = delivery;
@@ -29,5 +31,5 @@ export function useScoreReport(gameId: string): [submitScore: (score: number) =>
     return { status: isQueued ? 'queued' : 'sending' };
   }
 
-  return [(value) => void finishGame({ gameId, value }), getReport()];
+  return [(value) => void finishGame({ gameId, value }), getSubmissionState()];
 }
