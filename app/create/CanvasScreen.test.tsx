@@ -87,8 +87,27 @@ test('a drawing that was undone leaves no draft', async () => {
   await pressButton('Undo');
 
   await pressButton('Close');
+  await pressButton('Leave anyway');
 
   expect(await listDrafts('koala')).toEqual([]);
+});
+
+test('closing an untouched canvas asks nothing', async () => {
+  await openCanvas();
+
+  await pressButton('Close');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('closing a new drawing that was cleared asks first', async () => {
+  await openCanvas();
+  await addGif();
+  await pressButton('Clear');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Leave it blank?')).toBeOnTheScreen();
 });
 
 test('closing a stored drawing that was cleared asks first', async () => {

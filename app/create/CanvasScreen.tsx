@@ -33,12 +33,14 @@ function DraftEditor({ draft, target, picture }: CanvasProps & { picture: Repair
   const [photoUri, setPhotoUri] = useState(picture.photoUri);
   const [artwork, setArtwork] = useState(picture.artwork);
   const isBlank = isArtworkEmpty(artwork);
-  const hasErasedDrawing = isBlank && !isArtworkEmpty(picture.artwork);
+  const [hasHadContent, setHasHadContent] = useState(!isBlank);
+  const hasErasedDrawing = isBlank && hasHadContent;
   const { saveStatus, scheduleSave, saveNow, leaveSheet } = useAutosave(draft, hasErasedDrawing);
   useDiscardIfBlank(draft, isBlank);
 
   const saveArtwork = (nextArtwork: Artwork): void => {
     setArtwork(nextArtwork);
+    if (!isArtworkEmpty(nextArtwork)) setHasHadContent(true);
     scheduleSave({ artwork: nextArtwork });
   };
 

@@ -21,7 +21,7 @@ const LEAVE_QUESTIONS = {
   },
   erased: {
     title: 'Leave it blank?',
-    message: 'Your drawing will be gone for good. Stay and tap Undo to bring it back.',
+    message: 'Your drawing will be gone for good. Stay and tap Undo or Redo to bring it back.',
   },
 };
 
