@@ -13,8 +13,9 @@ function getStoredChat(groupId: string): StoredValue<UnsentChat> {
   return defineStoredValue(`unsentChat/${groupId}`, 1, unsentChatSchema);
 }
 
-export function readUnsentChat(userId: string, groupId: string): Promise<UnsentChat | null> {
-  return getStoredChat(groupId).read(userId);
+/** A missing or corrupt value reads as an empty chat. */
+export async function readUnsentChat(userId: string, groupId: string): Promise<UnsentChat> {
+  return (await getStoredChat(groupId).read(userId)) ?? { draftText: '', messages: [] };
 }
 
 /** An empty `chat` removes the stored value. */

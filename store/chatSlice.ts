@@ -14,6 +14,8 @@ interface Chat {
   /** Oldest first. */
   outbox: OutboxEntry[];
   draftText: string;
+  /** Until `restored`, the device may hold text that this state lacks, so nothing is written. */
+  restoreStatus: 'pending' | 'restored' | 'failed';
   /** Whether the device's storage refused the latest `outbox` and `draftText`. */
   hasSaveFailed: boolean;
   /** By the device's clock, which can differ from the server's `sentAt` by any amount. */
@@ -27,6 +29,7 @@ const EMPTY_CHAT: Chat = {
   messages: undefined,
   outbox: [],
   draftText: '',
+  restoreStatus: 'pending',
   hasSaveFailed: false,
   sendTimes: [],
 };
@@ -68,7 +71,11 @@ export const chatSlice = createSlice({
       const restoredMessages = messages.filter(({ id }) => !findOutboxEntry(chat, id));
       chat.outbox.unshift(...restoredMessages.map((message) => ({ message, status: 'failed' as const })));
       chat.draftText ||= draftText;
+      chat.restoreStatus = 'restored';
       removeDeliveredMessages(chat);
+    },
+    restoreFailed(chats, { payload: groupId }: PayloadAction<string>) {
+      getOrCreateChat(chats, groupId).restoreStatus = 'failed';
     },
     saveFinished(chats, { payload: { groupId, hasFailed } }: ChatAction<{ hasFailed: boolean }>) {
       const chat = chats[groupId];
@@ -108,6 +115,7 @@ export const chatSlice = createSlice({
 export const {
   messagesReceived,
   unsentChatRestored,
+  restoreFailed,
   saveFinished,
   draftChanged,
   sendStarted,

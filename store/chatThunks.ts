@@ -11,6 +11,7 @@ import {
   draftChanged,
   messageDiscarded,
   messagesReceived,
+  restoreFailed,
   saveFinished,
   selectChat,
   sendFailed,
@@ -19,15 +20,18 @@ import {
   unsentChatRestored,
 } from './chatSlice';
 
-/** Dispatches `action`, and stores the chat's draft text and outbox if `action` changed them. */
+/** Dispatches `action`, and stores a restored chat's draft text and outbox if `action` changed the chat. */
 function dispatchAndSave(groupId: string, action: UnknownAction): AppThunk {
   return (dispatch, getState) => {
     const previousChat = selectChat(getState(), groupId);
     dispatch(action);
-    const { draftText, outbox } = selectChat(getState(), groupId);
+    const { draftText, outbox, restoreStatus } = selectChat(getState(), groupId);
     const userId = getState().session.account?.id;
-    const isUnchanged = draftText === previousChat.draftText && shallowEqual(outbox, previousChat.outbox);
-    if (!userId || isUnchanged) return;
+    const isUnchanged =
+      restoreStatus === previousChat.restoreStatus &&
+      draftText === previousChat.draftText &&
+      shallowEqual(outbox, previousChat.outbox);
+    if (!userId || restoreStatus !== 'restored' || isUnchanged) return;
 
     writeUnsentChat(userId, groupId, { draftText, messages: outbox.map(({ message }) => message) }).then(
       () => dispatch(saveFinished({ groupId, hasFailed: false })),
@@ -36,12 +40,15 @@ function dispatchAndSave(groupId: string, action: UnknownAction): AppThunk {
   };
 }
 
-/** Loads what the user left unsent in an earlier session. An unreadable value counts as none. */
+/** Loads what the user left unsent in an earlier session. After a failed read, the next call reads again. */
 export function restoreUnsentChat(userId: string, groupId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const unsentChat = await readUnsentChat(userId, groupId).catch(() => null);
-    if (!unsentChat || getState().session.account?.id !== userId) return;
-    dispatch(dispatchAndSave(groupId, unsentChatRestored({ groupId, ...unsentChat })));
+    if (selectChat(getState(), groupId).restoreStatus === 'restored') return;
+    const action = await readUnsentChat(userId, groupId).then(
+      (unsentChat) => unsentChatRestored({ groupId, ...unsentChat }),
+      () => restoreFailed(groupId),
+    );
+    if (getState().session.account?.id === userId) dispatch(dispatchAndSave(groupId, action));
   };
 }
 

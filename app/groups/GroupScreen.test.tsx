@@ -7,6 +7,7 @@ import { listStoredNames, removeStoredValues } from '@/services/deviceStorage';
 import { fetchFeedPage } from '@/services/feeds';
 import { countMembersAmong, watchGroup, watchMembers, watchMembership } from '@/services/groups';
 import { createMessage, watchMessages } from '@/services/messages';
+import { failStoredReads } from '@/tests/support/failStoredReads';
 import { buildGroup, buildMessage } from '@/tests/support/groupSamples';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
@@ -248,6 +249,30 @@ describe('unsent work', () => {
     await renderChat();
 
     expect(screen.getByLabelText('Say something kind')).toHaveDisplayValue('');
+  });
+
+  describe('after a failed read', () => {
+    async function typeAfterFailedRead() {
+      await leaveUnsentMessage();
+      const restoreReads = failStoredReads('unsentChat');
+      await restartApp();
+      restoreReads();
+      await act(async () => fireEvent.changeText(screen.getByLabelText('Say something kind'), 'Hi'));
+    }
+
+    test('typing does not overwrite the stored outbox', async () => {
+      await typeAfterFailedRead();
+
+      await restartApp();
+
+      expect(screen.getByText('Like an umbrella')).toBeOnTheScreen();
+    });
+
+    test('the chat says that typed text is not saved', async () => {
+      await typeAfterFailedRead();
+
+      expect(screen.getByText(/Send your message before you close the app/)).toBeOnTheScreen();
+    });
   });
 
   test('a failed save is stated', async () => {

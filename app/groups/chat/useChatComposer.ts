@@ -41,6 +41,7 @@ export function useChatComposer(groupId: string): ChatComposerState {
     messages = [],
     outbox,
     draftText,
+    restoreStatus,
     hasSaveFailed,
     sendTimes,
   } = useAppSelector((state) => selectChat(state, groupId));
@@ -84,6 +85,7 @@ export function useChatComposer(groupId: string): ChatComposerState {
     });
   };
 
-  const hasUnsavedWork = hasSaveFailed && (draftText !== '' || outbox.length > 0);
+  const hasStorageFailed = hasSaveFailed || restoreStatus === 'failed';
+  const hasUnsavedWork = hasStorageFailed && (draftText !== '' || outbox.length > 0);
   return { text: draftText, note, hasUnsavedWork, reminderSheet, changeText, sendContent };
 }
