@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Firestore } from '@/services';
-import type { Cursor, LiveQuery, Page } from '@/services/firebase/reads';
+import type { Cursor, LiveQuery, Page, QueryResult } from '@/services/firebase/reads';
 import type { OlderPageRequest } from '@/services/timeline';
 
 import type { ListSource } from './listSource';
@@ -11,7 +11,7 @@ import { useLiveQuery } from './useLiveQuery';
 interface TimelineQueries<Item> {
   /** The limit that `watchNewest` applies without a `boundaryTime`. */
   newestCount: number;
-  watchNewest: (firestore: Firestore, boundaryTime: number | null) => LiveQuery<Item[]>;
+  watchNewest: (firestore: Firestore, boundaryTime: number | null) => LiveQuery<QueryResult<Item>>;
   fetchOlderPage: (firestore: Firestore, request: OlderPageRequest) => Promise<Page<Item>>;
 }
 
@@ -26,7 +26,7 @@ interface History<Item> {
 interface Timeline<Item> extends ListSource<Item> {
   /** Whether `data` holds every item. */
   isComplete: boolean;
-  /** Drops a deleted item from the older pages, which no listener updates. */
+  /** Hides a deleted item, since no listener updates the older pages. */
   removeItem: (id: string) => void;
 }
 
@@ -37,50 +37,58 @@ export function useTimeline<Item extends { id: string; createdAt: number }>(
   const { firestore } = useServices();
   const [history, setHistory] = useState<History<Item> | null>(null);
   const [pageError, setPageError] = useState<unknown>();
-  const isFetching = useRef(false);
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const activeRequest = useRef<OlderPageRequest | null>(null);
   const listener = useLiveQuery(queries.watchNewest, history?.boundaryTime ?? null);
 
-  const newestItems = listener.data ?? history?.lastNewestItems;
+  const newestItems = listener.data?.items ?? history?.lastNewestItems;
   // A document that is written again moves from an older page to the listener's result.
   const olderItems =
     history?.olderItems.filter(({ id }) => !newestItems?.some((item) => item.id === id)) ?? [];
   const hasNextPage = history
     ? history.nextCursor !== null
-    : (newestItems?.length ?? 0) >= queries.newestCount;
+    : (listener.data?.documentCount ?? 0) >= queries.newestCount;
 
-  const fetchNextPage = async (): Promise<void> => {
-    if (!newestItems || isFetching.current) return;
+  /** Appends the page after `cursor`, or without one, replaces the older pages. Supersedes an active request. */
+  const loadOlderPage = async (cursor: Cursor | null): Promise<void> => {
+    if (!newestItems) return;
     const boundaryTime = history?.boundaryTime ?? Math.floor(newestItems.at(-1)?.createdAt ?? 0);
-    isFetching.current = true;
+    const request = { boundaryTime, cursor };
+    activeRequest.current = request;
     setPageError(undefined);
     try {
-      const { items, nextCursor } = await queries.fetchOlderPage(firestore, {
-        boundaryTime,
-        cursor: history?.nextCursor ?? null,
-      });
-      setHistory({
+      const { items, nextCursor } = await queries.fetchOlderPage(firestore, request);
+      if (activeRequest.current !== request) return;
+      setHistory((last) => ({
         boundaryTime,
         lastNewestItems: newestItems,
-        olderItems: [...olderItems, ...items],
+        olderItems: last && cursor ? [...last.olderItems, ...items] : items,
         nextCursor,
-      });
+      }));
     } catch (error) {
+      if (activeRequest.current !== request) return;
       setPageError(error);
     }
-    isFetching.current = false;
+    activeRequest.current = null;
+  };
+
+  const fetchNextPage = async (): Promise<void> => {
+    if (!activeRequest.current) await loadOlderPage(history?.nextCursor ?? null);
+  };
+
+  // The older pages stay until their replacement arrives, so that a failed refresh discards nothing.
+  const refetch = async (): Promise<void> => {
+    setPageError(undefined);
+    listener.refetch();
+    if (history) await loadOlderPage(null);
   };
 
   return {
-    data: newestItems && [...newestItems, ...olderItems],
+    data: newestItems && [...newestItems, ...olderItems].filter(({ id }) => !removedIds.includes(id)),
     error: listener.error ?? pageError,
     isComplete: newestItems !== undefined && !hasNextPage,
     fetchNextPage: hasNextPage ? fetchNextPage : undefined,
-    refetch: () => {
-      setHistory(null);
-      setPageError(undefined);
-      listener.refetch();
-    },
-    removeItem: (id) =>
-      setHistory((last) => last && { ...last, olderItems: last.olderItems.filter((item) => item.id !== id) }),
+    refetch,
+    removeItem: (id) => setRemovedIds((ids) => [...ids, id]),
   };
 }

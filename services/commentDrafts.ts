@@ -20,8 +20,15 @@ export function writeCommentDraft(userId: string, postId: string, draft: Comment
   return draft.text === '' ? storage.remove(userId) : storage.write(userId, draft);
 }
 
+export async function isCommentDraftStored(
+  userId: string,
+  postId: string,
+  commentId: string,
+): Promise<boolean> {
+  return (await readCommentDraft(userId, postId))?.commentId === commentId;
+}
+
 /** Keeps a draft that was typed after the one with `commentId`. */
 export async function removeSentDraft(userId: string, postId: string, commentId: string): Promise<void> {
-  const storage = getDraftStorage(postId);
-  if ((await storage.read(userId))?.commentId === commentId) await storage.remove(userId);
+  if (await isCommentDraftStored(userId, postId, commentId)) await getDraftStorage(postId).remove(userId);
 }

@@ -2,7 +2,7 @@ import { and, collection, type Firestore, or, type Query, query, where } from 'f
 
 import { commentSchema, type NewComment, type PostComment } from '@/domain/comments/schema';
 
-import type { LiveQuery, Page } from './firebase/reads';
+import type { LiveQuery, Page, QueryResult } from './firebase/reads';
 import { createOwnDocument } from './firebase/writes';
 import { fetchOlderPage, type OlderPageRequest, watchNewest } from './timeline';
 
@@ -25,7 +25,7 @@ export function watchComments(
   userId: string,
   postId: string,
   boundaryTime: number | null,
-): LiveQuery<PostComment[]> {
+): LiveQuery<QueryResult<PostComment>> {
   return watchNewest(
     commentSchema,
     buildCommentsQuery(firestore, userId, postId),

@@ -3,7 +3,7 @@ import { collection, doc, type Firestore, type Query, query, updateDoc, where } 
 import { type AppNotification, notificationSchema } from '@/domain/notifications';
 
 import { withTimeout } from './firebase/errors';
-import type { LiveQuery, Page } from './firebase/reads';
+import type { LiveQuery, Page, QueryResult } from './firebase/reads';
 import { fetchOlderPage, type OlderPageRequest, watchNewest } from './timeline';
 
 /** Every launch reads these, for the bell and the banners. */
@@ -17,7 +17,7 @@ export function watchNotifications(
   firestore: Firestore,
   userId: string,
   boundaryTime: number | null = null,
-): LiveQuery<AppNotification[]> {
+): LiveQuery<QueryResult<AppNotification>> {
   return watchNewest(
     notificationSchema,
     buildNotificationsQuery(firestore, userId),

@@ -18,7 +18,7 @@ async function registerPush(currentUser = { uid: 'koala' }) {
   const receivedIds = [];
   push.onMessage(({ id }) => receivedIds.push(id));
   const unregister = await push.register();
-  const deliver = (notifications) => observers.forEach(({ onData }) => onData(notifications));
+  const deliver = (notifications) => observers.forEach(({ onData }) => onData({ items: notifications }));
   return { receivedIds, deliver, unregister };
 }
 

@@ -36,7 +36,7 @@ export function createInAppPush({ auth, firestore }: FirebaseClient): Push {
 
       let newestTime: number | null = null;
       return keepSubscribed(watchNotifications(firestore, auth.currentUser.uid), {
-        onData: ([newest]) => {
+        onData: ({ items: [newest] }) => {
           // The first result holds only what arrived before the app opened.
           if (newest && newestTime !== null && newest.createdAt > newestTime) emit(newest);
           newestTime = Math.max(newestTime ?? 0, newest?.createdAt ?? 0);

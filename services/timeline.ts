@@ -3,7 +3,14 @@
 import { endAt, limit, orderBy, type Query, query, Timestamp, where } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { type Cursor, fetchPage, type LiveQuery, type Page, watchDocuments } from './firebase/reads';
+import {
+  type Cursor,
+  fetchPage,
+  type LiveQuery,
+  type Page,
+  type QueryResult,
+  watchQuery,
+} from './firebase/reads';
 
 const OLDER_PAGE_SIZE = 30;
 
@@ -18,10 +25,10 @@ export function watchNewest<Item>(
   source: Query,
   newestCount: number,
   boundaryTime: number | null,
-): LiveQuery<Item[]> {
+): LiveQuery<QueryResult<Item>> {
   // Unlike a `where` filter, `endAt` matches a local write that has no server time yet.
   const bound = boundaryTime === null ? limit(newestCount) : endAt(Timestamp.fromMillis(boundaryTime));
-  return watchDocuments(schema, query(source, orderBy('createdAt', 'desc'), bound));
+  return watchQuery(schema, query(source, orderBy('createdAt', 'desc'), bound));
 }
 
 export function fetchOlderPage<Item>(

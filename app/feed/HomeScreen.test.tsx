@@ -42,7 +42,7 @@ async function press(role, name) {
 beforeEach(() => {
   watchChallenge.mockReturnValue(createLiveResult(null));
   watchFollows.mockReturnValue(createLiveResult([{ creatorId: 'luna' }]));
-  watchNotifications.mockReturnValue(createLiveResult([]));
+  watchNotifications.mockReturnValue(createLiveResult({ items: [], documentCount: 0 }));
   fetchFeedPage.mockReset();
   mockFeed(buildPost({ likeCount: 3 }));
 });

@@ -7,10 +7,12 @@ import { useFriends } from '@/hooks/useFriends';
 import { createComment, fetchOlderComments, watchComments } from '@/services/comments';
 import { fetchPost } from '@/services/posts';
 import { connectivityChanged } from '@/store/sessionSlice';
+import { failStoredReads } from '@/tests/support/failStoredReads';
 import { createLiveResult, renderScreen } from '@/tests/support/renderScreen';
 import { buildAccount, buildPost, SAMPLE_AUTHOR, SAMPLE_TIME } from '@/tests/support/samples';
 
 import { PostDetailScreen } from './PostDetailScreen';
+import { useComments } from './useComments';
 
 jest.mock('@/hooks/useFriends');
 jest.mock('@/services/comments');
@@ -32,7 +34,7 @@ function buildComment(fields) {
 }
 
 function mockComment(fields = {}) {
-  watchComments.mockReturnValue(createLiveResult([buildComment(fields)]));
+  watchComments.mockReturnValue(createLiveResult({ items: [buildComment(fields)], documentCount: 1 }));
 }
 
 function renderPost(accountFields = {}, commands = {}) {
@@ -86,7 +88,7 @@ describe('more comments than the listener holds', () => {
 
   beforeEach(() => {
     const newestComments = Array.from({ length: 30 }, (_, index) => buildComment({ id: `comment${index}` }));
-    watchComments.mockReturnValue(createLiveResult(newestComments));
+    watchComments.mockReturnValue(createLiveResult({ items: newestComments, documentCount: 30 }));
     fetchOlderComments.mockReset().mockResolvedValue({ items: [buildComment({ id: 'older' })], nextCursor });
   });
 
@@ -110,6 +112,68 @@ describe('more comments than the listener holds', () => {
       [{}, 'koala', 'post', { boundaryTime: SAMPLE_TIME, cursor: nextCursor }],
     ]);
     expect(watchComments).not.toHaveBeenCalled();
+  });
+
+  test('a skipped document does not end paging', async () => {
+    watchComments.mockReturnValue(createLiveResult({ items: [buildComment()], documentCount: 30 }));
+    await renderPost();
+
+    await reachEnd();
+
+    expect(fetchOlderComments).toHaveBeenCalled();
+  });
+
+  describe('with an older page loaded', () => {
+    let timeline;
+
+    function Timeline() {
+      timeline = useComments(buildPost());
+      return null;
+    }
+
+    const listOlderIds = () => timeline.data.slice(30).map(({ id }) => id);
+
+    /** Returns the function that answers the request. */
+    function requestNextPage() {
+      let resolvePage;
+      fetchOlderComments.mockReturnValueOnce(new Promise((resolve) => (resolvePage = resolve)));
+      act(() => void timeline.fetchNextPage());
+      return () =>
+        act(async () => resolvePage({ items: [buildComment({ id: 'oldest' })], nextCursor: null }));
+    }
+
+    beforeEach(async () => {
+      await renderScreen(Timeline);
+      await act(() => timeline.fetchNextPage());
+    });
+
+    test('a comment that is deleted during a page request stays deleted', async () => {
+      const answerRequest = requestNextPage();
+      act(() => timeline.removeItem('older'));
+
+      await answerRequest();
+
+      expect(listOlderIds()).toEqual(['oldest']);
+    });
+
+    test('a late page does not undo a refresh', async () => {
+      const answerRequest = requestNextPage();
+      fetchOlderComments.mockResolvedValue({ items: [buildComment({ id: 'refreshed' })], nextCursor });
+      await act(async () => timeline.refetch());
+
+      await answerRequest();
+
+      expect(listOlderIds()).toEqual(['refreshed']);
+    });
+
+    test('a failed refresh keeps the loaded comments', async () => {
+      watchComments.mockReturnValue(() => () => {});
+      fetchOlderComments.mockRejectedValue(new CommandError('unreachable'));
+
+      await act(async () => timeline.refetch());
+
+      expect(timeline.data).toHaveLength(31);
+    });
   });
 
   test('a failed page can be retried', async () => {
@@ -233,6 +297,46 @@ describe('a typed comment', () => {
 
     const [firstAttempt, secondAttempt] = listSentComments();
     expect(secondAttempt).toEqual(firstAttempt);
+  });
+
+  test('is not overwritten after a failed read', async () => {
+    await renderPost();
+    await typeComment('Nice col');
+    const restoreReads = failStoredReads('commentDraft');
+    await reopenPost();
+    restoreReads();
+
+    await typeComment('W');
+
+    expect(await reopenPost()).toHaveDisplayValue('Nice col');
+  });
+
+  describe('when an earlier comment fails after the screen closed', () => {
+    let rejectComment;
+
+    beforeEach(async () => {
+      createComment.mockReturnValueOnce(new Promise((_resolve, reject) => (rejectComment = reject)));
+      await renderPost();
+      await sendFirstComment('Nice colors');
+    });
+
+    test('is kept if it was typed on the reopened screen', async () => {
+      await reopenPost();
+      await typeComment('Great whale');
+
+      await act(async () => rejectComment(new CommandError('unreachable')));
+
+      expect(await reopenPost()).toHaveDisplayValue('Great whale');
+    });
+
+    test('is appended to the failed comment if it was typed before closing', async () => {
+      await typeComment('and lines');
+      await reopenPost();
+
+      await act(async () => rejectComment(new CommandError('unreachable')));
+
+      expect(await reopenPost()).toHaveDisplayValue('Nice colors and lines');
+    });
   });
 
   test('is not kept once it is sent', async () => {

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { useAccount } from '@/context/AccountContext';
 import {
   type CommentDraft,
+  isCommentDraftStored,
   readCommentDraft,
   removeSentDraft,
   writeCommentDraft,
@@ -26,9 +27,19 @@ interface CommentDraftState {
 export function useCommentDraft(postId: string): CommentDraftState {
   const userId = useAccount().id;
   const [text, setText] = useState('');
-  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  // After a failed read a draft may be stored that this field has not shown, so nothing replaces it.
+  const [hasReadFailed, setHasReadFailed] = useState(false);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
   // A send outlasts its render, and can outlast the screen.
   const latestDraft = useRef(EMPTY_DRAFT);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     readCommentDraft(userId, postId).then(
@@ -37,21 +48,32 @@ export function useCommentDraft(postId: string): CommentDraftState {
         latestDraft.current = storedDraft;
         setText(storedDraft.text);
       },
-      () => setHasStorageFailed(true),
+      () => setHasReadFailed(true),
     );
   }, [userId, postId]);
 
   const saveDraft = (draft: CommentDraft): void => {
     latestDraft.current = draft;
     setText(draft.text);
+    if (hasReadFailed) return;
     writeCommentDraft(userId, postId, draft).then(
-      () => setHasStorageFailed(false),
-      () => setHasStorageFailed(true),
+      () => setHasWriteFailed(false),
+      () => setHasWriteFailed(true),
     );
   };
 
   // A write that timed out can still arrive, so only a changed text takes a new id.
   const changeText = (nextText: string): void => saveDraft({ commentId: createUuid(), text: nextText });
+
+  const restoreFailedDraft = async (failedDraft: CommentDraft): Promise<void> => {
+    // After the screen closes, a reopened one can store newer text, which takes precedence.
+    const canWrite =
+      isMounted.current ||
+      (await isCommentDraftStored(userId, postId, latestDraft.current.commentId).catch(() => false));
+    if (!canWrite) return;
+    if (latestDraft.current.text === '') saveDraft(failedDraft);
+    else changeText(`${failedDraft.text} ${latestDraft.current.text}`);
+  };
 
   const sendDraft = async (sendComment: SendComment): Promise<void> => {
     const draft = latestDraft.current;
@@ -62,9 +84,8 @@ export function useCommentDraft(postId: string): CommentDraftState {
     if (await sendComment(draft.text.trim(), draft.commentId)) {
       // A draft that stays behind keeps its id, so sending it again adds no second comment.
       await removeSentDraft(userId, postId, draft.commentId).catch(() => {});
-    } else if (latestDraft.current.text === '') saveDraft(draft);
-    else changeText(`${draft.text} ${latestDraft.current.text}`);
+    } else await restoreFailedDraft(draft);
   };
 
-  return { text, hasStorageFailed, changeText, sendDraft };
+  return { text, hasStorageFailed: hasReadFailed || hasWriteFailed, changeText, sendDraft };
 }

@@ -18,7 +18,7 @@ function stubNotification(type, refId) {
     actorId: 'panda',
     actor: SAMPLE_AUTHOR,
   });
-  watchNotifications.mockReturnValue(createLiveResult([notification]));
+  watchNotifications.mockReturnValue(createLiveResult({ items: [notification], documentCount: 1 }));
 }
 
 test.each([

@@ -122,6 +122,8 @@ export function watchDocument<Item>(
 
 export interface QueryResult<Item> {
   items: Item[];
+  /** Includes the documents that did not parse, which count toward the query's limit. */
+  documentCount: number;
   /** The server has not confirmed `items`, so they may be only a part of the result. */
   isFromCache: boolean;
 }
@@ -131,7 +133,12 @@ export function watchQuery<Item>(schema: z.ZodType<Item>, source: Query): LiveQu
     onSnapshot(source, LISTEN_OPTIONS, {
       next: ({ docs, empty, metadata }) => {
         if (empty && metadata.fromCache) onError(new CommandError('unreachable'), false);
-        else onData({ items: parseSnapshots(schema, docs), isFromCache: metadata.fromCache });
+        else
+          onData({
+            items: parseSnapshots(schema, docs),
+            documentCount: docs.length,
+            isFromCache: metadata.fromCache,
+          });
       },
       error: (error) => onError(toCommandError(error), true),
     });

@@ -41,8 +41,13 @@ async function seedComment(postId, fields) {
 
 function listComments({ id, firestore }, postId) {
   let unsubscribe;
-  return new Promise((onData, onError) => {
-    unsubscribe = watchComments(firestore, id, postId, null)({ onData, onError });
+  return new Promise((resolve, onError) => {
+    unsubscribe = watchComments(
+      firestore,
+      id,
+      postId,
+      null,
+    )({ onData: ({ items }) => resolve(items), onError });
   }).finally(() => unsubscribe());
 }
 

@@ -42,7 +42,7 @@ test('the listener and the older page hold each comment once', async () => {
     cursor: null,
   });
 
-  expect(newest.map(({ text }) => text)).toEqual(['newer', 'atBoundary']);
+  expect(newest.items.map(({ text }) => text)).toEqual(['newer', 'atBoundary']);
   expect(older.items.map(({ text }) => text)).toEqual(['older']);
 });
 
@@ -53,6 +53,6 @@ test('the listener and the older page hold each notification once', async () => 
   const newest = await readOnce(watchNotifications(firestore, id, BOUNDARY_TIME));
   const older = await fetchOlderNotifications(firestore, id, { boundaryTime: BOUNDARY_TIME, cursor: null });
 
-  expect(newest.map(({ refId }) => refId)).toEqual(['newer', 'atBoundary']);
+  expect(newest.items.map(({ refId }) => refId)).toEqual(['newer', 'atBoundary']);
   expect(older.items.map(({ refId }) => refId)).toEqual(['older']);
 });
