@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import { type Artwork, artworkSchema } from '@/domain/artwork/schema';
+import { type Artwork, artworkSchema, createEmptyArtwork } from '@/domain/artwork/schema';
 import { type Draft, type DraftFields, type DraftPicture, draftSchema } from '@/domain/drafts/schema';
 import { createThumbnailArtwork } from '@/domain/drafts/thumbnail';
-import { CommandError } from '@/domain/errors';
 
 import { defineStoredValue, listStoredNames, parseJson, type StoredValue } from './deviceStorage';
 import type { FileStore } from './fileStore';
+import { createStorageQueue } from './storageQueue';
 
 const FORMAT_VERSION = 1;
 const ENTRY_PREFIX = 'draft-';
@@ -40,7 +40,7 @@ export function buildDraft(ownerId: string, kind: Draft['kind'], fields: Partial
 }
 
 /** The index has one entry per draft, so a write or an unreadable entry never touches another draft. */
-function getEntry(draftId: string): StoredValue<Draft> {
+export function getEntry(draftId: string): StoredValue<Draft> {
   return defineStoredValue(`${ENTRY_PREFIX}${draftId}`, FORMAT_VERSION, draftSchema);
 }
 
@@ -52,16 +52,8 @@ function getFilePath({ id, ownerId }: DraftKey, name: (typeof FILE_NAMES)[number
   return `${getDirectory(ownerId)}/${id}.${name}.v${FORMAT_VERSION}`;
 }
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations one at a time, so that none overwrites another's change. Rejects with `storageFailed`. */
-function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation).catch((error: unknown) => {
-    throw new CommandError('storageFailed', String(error));
-  });
-  lastOperation = result.catch(() => {});
-  return result;
-}
+/** Every read and write of a draft runs in this queue. */
+export const runExclusively = createStorageQueue();
 
 async function listEntryIds(ownerId: string): Promise<string[]> {
   const names = await listStoredNames(ownerId);
@@ -69,7 +61,7 @@ async function listEntryIds(ownerId: string): Promise<string[]> {
 }
 
 /** Includes the drafts that have files but no entry. */
-async function listDraftIds(fileStore: FileStore, ownerId: string): Promise<string[]> {
+export async function listDraftIds(fileStore: FileStore, ownerId: string): Promise<string[]> {
   const fileNames = await fileStore.list(getDirectory(ownerId));
   const fileIds = fileNames.map((fileName) => fileName.slice(0, fileName.indexOf('.')));
   return [...new Set([...(await listEntryIds(ownerId)), ...fileIds])];
@@ -83,8 +75,13 @@ async function readArtwork(
   return parseJson(await fileStore.read(getFilePath(key, detail)), artworkSchema);
 }
 
-/** The artwork and the thumbnail stand in for each other, and a drawing opens without a corrupt photo. */
-async function readAndRepairPicture(
+async function readPhotoUri(fileStore: FileStore, key: DraftKey): Promise<string | null> {
+  const photoUri = await fileStore.read(getFilePath(key, 'photo'));
+  return photoUri?.startsWith('data:image/') ? photoUri : null;
+}
+
+/** The artwork and the thumbnail stand in for each other. A drawing and its photo each open without the other. */
+export async function readAndRepairPicture(
   fileStore: FileStore,
   key: DraftKey,
   detail: PictureDetail,
@@ -92,45 +89,29 @@ async function readAndRepairPicture(
   const intactArtwork = await readArtwork(fileStore, key, detail);
   const artwork =
     intactArtwork ?? (await readArtwork(fileStore, key, detail === 'artwork' ? 'thumbnail' : 'artwork'));
-  if (!artwork) return null;
-
   const isRepaired = intactArtwork === null;
-  if (!artwork.hasPhoto) return { artwork, photoUri: null, isRepaired };
-  const photoUri = await fileStore.read(getFilePath(key, 'photo'));
-  if (photoUri?.startsWith('data:image/')) return { artwork, photoUri, isRepaired };
-  return { artwork: { ...artwork, hasPhoto: false }, photoUri: null, isRepaired: true };
+  if (artwork && !artwork.hasPhoto) return { artwork, photoUri: null, isRepaired };
+
+  const photoUri = await readPhotoUri(fileStore, key);
+  if (photoUri)
+    return { artwork: artwork ?? { ...createEmptyArtwork(), hasPhoto: true }, photoUri, isRepaired };
+  return artwork && { artwork: { ...artwork, hasPhoto: false }, photoUri: null, isRepaired: true };
 }
 
-/** Without its entry, a photo may be a selfie of unknown face count, so it stays private. */
-async function recoverDraft(fileStore: FileStore, key: DraftKey): Promise<Draft> {
-  const hasPhoto = (await readAndRepairPicture(fileStore, key, 'artwork'))?.artwork.hasPhoto;
-  return {
-    ...buildDraft(key.ownerId, hasPhoto ? 'selfie' : 'art'),
-    id: key.id,
-    isShareable: !hasPhoto,
-    status: { state: 'editing', isRecovered: true },
-  };
-}
-
-function keepFulfilledDrafts(results: PromiseSettledResult<Draft | null>[]): Draft[] {
-  return results.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
+/** Omits each draft for which `readDraft` rejects or resolves to null. */
+export async function collectDrafts(
+  draftIds: string[],
+  readDraft: (draftId: string) => Promise<Draft | null>,
+): Promise<Draft[]> {
+  const drafts = await Promise.all(draftIds.map((id) => readDraft(id).catch(() => null)));
+  return drafts.filter((draft) => draft !== null);
 }
 
 /** Lists the drafts whose entries are readable. */
 export function listDrafts(ownerId: string): Promise<Draft[]> {
   return runExclusively(async () => {
     const ids = await listEntryIds(ownerId);
-    return keepFulfilledDrafts(await Promise.allSettled(ids.map((id) => getEntry(id).read(ownerId))));
-  });
-}
-
-/** Also rebuilds, without writing, each draft whose entry is missing or corrupt. A failed read skips one draft. */
-export function listAndRecoverDrafts(fileStore: FileStore, ownerId: string): Promise<Draft[]> {
-  const readDraft = async (id: string): Promise<Draft> =>
-    (await getEntry(id).read(ownerId)) ?? recoverDraft(fileStore, { id, ownerId });
-  return runExclusively(async () => {
-    const ids = await listDraftIds(fileStore, ownerId);
-    return keepFulfilledDrafts(await Promise.allSettled(ids.map(readDraft)));
+    return collectDrafts(ids, (id) => getEntry(id).read(ownerId));
   });
 }
 

@@ -168,6 +168,36 @@ describe('with corrupt storage', () => {
     expect(await store.dispatch(loadDrafts())).toMatchObject([{ kind: 'selfie', isShareable: false }]);
   });
 
+  test('files that hold no readable picture are not recovered', async () => {
+    const draft = await storeDraft(fileStore);
+    await AsyncStorage.clear();
+    await Promise.all([corruptFile(draft, 'artwork'), corruptFile(draft, 'thumbnail')]);
+
+    expect(await store.dispatch(loadDrafts())).toEqual([]);
+  });
+
+  test('a file whose first write was interrupted is not recovered', async () => {
+    fileStore.list = async () => ['interrupted.artwork.v1'];
+
+    expect(await store.dispatch(loadDrafts())).toEqual([]);
+  });
+
+  test('a text post whose entry is corrupt is not recovered', async () => {
+    const { id } = await storeDraft(fileStore, { kind: 'text', artwork: null });
+    await AsyncStorage.setItem(`doodlecove/koala/draft-${id}/v1`, '{"id":');
+
+    expect(await store.dispatch(loadDrafts())).toEqual([]);
+  });
+
+  test('a photo that is the only readable file is recovered, and opens', async () => {
+    await storeDraft(fileStore, { ...PHOTO_FIELDS, artwork: null });
+    await AsyncStorage.clear();
+
+    const [draft] = await store.dispatch(loadDrafts());
+
+    expect(await readDraftPicture(fileStore, draft)).toMatchObject({ photoUri: PHOTO_FIELDS.photoUri });
+  });
+
   test('erasing an account erases the files that no entry names', async () => {
     await storeDraft(fileStore, PHOTO_FIELDS);
     await AsyncStorage.clear();

@@ -10,11 +10,11 @@ import {
   isDraftEditable,
 } from '@/domain/drafts/schema';
 import { CommandError } from '@/domain/errors';
+import { listAndRecoverDrafts } from '@/services/draftRecovery';
 import {
   buildDraft,
   type DraftKey,
   type DraftUpdate,
-  listAndRecoverDrafts,
   listDrafts,
   readDraftPicture,
   removeDraft,
