@@ -8,6 +8,8 @@ import { attemptQueue, scoreQueue } from './resultQueues';
 
 const ATTEMPT = { attemptId: randomUUID(), quizId: 'quiz', answers: [0, 0, 0], finishedAt: 1 };
 
+const isOwnerSignedIn = () => true;
+
 function createSender(errorCode = null) {
   return jest.fn(async () => {
     if (errorCode) throw new CommandError(errorCode);
@@ -32,7 +34,7 @@ test('an attempt stored under version 1 of its key is sent', async () => {
   await AsyncStorage.setItem('doodlecove/koala/unsentQuizAttempts/v1', JSON.stringify([ATTEMPT]));
   const sendCommand = createSender();
 
-  await attemptQueue.flush('koala', sendCommand);
+  await attemptQueue.flush('koala', sendCommand, isOwnerSignedIn);
 
   expect(sendCommand.mock.calls).toEqual([['submitQuizAttempt', ATTEMPT]]);
 });
@@ -40,7 +42,9 @@ test('an attempt stored under version 1 of its key is sent', async () => {
 test('a result stays queued while the server is unreachable', async () => {
   await queueAttempt();
 
-  await expect(attemptQueue.flush('koala', createSender('unreachable'))).rejects.toThrow('unreachable');
+  await expect(attemptQueue.flush('koala', createSender('unreachable'), isOwnerSignedIn)).rejects.toThrow(
+    'unreachable',
+  );
 
   expect(await attemptQueue.list('koala')).toHaveLength(1);
 });
@@ -48,7 +52,7 @@ test('a result stays queued while the server is unreachable', async () => {
 test.each([null, 'notFound'])('a result leaves the queue after a response with error %s', async (code) => {
   await queueAttempt();
 
-  await attemptQueue.flush('koala', createSender(code));
+  await attemptQueue.flush('koala', createSender(code), isOwnerSignedIn);
 
   expect(await attemptQueue.list('koala')).toEqual([]);
 });
@@ -77,7 +81,7 @@ test('an unsent score is sent in place of a lower one from a later round', async
 test('a better score that is queued during a request outlives its response', async () => {
   await submitScore(40);
 
-  await scoreQueue.flush('koala', () => submitScore(150));
+  await scoreQueue.flush('koala', () => submitScore(150), isOwnerSignedIn);
 
   expect(await scoreQueue.list('koala')).toEqual([{ gameId: 'pop', value: 150 }]);
 });
@@ -86,9 +90,20 @@ test('a sibling’s score is not sent', async () => {
   await submitScore(150);
   const sendCommand = createSender();
 
-  await scoreQueue.flush('sibling', sendCommand);
+  await scoreQueue.flush('sibling', sendCommand, isOwnerSignedIn);
 
   expect(sendCommand).not.toHaveBeenCalled();
+});
+
+test('the remaining results stay queued when another user signs in during a flush', async () => {
+  await Promise.all([queueAttempt(), queueAttempt()]);
+  let signedInUserId = 'koala';
+  const switchUser = async () => (signedInUserId = 'sibling');
+
+  const flush = attemptQueue.flush('koala', switchUser, () => signedInUserId === 'koala');
+
+  await expect(flush).rejects.toThrow('sessionEnded');
+  expect(await attemptQueue.list('koala')).toHaveLength(1);
 });
 
 test('a corrupt queue takes a new score', async () => {

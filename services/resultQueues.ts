@@ -1,4 +1,4 @@
-import { type ErrorCode, getErrorCode } from '@/domain/errors';
+import { CommandError, type ErrorCode, getErrorCode } from '@/domain/errors';
 import { scoreSubmissionSchema } from '@/domain/games/commands';
 import { attemptSubmissionSchema } from '@/domain/quizzes/commands';
 
@@ -28,8 +28,11 @@ interface ResultQueue<Result, Response> {
     result: Result,
     sendCommand: SendCommand,
   ) => Promise<{ sentResult: Result; response: Response } | null>;
-  /** Sends the stored results in order. After a rejection the rest stay stored. */
-  flush: (userId: string, sendCommand: SendCommand) => Promise<void>;
+  /**
+   * Sends the stored results in order. After a rejection the rest stay stored. `isOwnerSignedIn` is checked
+   * before each request, which would otherwise carry the next user's sign-in.
+   */
+  flush: (userId: string, sendCommand: SendCommand, isOwnerSignedIn: () => boolean) => Promise<void>;
 }
 
 function isFinalError(error: unknown): boolean {
@@ -81,8 +84,9 @@ function defineResultQueue<Result, Response>({
         return null;
       }
     },
-    async flush(userId, sendCommand) {
+    async flush(userId, sendCommand, isOwnerSignedIn) {
       for (const result of await storage.read(userId)) {
+        if (!isOwnerSignedIn()) throw new CommandError('sessionEnded');
         await sendAndRemove(userId, result, sendCommand).catch((error: unknown) => {
           if (!isFinalError(error)) throw error;
         });

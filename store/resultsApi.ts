@@ -38,7 +38,10 @@ const resultsApi = api
       sendUnsentResults: build.mutation({
         queryFn: createQueryFn((_: void, { sendCommand, getAccount }) => {
           const userId = getAccount().id;
-          return Promise.all([attemptQueue, scoreQueue].map((queue) => queue.flush(userId, sendCommand)));
+          const isOwnerSignedIn = (): boolean => getAccount().id === userId;
+          return Promise.all(
+            [attemptQueue, scoreQueue].map((queue) => queue.flush(userId, sendCommand, isOwnerSignedIn)),
+          );
         }),
         invalidatesTags: (_result, error) => (error ? [] : ['UnsentResults', 'QuizAttempts', 'Leaderboards']),
       }),
