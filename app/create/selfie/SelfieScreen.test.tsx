@@ -162,8 +162,11 @@ describe('after Android ends the app behind the camera', () => {
     return null;
   }
 
-  function launchApp() {
-    return renderScreen(Home, { services: { photoPicker: { takePendingPhoto: async () => PHOTO_URI } } });
+  function launchApp(account = buildAccount()) {
+    return renderScreen(Home, {
+      account,
+      services: { photoPicker: { takePendingPhoto: async () => PHOTO_URI } },
+    });
   }
 
   test('Selfie reopens with the photo', async () => {
@@ -173,6 +176,15 @@ describe('after Android ends the app behind the camera', () => {
     const { onNavigate } = await launchApp();
 
     expect(onNavigate).toHaveBeenCalledWith('Selfie', { photoUri: PHOTO_URI });
+  });
+
+  test('Selfie does not reopen in quiet hours', async () => {
+    await selfieCameraRequest.write('koala', {});
+    const quietWindow = { startsAt: Date.now() - 60_000, endsAt: Date.now() + 3_600_000 };
+
+    const { onNavigate } = await launchApp(buildAccount({ quietWindow }));
+
+    expect(onNavigate).not.toHaveBeenCalled();
   });
 
   test('a sibling’s photo is dropped', async () => {

@@ -36,7 +36,7 @@ export function SelfieScreen({ route }: ScreenProps<'Selfie'>): ReactNode {
   const { groupId, photoUri: resumedUri } = route.params ?? {};
   const denial = getFeatureDenial(account, 'filters');
   const camera = usePhotoSource('camera');
-  // The unfiltered photo exists only in memory: here and in the filter page.
+  // The unfiltered photo exists only in memory: here, in the filter page and, if resumed, in `route.params`.
   const [photo, setPhoto] = useState(resumedUri ? { uri: resumedUri, index: 0 } : null);
   const [failure, setFailure] = useState<PageFailure | null>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
