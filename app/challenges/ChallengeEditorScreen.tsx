@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { showErrorToast } from '@/components/errors';
@@ -17,7 +17,6 @@ import { useAccount } from '@/context/AccountContext';
 import { getFeatureDenial } from '@/domain/accounts/permissions';
 import { toAuthor } from '@/domain/accounts/schema';
 import { type Challenge, MAX_CHALLENGE_DAYS } from '@/domain/challenges/challenge';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSubmitCreatorChallengeMutation } from '@/store/challengesApi';
 
 import { ChallengeHero } from './ChallengeHero';
@@ -28,6 +27,10 @@ import { usePromptForm } from './usePromptForm';
 const EMPTY_PROMPT = { prompt: '', pictureId: 'palette' } as const;
 const DEFAULT_DURATION_DAYS = 3;
 
+function formatDuration(dayCount: number): string {
+  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+}
+
 export function ChallengeEditorScreen(): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
@@ -37,9 +40,8 @@ export function ChallengeEditorScreen(): ReactNode {
   const [challengeId, setChallengeId] = useState(() => createUuid());
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const [submitChallenge, { isLoading }] = useSubmitCreatorChallengeMutation();
-  const durationLabel = durationDays === 1 ? '1 day' : `${durationDays} days`;
+  const durationLabel = formatDuration(durationDays);
 
-  useAnnouncement(`Open for ${durationLabel}`);
   usePreventRemove(form.isChanged, ({ data }) => setLeaveAction(data.action));
 
   async function sendForReview(): Promise<void> {
@@ -50,6 +52,11 @@ export function ChallengeEditorScreen(): ReactNode {
     showToast({ kind: 'success', title: 'Sent for review', message: 'It opens once a moderator says yes.' });
     form.updateValues(EMPTY_PROMPT);
     setChallengeId(createUuid());
+  }
+
+  function changeDuration(dayCount: number): void {
+    setDurationDays(dayCount);
+    AccessibilityInfo.announceForAccessibility(`Open for ${formatDuration(dayCount)}`);
   }
 
   function editChallenge({ prompt, pictureId, durationDays: previousDays }: Challenge): void {
@@ -82,7 +89,7 @@ export function ChallengeEditorScreen(): ReactNode {
           label="One day shorter"
           icon="remove"
           disabled={durationDays === 1}
-          onPress={() => setDurationDays(durationDays - 1)}
+          onPress={() => changeDuration(durationDays - 1)}
         />
         <AppText variant="bodyStrong" isCentered style={styles.durationValue}>
           {durationLabel}
@@ -91,7 +98,7 @@ export function ChallengeEditorScreen(): ReactNode {
           label="One day longer"
           icon="add"
           disabled={durationDays === MAX_CHALLENGE_DAYS}
-          onPress={() => setDurationDays(durationDays + 1)}
+          onPress={() => changeDuration(durationDays + 1)}
         />
       </View>
       <OwnChallenges onEdit={editChallenge} />

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { CommandError } from '@/domain/errors';
 import {
@@ -33,6 +34,16 @@ describe('the challenge editor', () => {
     await pressButton('One day longer');
     await pressButton('Send for review');
   }
+
+  test('announces the duration only when it is changed', async () => {
+    watchAuthorChallenges.mockReturnValue(createLiveResult([]));
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await renderScreen(ChallengeEditorScreen, { account: buildAccount({ role: 'creator' }) });
+
+    await pressButton('One day longer');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Open for 4 days']]);
+  });
 
   test('sends the trimmed prompt and its length', async () => {
     const submitChallenge = jest.fn();

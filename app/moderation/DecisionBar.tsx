@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
 import type { ClaimedCase } from '@/domain/moderation/cases';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Decision } from '@/domain/moderation/commands';
 
 import { getDecisionLabels } from './getDecisionLabels';
 import { RejectSheet } from './RejectSheet';
@@ -20,8 +20,6 @@ function formatDecision({ claimedCase, decision }: SentDecision): string {
 
 function SkipAndUndoRow({ reviewQueue }: { reviewQueue: ReviewQueue }): ReactNode {
   const { currentCase, lastDecision, isUndoing, skipCase, undoLastDecision } = reviewQueue;
-  const summary = lastDecision && formatDecision(lastDecision);
-  useAnnouncement(summary);
   return (
     <View style={styles.row}>
       {currentCase && (
@@ -30,7 +28,7 @@ function SkipAndUndoRow({ reviewQueue }: { reviewQueue: ReviewQueue }): ReactNod
       {lastDecision && (
         <>
           <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.summary}>
-            {summary}
+            {formatDecision(lastDecision)}
           </AppText>
           <TextButton
             label="Undo"
@@ -57,9 +55,14 @@ export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): Reac
   const [formToApprove, setFormToApprove] = useState<ClaimedCase | null>(null);
   const failedDecision = failure?.claimedCase.id === caseToReject?.id ? failure?.decision : undefined;
 
+  function submitDecision(claimedCase: ClaimedCase, decision: Decision): void {
+    AccessibilityInfo.announceForAccessibility(formatDecision({ claimedCase, decision }));
+    void decideCase(claimedCase, decision);
+  }
+
   function approveCase(claimedCase: ClaimedCase): void {
     setFormToApprove(null);
-    void decideCase(claimedCase, { outcome: 'approved' });
+    submitDecision(claimedCase, { outcome: 'approved' });
   }
 
   return (
@@ -92,7 +95,7 @@ export function DecisionBar({ reviewQueue, canApprove }: DecisionBarProps): Reac
         <RejectSheet
           moderationCase={caseToReject}
           initialNote={failedDecision?.outcome === 'rejected' ? failedDecision.note : undefined}
-          onReject={(decision) => void decideCase(caseToReject, decision)}
+          onReject={(decision) => submitDecision(caseToReject, decision)}
           onClose={() => setCaseToReject(null)}
         />
       )}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DOODLE_STYLE_QUIZ } from '@/dev/demo/creatorQuizzes';
 import { CommandError } from '@/domain/errors';
@@ -64,6 +65,18 @@ test('shows the next case before the server answers', async () => {
   await pressButton('Approve');
 
   expect(screen.getByText('Second case')).toBeOnTheScreen();
+});
+
+test('each of two equal decisions is announced', async () => {
+  await renderConsole({ decideCase: jest.fn() });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Approve');
+  await advanceTime(500);
+  await pressButton('Approve');
+
+  const announcements = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(announcements.filter((text) => text.startsWith('Approved'))).toHaveLength(2);
 });
 
 test('a double tap decides one case', async () => {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { ErrorNote } from '@/components/errors';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,6 @@ import {
   type QuietHours,
 } from '@/domain/accounts/quietHours';
 import type { ChildSummary } from '@/domain/parents/commands';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSetQuietHoursMutation } from '@/store/parentApi';
 
 import { getDeviceTimeZone } from './getDeviceTimeZone';
@@ -31,9 +30,11 @@ interface TimeStepperProps {
 }
 
 function TimeStepper({ label, minuteOfDay, onChange }: TimeStepperProps): ReactNode {
-  const stepTime = (direction: 1 | -1): void =>
-    onChange((minuteOfDay + direction * QUIET_HOURS_STEP_MINUTES + MINUTES_IN_DAY) % MINUTES_IN_DAY);
-  useAnnouncement(`${label} ${formatMinuteOfDay(minuteOfDay)}`);
+  const stepTime = (direction: 1 | -1): void => {
+    const nextMinute = (minuteOfDay + direction * QUIET_HOURS_STEP_MINUTES + MINUTES_IN_DAY) % MINUTES_IN_DAY;
+    onChange(nextMinute);
+    AccessibilityInfo.announceForAccessibility(`${label} ${formatMinuteOfDay(nextMinute)}`);
+  };
   return (
     <View style={styles.stepper}>
       <AppText variant="bodyStrong" style={styles.label}>

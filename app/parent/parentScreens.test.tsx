@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { AccessibilityInfo, AppState, Text } from 'react-native';
 
 import { createFakePhotoPicker } from '@/dev/fakes/createFakePhotoPicker';
 import { CommandError } from '@/domain/errors';
@@ -70,6 +70,18 @@ describe('the dashboard', () => {
 
     await screen.findByText('You were signed out');
     expect(screen.queryByText('BraveKoala42')).toBeNull();
+  });
+
+  test('announces only the quiet hours time that was changed', async () => {
+    await renderAsParent(FamilyScreen);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Quiet hours');
+    await pressButton('Start later');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      [expect.stringMatching(/^Start 8:30/)],
+    ]);
   });
 
   test('saves quiet hours in the device’s time zone', async () => {
