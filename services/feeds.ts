@@ -1,6 +1,7 @@
 import { collection, type Firestore, type Query, query, Timestamp, where } from 'firebase/firestore';
 
 import type { Account } from '@/domain/accounts/schema';
+import { MAX_IN_VALUES } from '@/domain/documents';
 import { type BatchReader, mergeNewestFirst } from '@/domain/posts/mergeNewestFirst';
 import { type Post, postSchema } from '@/domain/posts/schema';
 
@@ -8,8 +9,6 @@ import { type Cursor, fetchPage, type Page } from './firebase/reads';
 import { attachLikes, type ViewedPost } from './posts';
 
 const PAGE_SIZE = 10;
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_AUTHORS_PER_QUERY = 30;
 /** The posts that a merged page may read beyond its own, shared between its queries. */
 const MAX_BUFFERED_POST_COUNT = 30;
 
@@ -80,10 +79,10 @@ async function fetchMergedPage(
   authorIds: string[],
   cursor: Cursor | null,
 ): Promise<Page<Post>> {
-  const queryCount = Math.ceil(authorIds.length / MAX_AUTHORS_PER_QUERY);
+  const queryCount = Math.ceil(authorIds.length / MAX_IN_VALUES);
   const batchSize = Math.max(1, Math.min(PAGE_SIZE, Math.floor(MAX_BUFFERED_POST_COUNT / queryCount)));
   const readers = Array.from({ length: queryCount }, (_, index) => {
-    const chunk = authorIds.slice(index * MAX_AUTHORS_PER_QUERY, (index + 1) * MAX_AUTHORS_PER_QUERY);
+    const chunk = authorIds.slice(index * MAX_IN_VALUES, (index + 1) * MAX_IN_VALUES);
     return createBatchReader(query(source, where('authorId', 'in', chunk)), cursor, batchSize);
   });
 

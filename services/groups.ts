@@ -11,6 +11,7 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import { MAX_IN_VALUES } from '@/domain/documents';
 import {
   getMembershipId,
   type Group,
@@ -23,8 +24,6 @@ import { combineLiveQueries } from './firebase/combineLiveQueries';
 import { fetchDocuments, type LiveQuery, watchDocument, watchDocuments } from './firebase/reads';
 
 const SEARCH_RESULT_LIMIT = 20;
-/** Firestore's limit for an `in` filter. */
-const MAX_IN_VALUES = 30;
 
 function queryActiveGroups(firestore: Firestore): Query {
   return query(collection(firestore, 'groups'), where('state', '==', 'active'));
