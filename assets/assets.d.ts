@@ -1,9 +1,4 @@
 // Metro resolves an asset import to its numeric id.
-declare module '*.png' {
-  const assetId: number;
-  export default assetId;
-}
-
 declare module '*.webp' {
   const assetId: number;
   export default assetId;

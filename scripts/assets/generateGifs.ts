@@ -8,10 +8,10 @@ import { createLetteringAnimations } from './gifs/letteringAnimations';
 import { OLLO_ANIMATIONS } from './gifs/olloAnimations';
 import { createStickerAnimations } from './gifs/stickerAnimations';
 
-/** These values keep the whole catalogue, which ships in the app bundle, under 900 KB. */
-const FRAME_SIZE = 216;
+/** These values keep the whole catalogue, which ships in the app bundle, near 700 KB. */
+const FRAME_SIZE = 192;
 const FRAME_COUNT = 12;
-const WEBP_OPTIONS = { quality: 56, alphaQuality: 30, effort: 5 };
+const WEBP_OPTIONS = { quality: 52, alphaQuality: 20, effort: 5 };
 const FRAME_DELAY_MS = 70;
 
 function renderFrame(animation: Animation, frameIndex: number): Promise<Buffer> {
