@@ -59,5 +59,5 @@ export function LinkParentButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', gap: SPACING.sm },
+  container: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.sm },
 });

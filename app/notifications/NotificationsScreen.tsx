@@ -108,7 +108,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     marginHorizontal: -SPACING.sm,
-    marginVertical: -SPACING.xs,
+    marginVertical: -SPACING.xs / 2,
     padding: SPACING.sm,
     borderRadius: RADIUS.control,
   },
