@@ -59,7 +59,7 @@ test('a pending child sees Consent Wait', async () => {
 test('Consent Wait reports an e-mail that has not gone out', async () => {
   await startAppAs({ ...PENDING_ACCOUNT, consentEmailState: 'delayed' });
 
-  expect(screen.getByText('The e-mail hasn’t gone out yet.')).toBeOnTheScreen();
+  expect(screen.getByText('E-mail not sent yet')).toBeOnTheScreen();
 });
 
 test('the cached account opens before the sign-in is restored', async () => {
