@@ -47,7 +47,15 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control, backgroundColor: colors.surface },
+  // The border shows the track on a screen whose background is also `surface`.
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
   segment: {
     flex: 1,
     minHeight: SIZES.touchTarget,
