@@ -62,7 +62,7 @@ export const TINT_FOREGROUNDS = {
 export type TintName = keyof typeof TINT_FOREGROUNDS;
 export type GradientName = 'peach' | 'blue' | 'violet' | 'green';
 
-export const FONTS = { regular: 'Lexend_400Regular', semiBold: 'Lexend_600SemiBold', bold: 'Lexend_700Bold' };
+const FONTS = { regular: 'Lexend_400Regular', semiBold: 'Lexend_600SemiBold', bold: 'Lexend_700Bold' };
 
 export const TYPOGRAPHY = {
   score: { fontFamily: FONTS.bold, fontSize: 56, lineHeight: 64 },

@@ -14,7 +14,7 @@ import type { WebFrame } from './webFrame';
 
 export type { Firestore };
 
-export interface BackendServices {
+interface BackendServices {
   firestore: Firestore;
   functionsUrl: string;
   sendCommand: SendCommand;

@@ -3,9 +3,9 @@ export type PhotoSource = 'camera' | 'library';
 export type CameraFacing = 'front' | 'back';
 
 /** `undetermined` means that the system can still ask the user. */
-export type PhotoPermission = 'granted' | 'denied' | 'undetermined';
+type PhotoPermission = 'granted' | 'denied' | 'undetermined';
 
-export type PhotoResult =
+type PhotoResult =
   /** `photoUri` is the data URI of an upright JPEG square of `ARTWORK_SIZE` pixels, without metadata. */
   { status: 'picked'; photoUri: string } | { status: 'canceled' } | { status: 'denied' };
 

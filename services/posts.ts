@@ -9,7 +9,7 @@ import { createOwnDocument, deleteOwnDocument } from './firebase/writes';
 /** A post, and whether the viewer had liked it when it was fetched. */
 export type ViewedPost = Post & { isLiked: boolean };
 
-export interface NewPost extends PostContent {
+interface NewPost extends PostContent {
   id: string;
   kind: 'art' | 'selfie' | 'text';
   textStyle: TextStyle | null;

@@ -19,7 +19,7 @@ import { sessionSlice } from './sessionSlice';
 const rootReducer = combineSlices(api, chatSlice, draftsSlice, likesSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

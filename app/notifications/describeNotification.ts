@@ -7,7 +7,7 @@ import type { PictureId } from '@/domain/pictures';
 
 type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
-export interface NotificationDescription {
+interface NotificationDescription {
   title: string;
   message?: string;
   pictureId: PictureId;

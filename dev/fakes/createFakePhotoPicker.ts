@@ -1,6 +1,6 @@
 import type { PhotoPicker, PhotoSource } from '@/services/photoPicker';
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** The permission switches. */
   deniedSources: Set<PhotoSource>;
 }

@@ -16,7 +16,7 @@ async function runCleanupAndExit(exitCode: number): Promise<never> {
   process.exit(exitCode);
 }
 
-export function shutDown(exitCode: number): Promise<never> {
+function shutDown(exitCode: number): Promise<never> {
   shutdown ??= runCleanupAndExit(exitCode);
   return shutdown;
 }

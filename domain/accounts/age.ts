@@ -1,4 +1,4 @@
-export type AgeBand = 'invalid' | 'child' | 'teen' | 'tooOld';
+type AgeBand = 'invalid' | 'child' | 'teen' | 'tooOld';
 
 const MIN_AGE = 3;
 const TEEN_AGE = 13;

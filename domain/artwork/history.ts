@@ -1,6 +1,6 @@
 const MAX_UNDO_STEPS = 50;
 
-export interface History<State> {
+interface History<State> {
   past: State[];
   present: State;
   future: State[];

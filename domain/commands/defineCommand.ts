@@ -26,7 +26,7 @@ export const AUDIENCES = {
   moderator: { callable: 'handleStaffCommand', roles: ['moderator'], statuses: ['active'] },
 } satisfies Record<string, AudienceRule>;
 
-export type Audience = keyof typeof AUDIENCES;
+type Audience = keyof typeof AUDIENCES;
 
 export function defineCommand<A extends Audience, Request extends z.ZodType, Response extends z.ZodType>(
   audience: A,

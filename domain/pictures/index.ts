@@ -19,7 +19,7 @@ const STICKER_CODE_POINTS = {
   ...STICKER_PACKS.travel,
 };
 
-export const PICTURE_CODE_POINTS = { ...STICKER_CODE_POINTS, ...INTERFACE_PICTURES };
+const PICTURE_CODE_POINTS = { ...STICKER_CODE_POINTS, ...INTERFACE_PICTURES };
 
 export type PictureId = keyof typeof PICTURE_CODE_POINTS;
 export type StickerId = keyof typeof STICKER_CODE_POINTS;

@@ -16,7 +16,7 @@ export const textStyleSchema = z.object({
   pictureId: pictureIdSchema,
 });
 
-export const mentionedUserSchema = z.object({ id: z.string(), username: z.string() });
+const mentionedUserSchema = z.object({ id: z.string(), username: z.string() });
 
 /** What an author supplies. `firestore.rules` holds the same limits. */
 export const postContentSchema = z.object({

@@ -3,7 +3,7 @@ import type { PictureId } from '../pictures';
 import type { QuizDefinition } from './schema';
 import { scoreQuiz } from './scoreQuiz';
 
-export interface OutcomeDescription {
+interface OutcomeDescription {
   title: string;
   description: string;
   pictureId: PictureId;

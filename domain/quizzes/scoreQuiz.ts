@@ -1,7 +1,7 @@
 import type { QuizDefinition } from './schema';
 import { findWinningKey } from './votes';
 
-export type QuizOutcome = { type: 'personality'; resultKey: string } | { type: 'trivia'; score: number };
+type QuizOutcome = { type: 'personality'; resultKey: string } | { type: 'trivia'; score: number };
 
 /**
  * Returns the outcome of `answers`, which holds the chosen option index of each question in order.

@@ -68,7 +68,7 @@ export const reportSchema = z.object({
   createdAt: timestampSchema,
 });
 
-export type Report = z.infer<typeof reportSchema>;
+type Report = z.infer<typeof reportSchema>;
 export type ReportTargetType = Report['targetType'];
 export type ReportSubject = Pick<Report, 'targetType' | 'targetId'>;
 export type NewReport = ReportSubject & Pick<Report, 'reason'>;

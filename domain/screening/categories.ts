@@ -1,4 +1,4 @@
-export const BLOCK_CATEGORIES = [
+const BLOCK_CATEGORIES = [
   'email',
   'link',
   'phone',

@@ -6,7 +6,7 @@ const filterIdSchema = z.enum(SELFIE_FILTERS.map(({ id }) => id));
 const jpegDataUriSchema = z.string().startsWith('data:image/jpeg;base64,');
 
 /** What the app sends after `ready`. The page handles messages one at a time, in order. */
-export const selfieAppMessageSchema = z.discriminatedUnion('type', [
+const selfieAppMessageSchema = z.discriminatedUnion('type', [
   /** A square photo of at most 1080 px, answered by `analyzed` or `failed`. A retake sends it again. */
   z.object({ type: z.literal('setPhoto'), photoUri: jpegDataUriSchema }),
   z.object({ type: z.literal('selectFilter'), filterId: filterIdSchema }),

@@ -7,7 +7,7 @@ interface LockedPackage {
   peerDependenciesMeta?: Record<string, { optional?: boolean }>;
 }
 
-export interface Lockfile {
+interface Lockfile {
   lockfileVersion: number;
   /** Keyed by each package's directory, relative to the lockfile. */
   packages: Record<string, LockedPackage>;

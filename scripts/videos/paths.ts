@@ -42,7 +42,7 @@ function parsePoints(command: string): Point[] {
 }
 
 /** A path as a polyline. Each point has its `distance` from the start, measured along the path. */
-export type SampledPath = {
+type SampledPath = {
   points: (Point & { distance: number })[];
   start: Point;
   end: Point;

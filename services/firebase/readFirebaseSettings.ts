@@ -1,6 +1,6 @@
 import type { FirebaseSettings } from './createFirebaseClient';
 
-export interface FirebaseVariables {
+interface FirebaseVariables {
   EXPO_PUBLIC_FIREBASE_API_KEY: string | undefined;
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: string | undefined;
   EXPO_PUBLIC_FIREBASE_APP_ID: string | undefined;

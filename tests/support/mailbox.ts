@@ -2,7 +2,7 @@ import { LOOPBACK_HOST, PORTS } from '@/dev/endpoints';
 
 import { waitUntil } from './waitUntil';
 
-export interface ReceivedEmail {
+interface ReceivedEmail {
   subject: string;
   text: string;
   html: string;

@@ -14,7 +14,7 @@ export const COLORS = {
 };
 
 export const HEART_PATH = 'M0 14C-26-4-12-22 0-8C12-22 26-4 0 14Z';
-export const SPARKLE_PATH = 'M0-16Q2-2 16 0Q2 2 0 16Q-2 2-16 0Q-2-2 0-16Z';
+const SPARKLE_PATH = 'M0-16Q2-2 16 0Q2 2 0 16Q-2 2-16 0Q-2-2 0-16Z';
 
 interface Transform {
   x?: number;

@@ -6,7 +6,7 @@ import { shuffleItems, type Random } from '../shared/random';
 export const ROUND_GRID_SIZES: Record<GameDifficulty, number[]> = { easy: [3, 3, 4], hard: [3, 4, 5] };
 
 /** The tile in each cell. A tile's id is the index of the cell in which it belongs. */
-export type Tiles = number[];
+type Tiles = number[];
 
 /** Returns one random cycle through all cells, so no tile starts in its own cell. */
 export function scrambleTiles(gridSize: number, random: Random): Tiles {

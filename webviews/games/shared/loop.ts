@@ -1,4 +1,4 @@
-export interface Loop {
+interface Loop {
   start: () => void;
   stop: () => void;
 }

@@ -17,7 +17,7 @@ const SCENERY_PICTURES: Record<GameScene, PictureId[]> = {
 const SWAY_CYCLE_COUNT = 2;
 
 /** The backdrop of an arcade game. A position in it is a fraction of its width and height. */
-export interface Scene {
+interface Scene {
   element: HTMLElement;
   /** The hills and pictures along the bottom edge. */
   scenery: HTMLElement;

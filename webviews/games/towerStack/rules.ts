@@ -25,7 +25,7 @@ export interface TowerState {
   perfectStreak: number;
 }
 
-export interface DropResult {
+interface DropResult {
   state: TowerState;
   outcome: 'perfect' | 'trimmed' | 'missed';
   points: number;

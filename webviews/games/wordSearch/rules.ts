@@ -20,7 +20,7 @@ export interface HiddenWord {
   line: number[];
 }
 
-export interface WordPuzzle {
+interface WordPuzzle {
   letters: string[];
   words: HiddenWord[];
 }

@@ -23,7 +23,7 @@ export function sampleArc(center: Point, radii: Point, startDegrees: number, end
   });
 }
 
-export interface Vertex {
+interface Vertex {
   x: number;
   y: number;
   isCorner: boolean;

@@ -16,7 +16,7 @@ export const PINK = '#FF6B9D';
 export const BLUSH = '#FFA9BE';
 export const BROWN = '#8A5636';
 
-export const PARTY_COLORS = [PINK, YELLOW, BLUE, GREEN, ORANGE, VIOLET];
+const PARTY_COLORS = [PINK, YELLOW, BLUE, GREEN, ORANGE, VIOLET];
 
 /** Returns the color at `index`, wrapping around the end of `colors`. */
 export function getColor(index: number, colors: string[] = PARTY_COLORS): string {
