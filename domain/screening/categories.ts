@@ -1,18 +1,7 @@
-const BLOCK_CATEGORIES = [
-  'email',
-  'link',
-  'phone',
-  'address',
-  'school',
-  'fullName',
-  'socialHandle',
-  'bullying',
-  'profanity',
-] as const;
-
 export const REVIEW_CATEGORIES = ['atRisk', 'unsafeContact'] as const;
 
-export type BlockCategory = (typeof BLOCK_CATEGORIES)[number];
+export type BlockCategory =
+  'email' | 'link' | 'phone' | 'address' | 'school' | 'fullName' | 'socialHandle' | 'bullying' | 'profanity';
 export type ReviewCategory = (typeof REVIEW_CATEGORIES)[number];
 
 export type ScreeningResult =

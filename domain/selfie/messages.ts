@@ -6,13 +6,12 @@ const filterIdSchema = z.enum(SELFIE_FILTERS.map(({ id }) => id));
 const jpegDataUriSchema = z.string().startsWith('data:image/jpeg;base64,');
 
 /** What the app sends after `ready`. The page handles messages one at a time, in order. */
-const selfieAppMessageSchema = z.discriminatedUnion('type', [
+export type SelfieAppMessage =
   /** A square photo of at most 1080 px, answered by `analyzed` or `failed`. A retake sends it again. */
-  z.object({ type: z.literal('setPhoto'), photoUri: jpegDataUriSchema }),
-  z.object({ type: z.literal('selectFilter'), filterId: filterIdSchema }),
+  | { type: 'setPhoto'; photoUri: string }
+  | { type: 'selectFilter'; filterId: z.infer<typeof filterIdSchema> }
   /** Answered by `exported` or `failed`. */
-  z.object({ type: z.literal('export') }),
-]);
+  | { type: 'export' };
 
 export const selfiePageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -33,5 +32,4 @@ export const selfiePageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('failed'), request: z.enum(['setPhoto', 'selectFilter', 'export']) }),
 ]);
 
-export type SelfieAppMessage = z.infer<typeof selfieAppMessageSchema>;
 export type SelfiePageMessage = z.infer<typeof selfiePageMessageSchema>;
