@@ -61,6 +61,15 @@ test('review decisions', async ({ openApp }) => {
 
 test('review faults', async ({ openApp }) => {
   const page = await openApp('moderator');
+  await page.getByRole('button', { name: 'Reject' }).waitFor();
+  await page.route(STAFF_COMMAND_URL, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await capture(page, 'review-error');
+  await page.unroute(STAFF_COMMAND_URL);
+  await pressButton(page, 'Try again');
+
+  // The browser cannot fetch Ollo's error pose offline; the previous state has loaded it.
   await openQueue(page, 'urgent');
   await page.context().setOffline(true);
   await pressButton(page, 'Reject');
@@ -68,11 +77,6 @@ test('review faults', async ({ openApp }) => {
   await getVisibleText(page, /wasn’t saved/).waitFor();
   await capture(page, 'review-offline');
   await page.context().setOffline(false);
-
-  await page.route(STAFF_COMMAND_URL, (route) => route.abort());
-  await page.reload();
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
-  await capture(page, 'review-error');
 
   await page.route(STAFF_COMMAND_URL, () => {});
   await page.reload();
