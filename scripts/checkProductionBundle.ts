@@ -5,7 +5,6 @@ import path from 'node:path';
 import { z } from 'zod';
 
 const BUNDLE_DIRECTORY = 'dist/_expo/static/js';
-const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|tests|benchmarks)\//;
 
 function listBundledSources(platform: string): string[] {
@@ -16,7 +15,7 @@ function listBundledSources(platform: string): string[] {
     .flatMap((sourceMap) => z.object({ sources: z.array(z.string()) }).parse(sourceMap).sources);
 }
 
-for (const platform of PLATFORMS) {
+for (const platform of readdirSync(BUNDLE_DIRECTORY)) {
   const sources = listBundledSources(platform);
   // Proves that the map's paths have the form that the pattern expects.
   if (!sources.includes('/app/App.tsx'))
